@@ -1,5 +1,6 @@
 import { number, string, ValidationError, type NumberSchema, type Schema, type StringSchema } from 'yup';
 import { isCalendarDate, isTimestamp, normaliseTimestamp } from './dates';
+import { shapedFor } from './jsonShape';
 import type { Parsed } from './text/parsed';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
@@ -63,7 +64,7 @@ export type Checked<T> =
 /** Cleans a value by its schema, or gives the first message for each field that is wrong. */
 export function check<T>(schema: Schema<T>, value: unknown): Checked<T> {
   try {
-    return { ok: true, value: schema.validateSync(value, { abortEarly: false, stripUnknown: true }) };
+    return { ok: true, value: schema.validateSync(shapedFor(schema, value), { abortEarly: false }) };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const problems = error.inner.length > 0 ? error.inner : [error];

@@ -1,7 +1,7 @@
 import { array, boolean, object, string, type InferType, type StringSchema } from 'yup';
 import { LIMITS } from '../limits';
 import { FIELD_TYPES, ROLES, type ContactField } from '../records';
-import { checkedNumber, parsedText, timestampText, trimmedText, uuidText } from '../schemaParts';
+import { checkedNumber, isUuid, parsedText, timestampText, trimmedText, uuidText } from '../schemaParts';
 import { PLANS } from '../subscription';
 import { parseContactField, parseEmail } from '../text/contact';
 import { refused, understood, type Parsed } from '../text/parsed';
@@ -26,9 +26,10 @@ function parseVatNumber(typed: string): Parsed<string | null> {
 
 const name = (missing: string): StringSchema<string> => trimmedText(LIMITS.nameLength).required(missing);
 const chosen = (missing: string): StringSchema<string> =>
-  uuidText()
-    .transform((value: unknown) => (value === '' ? undefined : value))
-    .required(missing);
+  string()
+    .lowercase()
+    .required(missing)
+    .test('uuid', '${path} must be a UUID.', (value) => !value || isUuid(value));
 const contact = (field: ContactField): StringSchema<string | null | undefined> =>
   trimmedText(Infinity)
     .concat(parsedText((typed) => parseContactField(field, typed)))
@@ -125,7 +126,7 @@ export const thresholdSchema = object({
     .defined('Give a threshold, or null for none.'),
 });
 
-const allDiffer = (values: unknown[]): boolean => new Set(values).size === values.length;
+const allDiffer = (values?: unknown[]): boolean => !values || new Set(values).size === values.length;
 
 const formFieldSchema = object({
   key: trimmedText(64)
@@ -141,7 +142,7 @@ const formFieldSchema = object({
         options
           .required('Add at least one option.')
           .min(1, 'Add at least one option.')
-          .test('distinct', 'Each option must be different.', (values = []) => allDiffer(values)),
+          .test('distinct', 'Each option must be different.', allDiffer),
       otherwise: (options) => options.transform(() => undefined),
     }),
   required: boolean().strict().required(),
@@ -154,8 +155,8 @@ export const templateSchema = object({
     .required('Add at least one field.')
     .min(1, 'Add at least one field.')
     .max(LIMITS.fieldsPerForm, 'Use at most ${max} fields.')
-    .test('distinct', 'Each field needs a key of its own.', (fields = []) =>
-      allDiffer(fields.map((field) => field?.key)),
+    .test('distinct', 'Each field needs a key of its own.', (fields) =>
+      allDiffer(fields?.map((field) => field?.key)),
     ),
 });
 
@@ -167,7 +168,7 @@ export const jobSchema = object({
   scheduledAt: timestampText().required('Choose a date and time.'),
   templateIds: array(uuidText().required())
     .max(LIMITS.formsPerJob, 'Attach at most ${max} forms.')
-    .test('distinct', 'Attach each form once.', (ids = []) => allDiffer(ids)),
+    .test('distinct', 'Attach each form once.', allDiffer),
 });
 export const jobPatchSchema = jobSchema
   .omit(['id'])

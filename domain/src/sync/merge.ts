@@ -1,5 +1,5 @@
 import { currentVersions, missingFields, ownValue, type FindTemplate } from '../card/forms';
-import { isFinished } from '../card/status';
+import { isFinished, isOpenTo } from '../card/status';
 import type { JobCard } from '../card/types';
 import { CONTACT_FIELDS, type Client, type Timestamp } from '../records';
 import { CONTACT_LABELS } from '../text/contact';
@@ -138,7 +138,8 @@ function mergeAnswers(
     answers = { ...answers, [key]: winner.value };
     answeredAt = { ...answeredAt, [key]: winner.at };
   }
-  if (!response && !merging.log.changed) return card;
+  // A cleared answer keeps its time even as the first of a response, or an older answer would undo it.
+  if (!response && !merging.log.changed && !isOpenTo(card, merging.userId)) return card;
   const complete = template !== undefined && missingFields(template, answers).length === 0;
   const merged = {
     id: response?.id ?? entityId,

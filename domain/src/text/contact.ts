@@ -21,7 +21,9 @@ export function parseEmail(typed: string): Parsed<string> {
 
 /** `082 123 4567` to E.164. A number with no country code is South African. */
 export function parsePhone(typed: string): Parsed<string> {
-  const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry: 'ZA', extract: false });
+  // Phones wrap a copied number in invisible direction marks.
+  const visible = typed.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '').trim();
+  const phone = parsePhoneNumberFromString(visible, { defaultCountry: 'ZA', extract: false });
   if (phone?.ext) return refused('Leave the extension out of the phone number.');
   // The library also passes South Africa's short service numbers, which would hide a missed digit.
   const complete = phone?.country !== 'ZA' || phone.nationalNumber.length === 9;
