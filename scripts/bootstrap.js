@@ -1,0 +1,12 @@
+// node scripts/bootstrap.js <script.ts> [arguments]: installs what is missing, then runs the script.
+import { pathToFileURL } from 'node:url';
+import { install } from './install.js';
+
+// Our own install reaches here again through `prepare`, and has nothing more to do.
+if (!process.env.JOBCARD_INSTALLING) {
+  install();
+  process.argv.splice(1, 1);
+  const { register } = await import('tsx/esm/api');
+  register();
+  await import(pathToFileURL(process.argv[1]).href);
+}
