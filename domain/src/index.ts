@@ -25,3 +25,4 @@ export * from './text/parsed';
 export * from './text/typedDates';
 export * from './text/typedNumbers';
 export * from './text/words';
+export * from './office/exports';

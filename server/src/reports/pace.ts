@@ -1,0 +1,15 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const SLICE_MILLISECONDS = 4;
+
+export type Pause = () => Promise<void>;
+
+/** Long work awaits this between its steps, so that phones are answered meanwhile. */
+export function pacer(): Pause {
+  let sliceStart = performance.now();
+  return async () => {
+    if (performance.now() - sliceStart < SLICE_MILLISECONDS) return;
+    await nextTurn();
+    sliceStart = performance.now();
+  };
+}

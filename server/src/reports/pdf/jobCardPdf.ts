@@ -1,0 +1,47 @@
+import type { Company, JobDetail } from '@jobcard/domain';
+import { MUTED } from './blocks';
+import { charges, timeEntries } from './charges';
+import { descriptionAndNotes, letterhead, particulars } from './opening';
+import { preparePicture, type Picture, type ReadImage } from './pictures';
+import { forms, photos, signOff } from './proof';
+import { CONTENT_WIDTH, Sheet } from './sheet';
+
+export interface PdfSource {
+  job: JobDetail;
+  company: Company;
+  readLogo: ReadImage;
+  readFile: (key: string) => ReturnType<ReadImage>;
+  now: number;
+}
+
+export async function jobCardPdf({ job, company, readLogo, readFile, now }: PdfSource): Promise<Buffer> {
+  const pictureOf = async (key: string | null | undefined, format: 'jpeg' | 'png'): Promise<Picture> =>
+    key ? preparePicture(() => readFile(key), format) : 'awaited';
+  const logo = preparePicture(readLogo, 'png');
+  const signature = pictureOf(job.signature?.imageKey, 'png');
+  const shown = job.photos.map((photo) => ({ ...photo, picture: pictureOf(photo.remoteKey, 'jpeg') }));
+
+  const draw = async (): Promise<Buffer> => {
+    const sheet = new Sheet({
+      Title: `Job card ${job.number}`,
+      Author: company.name,
+      CreationDate: new Date(now),
+    });
+    const pen = { sheet, company };
+    await letterhead(pen, job, await logo);
+    await particulars(pen, job);
+    await descriptionAndNotes(pen, job);
+    await timeEntries(pen, job);
+    await charges(pen, job);
+    await forms(pen, job);
+    await signOff(pen, job, await signature);
+    await photos(pen, shown);
+    return sheet.finish((page, pages) => [
+      { ...MUTED, size: 8, width: CONTENT_WIDTH - 100, text: `Job card ${job.number}. Not a tax invoice.` },
+      { ...MUTED, size: 8, width: 100, align: 'right', text: `Page ${page} of ${pages}` },
+    ]);
+  };
+  // The pictures are prepared while the text is laid out. Awaiting them here too catches an early failure.
+  const [pdf] = await Promise.all([draw(), signature, ...shown.map((photo) => photo.picture)]);
+  return pdf;
+}

@@ -1,0 +1,76 @@
+import { formatLocation, formatMoment, readableInk, STATUS_LABELS, type JobDetail } from '@jobcard/domain';
+import { facts, heading, MUTED, type Pen } from './blocks';
+import type { Picture } from './pictures';
+import { CONTENT_WIDTH, MARGIN } from './sheet';
+
+const LOGO = { width: 110, height: 56 };
+const TITLE_WIDTH = 150;
+const HALF = CONTENT_WIDTH / 2;
+
+export async function letterhead({ sheet, company }: Pen, job: JobDetail, logo: Picture): Promise<void> {
+  const { doc, y: top } = sheet;
+  doc.rect(0, 0, doc.page.width, 10).fill(company.primaryColor);
+
+  const title = { width: TITLE_WIDTH, align: 'right' } as const;
+  const right = { left: MARGIN + CONTENT_WIDTH - TITLE_WIDTH };
+  const colour = readableInk(company.primaryColor);
+  await sheet.row([{ ...title, text: 'Job card', size: 20, bold: true, colour }], right);
+  await sheet.row([{ ...title, text: job.number, size: 12, bold: true }], right);
+  await sheet.row([{ ...title, ...MUTED, text: 'This is not a tax invoice.' }], right);
+  const titleFoot = sheet.y;
+
+  sheet.y = top;
+  if (typeof logo !== 'string') {
+    doc.image(logo, MARGIN, top, { fit: [LOGO.width, LOGO.height], valign: 'bottom' });
+    sheet.y += LOGO.height + 6;
+  }
+  const width = CONTENT_WIDTH - TITLE_WIDTH;
+  await sheet.row([{ text: company.name, size: 14, bold: true, width }]);
+  if (company.vatNumber) await sheet.row([{ ...MUTED, text: `VAT number ${company.vatNumber}`, width }]);
+  sheet.y = Math.max(sheet.y, titleFoot) + 14;
+}
+
+// Keeps the two columns short, however many line breaks an address has.
+const oneLine = (text: string | null): string | null => text && text.replace(/,?\s*[\r\n]\s*/g, ', ');
+
+export async function particulars(pen: Pen, job: JobDetail): Promise<void> {
+  const { sheet } = pen;
+  const { client } = job;
+  const top = sheet.y;
+  await facts(
+    pen,
+    [
+      ['Status', STATUS_LABELS[job.status]],
+      ['Technician', oneLine(job.assigneeName)],
+      ['Scheduled', formatMoment(job.scheduledAt)],
+      ['Started', job.startedAt && formatMoment(job.startedAt)],
+      ['GPS at start', formatLocation(job.startLat, job.startLng)],
+      ['Completed', job.completedAt && formatMoment(job.completedAt)],
+      ['GPS at end', formatLocation(job.completeLat, job.completeLng)],
+    ],
+    { left: MARGIN + HALF + 40, width: HALF - 40 },
+  );
+  const foot = sheet.y;
+  const pageCount = sheet.doc.bufferedPageRange().count;
+  sheet.y = top;
+  await facts(
+    pen,
+    [
+      ['Client', oneLine(client.name)],
+      ['Address', oneLine(client.address)],
+      ['Contact', oneLine(client.contactName)],
+      ['Phone', client.phone],
+      ['E-mail', client.email],
+    ],
+    { left: MARGIN, width: HALF + 20 },
+  );
+  if (sheet.doc.bufferedPageRange().count === pageCount) sheet.y = Math.max(sheet.y, foot);
+}
+
+export async function descriptionAndNotes(pen: Pen, job: JobDetail): Promise<void> {
+  await heading(pen, 'Description');
+  await pen.sheet.paragraph(job.description);
+  if (job.notes.trim() === '') return;
+  await heading(pen, 'Notes');
+  await pen.sheet.paragraph(job.notes);
+}
