@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Page } from '../../components/Page';
+
+export function ReportsPage(): ReactElement {
+  return <Page title="Reports">{null}</Page>;
+}

@@ -1,0 +1,81 @@
+import type {
+  AdjustmentInput,
+  AlertPage,
+  Page,
+  Product,
+  ProductInput,
+  ProductListItem,
+  StockAlert,
+  StockLevel,
+  Store,
+  StoreInput,
+  ThresholdInput,
+} from '@jobcard/domain';
+import { allPages, api, type PageArgs, type WithId } from './api';
+
+export interface ProductFilter extends PageArgs {
+  q?: string;
+  low?: true;
+  inactive?: true;
+}
+
+export const {
+  useProductsQuery,
+  useCreateProductMutation,
+  useUpdateProductMutation,
+  useStoresQuery,
+  useAllStoresQuery,
+  useCreateStoreMutation,
+  useUpdateStoreMutation,
+  useAdjustStockMutation,
+  useSetThresholdMutation,
+  useAlertsQuery,
+  useAcknowledgeAlertMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    products: build.query<Page<ProductListItem>, ProductFilter>({
+      query: (params) => ({ url: '/products', params }),
+      providesTags: ['Product'],
+    }),
+    createProduct: build.mutation<Product, ProductInput>({
+      query: (body) => ({ url: '/products', method: 'POST', body }),
+      invalidatesTags: ['Product'],
+    }),
+    updateProduct: build.mutation<Product, WithId<ProductInput>>({
+      query: ({ id, ...body }) => ({ url: `/products/${id}`, method: 'PATCH', body }),
+      invalidatesTags: ['Product', 'Alert'],
+    }),
+    stores: build.query<Page<Store>, PageArgs>({
+      query: (params) => ({ url: '/stores', params }),
+      providesTags: ['Store'],
+    }),
+    allStores: build.query<Store[], void>({
+      queryFn: (_none, _api, _options, send) => allPages<Store>('/stores', send),
+      providesTags: ['Store'],
+    }),
+    createStore: build.mutation<Store, StoreInput>({
+      query: (body) => ({ url: '/stores', method: 'POST', body }),
+      invalidatesTags: ['Store'],
+    }),
+    updateStore: build.mutation<Store, WithId<StoreInput>>({
+      query: ({ id, ...body }) => ({ url: `/stores/${id}`, method: 'PATCH', body }),
+      invalidatesTags: ['Store'],
+    }),
+    adjustStock: build.mutation<StockLevel, AdjustmentInput>({
+      query: (body) => ({ url: '/stock/adjustments', method: 'POST', body }),
+      invalidatesTags: ['Product', 'Alert'],
+    }),
+    setThreshold: build.mutation<StockLevel, ThresholdInput>({
+      query: (body) => ({ url: '/stock/threshold', method: 'PUT', body }),
+      invalidatesTags: ['Product', 'Alert'],
+    }),
+    alerts: build.query<AlertPage, PageArgs>({
+      query: (params) => ({ url: '/alerts', params }),
+      providesTags: ['Alert'],
+    }),
+    acknowledgeAlert: build.mutation<StockAlert, string>({
+      query: (id) => ({ url: `/alerts/${id}/acknowledge`, method: 'POST' }),
+      invalidatesTags: ['Alert'],
+    }),
+  }),
+});
