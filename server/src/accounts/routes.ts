@@ -1,0 +1,43 @@
+import { loginSchema, setPasswordSchema, signUpSchema, trimmedText, type Me } from '@jobcard/domain';
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+import { LEAN_HEADERS } from '../http/headers';
+import { readBody } from '../http/input';
+import { loadCompany } from './company';
+import { redeemLink } from './links';
+import { endSession, refreshSession } from './sessions';
+import { signIn } from './signIn';
+import { signUp } from './signUp';
+
+const sessionSchema = object({ refreshToken: trimmedText(200).required() });
+
+export async function accountRoutes(app: FastifyInstance): Promise<void> {
+  const { context } = app;
+  const open = { config: { access: 'public' } } as const;
+
+  app.post('/auth/signup', open, async (request) =>
+    signUp(context, readBody(request, signUpSchema), request.ip),
+  );
+
+  app.post('/auth/login', open, async (request) =>
+    signIn(context, readBody(request, loginSchema), request.ip),
+  );
+
+  app.post('/auth/password', open, async (request) => {
+    const { token, password } = readBody(request, setPasswordSchema);
+    return redeemLink(context, token, password);
+  });
+
+  app.post('/auth/refresh', { ...open, ...LEAN_HEADERS }, async (request) =>
+    refreshSession(context, readBody(request, sessionSchema).refreshToken),
+  );
+
+  app.post('/auth/logout', open, async (request, reply) => {
+    await endSession(context.db, readBody(request, sessionSchema).refreshToken);
+    return reply.status(204).send();
+  });
+
+  app.get('/me', { config: { access: 'signed-in' } }, async ({ user }): Promise<Me> => {
+    return { user, company: await loadCompany(context.db, user.companyId, context.now()) };
+  });
+}

@@ -1,0 +1,107 @@
+import { DAY, HOUR, toTimestamp, type LoginReply, type Tokens, type User } from '@jobcard/domain';
+import { userOf } from '../db/schema/accounts';
+import type { Database } from '../db/tables';
+import type { Context } from '../http/context';
+import { errors } from '../http/errors';
+import { loadCompany } from './company';
+import { hashOf, newToken } from './tokens';
+
+const ACCESS_LIFE = HOUR;
+const SESSION_LIFE = 90 * DAY;
+
+type Sessions = Pick<Context, 'db' | 'now' | 'newId'>;
+
+/** Whose token this is. Refuses one that is unknown or has expired, and a deactivated user's. */
+export async function holderOf(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  table: 'accessTokens' | 'sessions',
+  token: string,
+): Promise<User> {
+  const row = await db
+    .selectFrom(db.dynamic.table(table).as('token'))
+    .innerJoin('users', 'users.id', 'token.userId')
+    .select(['id', 'companyId', 'email', 'fullName', 'role', 'active'])
+    .where('tokenHash', '=', hashOf(token))
+    .where('expiresAt', '>', toTimestamp(now()))
+    .executeTakeFirst();
+  if (!row) throw errors.signedOut();
+  if (!row.active) throw errors.deactivated();
+  return userOf(row);
+}
+
+async function grantAccess(
+  { db, now, newId }: Sessions,
+  userId: string,
+  refreshToken: string,
+): Promise<Tokens> {
+  for (const table of ['accessTokens', 'sessions'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('userId', '=', userId)
+      .where('expiresAt', '<=', toTimestamp(now()))
+      .execute();
+  }
+  const accessToken = newToken(newId);
+  await db
+    .insertInto('accessTokens')
+    .values({
+      tokenHash: hashOf(accessToken),
+      userId,
+      sessionHash: hashOf(refreshToken),
+      expiresAt: toTimestamp(now() + ACCESS_LIFE),
+    })
+    .execute();
+  return { accessToken, refreshToken };
+}
+
+/** Call it inside a transaction. */
+export async function startSession(context: Sessions, user: User): Promise<LoginReply> {
+  const { db, now, newId } = context;
+  const refreshToken = newToken(newId);
+  await db
+    .insertInto('sessions')
+    .values({
+      tokenHash: hashOf(refreshToken),
+      userId: user.id,
+      expiresAt: toTimestamp(now() + SESSION_LIFE),
+    })
+    .execute();
+  const tokens = await grantAccess(context, user.id, refreshToken);
+  return { ...tokens, user, company: await loadCompany(db, user.companyId, now()) };
+}
+
+/** The refresh token stays the same, so neither a lost reply nor a restored backup signs a phone out. */
+export async function refreshSession(context: Sessions, refreshToken: string): Promise<Tokens> {
+  const user = await holderOf(context, 'sessions', refreshToken);
+  return context.db.transaction().execute(async (db) => {
+    const { numUpdatedRows } = await db
+      .updateTable('sessions')
+      .set({ expiresAt: toTimestamp(context.now() + SESSION_LIFE) })
+      .where('tokenHash', '=', hashOf(refreshToken))
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) throw errors.signedOut();
+    return grantAccess({ ...context, db }, user.id, refreshToken);
+  });
+}
+
+export async function endSession(database: Database, refreshToken: string): Promise<void> {
+  const sessionHash = hashOf(refreshToken);
+  await database.transaction().execute(async (db) => {
+    const session = await db
+      .deleteFrom('sessions')
+      .where('tokenHash', '=', sessionHash)
+      .returning('userId')
+      .executeTakeFirst();
+    if (!session) return;
+    await db
+      .deleteFrom('accessTokens')
+      .where('userId', '=', session.userId)
+      .where('sessionHash', '=', sessionHash)
+      .execute();
+  });
+}
+
+export async function endAllSessions(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await db.deleteFrom('accessTokens').where('userId', '=', userId).execute();
+}

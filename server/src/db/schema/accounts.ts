@@ -1,0 +1,74 @@
+import type { Role, Timestamp, User } from '@jobcard/domain';
+import { required, type Bit, type SchemaKit } from './parts';
+
+export interface UserRow {
+  companyId: string;
+  id: string;
+  /** Lower case, and unique on the server. */
+  email: string;
+  fullName: string;
+  role: Role;
+  active: Bit;
+  /** Null until the invitation is used. */
+  passwordHash: string | null;
+  lastSyncAt: Timestamp | null;
+  createdAt: Timestamp;
+}
+
+interface TokenRow {
+  tokenHash: string;
+  userId: string;
+  expiresAt: Timestamp;
+}
+
+export interface AccountTables {
+  users: UserRow;
+  /** One for each sign-in, named by its refresh token. */
+  sessions: TokenRow;
+  accessTokens: TokenRow & { sessionHash: string };
+  /** Invitations and password resets. */
+  linkTokens: TokenRow;
+  /** Sign-ups and failed sign-ins, counted here so that every process sees them. */
+  attempts: { subject: string; count: number; resetsAt: Timestamp };
+}
+
+export const userOf = ({
+  id,
+  companyId,
+  email,
+  fullName,
+  role,
+  active,
+}: Pick<UserRow, keyof User>): User => ({ id, companyId, email, fullName, role, active: active === 1 });
+
+export async function createAccountTables({ db, text, companyTable, index }: SchemaKit): Promise<void> {
+  await companyTable('users')
+    .addColumn('id', text, (column) => column.notNull().primaryKey())
+    .addColumn('email', text, (column) => column.notNull().unique())
+    .addColumn('fullName', text, required)
+    .addColumn('role', text, required)
+    .addColumn('active', 'integer', required)
+    .addColumn('passwordHash', text)
+    .addColumn('lastSyncAt', text)
+    .addColumn('createdAt', text, required)
+    .execute();
+  await index('users', 'usersByName', ['companyId', 'fullName', 'id']);
+
+  for (const name of ['sessions', 'accessTokens', 'linkTokens']) {
+    const table = db.schema
+      .createTable(name)
+      .addColumn('tokenHash', text, (column) => column.notNull().primaryKey())
+      .addColumn('userId', text, (column) => column.notNull().references('users.id'))
+      .addColumn('expiresAt', text, required);
+    await (name === 'accessTokens' ? table.addColumn('sessionHash', text, required) : table).execute();
+    await index(name, `${name}ByUser`, ['userId']);
+  }
+
+  await db.schema
+    .createTable('attempts')
+    .addColumn('subject', text, (column) => column.notNull().primaryKey())
+    .addColumn('count', 'integer', required)
+    .addColumn('resetsAt', text, required)
+    .execute();
+  await index('attempts', 'attemptsByReset', ['resetsAt']);
+}

@@ -1,0 +1,141 @@
+import {
+  DAY,
+  isFinished,
+  isOpen,
+  type HistoryKind,
+  type JobCard,
+  type JobStatus,
+  type ReviewFlag,
+  type Timestamp,
+} from '@jobcard/domain';
+import { foldForSearch } from '../search';
+import { required, type Bit, type ClockReading, type JsonText, type SchemaKit } from './parts';
+
+export interface JobRow {
+  companyId: string;
+  id: string;
+  /** The digits of the job's number. */
+  sequence: number;
+  /** This and `updatedAt` overrule the card's own, so that invoicing need not rewrite cards. */
+  status: JobStatus;
+  updatedAt: Timestamp;
+  clientId: string;
+  assigneeId: string;
+  scheduledAt: Timestamp;
+  completedAt: Timestamp | null;
+  needsReview: Bit;
+  reviewVersion: number;
+  /** The moment, in milliseconds, at which the assignee's phone stops showing the job. */
+  onPhoneUntil: number;
+  changedAt: ClockReading;
+  /** The number and the description. */
+  searchText: string;
+  description: string;
+  card: JsonText;
+}
+
+/** Orders a job's records: by the write that made them, then within it. */
+export interface JobRecordKey {
+  companyId: string;
+  jobId: string;
+  changedAt: ClockReading;
+  position: number;
+}
+
+export interface JobTables {
+  jobs: JobRow;
+  /** Whoever a job was taken from. Their late work is held, not rejected. */
+  pastAssignees: { companyId: string; jobId: string; userId: string; changedAt: ClockReading };
+  heldOps: JobRecordKey & { userId: string; at: Timestamp; op: JsonText };
+  reviewFlags: JobRecordKey & ReviewFlag;
+  history: JobRecordKey & { userId: string; at: Timestamp; kind: HistoryKind; event: JsonText };
+}
+
+export const cardOf = ({
+  card,
+  status,
+  updatedAt,
+}: Pick<JobRow, 'card' | 'status' | 'updatedAt'>): JobCard => ({
+  ...(JSON.parse(card) as JobCard),
+  status,
+  updatedAt,
+});
+
+/** The columns that follow from a card. */
+export const cardColumns = (
+  card: JobCard,
+): Omit<
+  JobRow,
+  'companyId' | 'id' | 'sequence' | 'needsReview' | 'reviewVersion' | 'onPhoneUntil' | 'changedAt'
+> => ({
+  status: card.status,
+  updatedAt: card.updatedAt,
+  clientId: card.clientId,
+  assigneeId: card.assigneeId,
+  scheduledAt: card.scheduledAt,
+  completedAt: card.completedAt,
+  searchText: foldForSearch(card.number, card.description),
+  description: card.description,
+  card: JSON.stringify(card),
+});
+
+/** `onPhoneUntil` for a job that reaches this status now. */
+export function phoneWindowEnd(status: JobStatus, now: number): number {
+  if (isOpen(status)) return Number.MAX_SAFE_INTEGER;
+  return isFinished(status) ? now + 7 * DAY : 0;
+}
+
+export async function createJobTables({ text, companyTable, index }: SchemaKit): Promise<void> {
+  // The card comes last, since SQLite reads a long row only as far as the columns asked for.
+  await companyTable('jobs')
+    .addColumn('id', text, required)
+    .addColumn('sequence', 'integer', required)
+    .addColumn('status', text, required)
+    .addColumn('updatedAt', text, required)
+    .addColumn('clientId', text, required)
+    .addColumn('assigneeId', text, required)
+    .addColumn('scheduledAt', text, required)
+    .addColumn('completedAt', text)
+    .addColumn('needsReview', 'integer', required)
+    .addColumn('reviewVersion', 'integer', required)
+    .addColumn('onPhoneUntil', 'bigint', required)
+    .addColumn('changedAt', 'bigint', required)
+    .addColumn('searchText', text, required)
+    .addColumn('description', text, required)
+    .addColumn('card', text, required)
+    .addPrimaryKeyConstraint('jobsKey', ['companyId', 'id'])
+    .addUniqueConstraint('jobsBySequence', ['companyId', 'sequence'])
+    .execute();
+  await index('jobs', 'jobsOnPhone', ['companyId', 'assigneeId', 'onPhoneUntil']);
+  await index('jobs', 'jobsByChange', ['companyId', 'assigneeId', 'changedAt']);
+
+  await companyTable('pastAssignees')
+    .addColumn('userId', text, required)
+    .addColumn('jobId', text, required)
+    .addColumn('changedAt', 'bigint', required)
+    .addPrimaryKeyConstraint('pastAssigneesKey', ['companyId', 'userId', 'jobId'])
+    .execute();
+
+  const jobRecordTable: SchemaKit['companyTable'] = (name) =>
+    companyTable(name)
+      .addColumn('jobId', text, required)
+      .addColumn('changedAt', 'bigint', required)
+      .addColumn('position', 'integer', required)
+      .addPrimaryKeyConstraint(`${name}Key`, ['companyId', 'jobId', 'changedAt', 'position']);
+
+  await jobRecordTable('heldOps')
+    .addColumn('userId', text, required)
+    .addColumn('at', text, required)
+    .addColumn('op', text, required)
+    .execute();
+  await jobRecordTable('reviewFlags')
+    .addColumn('kind', text, required)
+    .addColumn('message', text, required)
+    .execute();
+  await jobRecordTable('history')
+    .addColumn('userId', text, required)
+    .addColumn('at', text, required)
+    .addColumn('kind', text, required)
+    .addColumn('event', text, required)
+    .execute();
+}

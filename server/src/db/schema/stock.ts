@@ -1,0 +1,76 @@
+import { fromThousandths, type MovementReason, type StockLevel, type Timestamp } from '@jobcard/domain';
+import { required, type Bit, type ClockReading, type SchemaKit } from './parts';
+
+interface Place {
+  companyId: string;
+  storeId: string;
+  productId: string;
+}
+
+export interface StockLevelRow extends Place {
+  quantityThousandths: number;
+  lowThresholdThousandths: number | null;
+  alertOpen: Bit;
+  changedAt: ClockReading;
+}
+
+export interface StockTables {
+  stockLevels: StockLevelRow;
+  stockMovements: Place & {
+    id: string;
+    deltaThousandths: number;
+    reason: MovementReason;
+    jobId: string | null;
+    userId: string;
+    at: Timestamp;
+  };
+  stockAlerts: Place & {
+    id: string;
+    openedAt: Timestamp;
+    acknowledgedAt: Timestamp | null;
+    closedAt: Timestamp | null;
+  };
+}
+
+export const levelOf = (row: StockLevelRow): StockLevel => ({
+  storeId: row.storeId,
+  productId: row.productId,
+  quantity: fromThousandths(row.quantityThousandths),
+  lowThreshold: row.lowThresholdThousandths === null ? null : fromThousandths(row.lowThresholdThousandths),
+  alertOpen: row.alertOpen === 1,
+});
+
+export async function createStockTables({ text, companyTable, compact, index }: SchemaKit): Promise<void> {
+  const placeTable: SchemaKit['companyTable'] = (name) =>
+    companyTable(name).addColumn('productId', text, required).addColumn('storeId', text, required);
+
+  await placeTable('stockLevels')
+    .addColumn('quantityThousandths', 'bigint', required)
+    .addColumn('lowThresholdThousandths', 'bigint')
+    .addColumn('alertOpen', 'integer', required)
+    .addColumn('changedAt', 'bigint', required)
+    .addPrimaryKeyConstraint('stockLevelsKey', ['companyId', 'productId', 'storeId'])
+    .modifyEnd(compact)
+    .execute();
+  await index('stockLevels', 'stockLevelsByChange', ['companyId', 'changedAt', 'productId', 'storeId']);
+
+  await placeTable('stockMovements')
+    .addColumn('id', text, required)
+    .addColumn('deltaThousandths', 'bigint', required)
+    .addColumn('reason', text, required)
+    .addColumn('jobId', text)
+    .addColumn('userId', text, required)
+    .addColumn('at', text, required)
+    .addPrimaryKeyConstraint('stockMovementsKey', ['companyId', 'id'])
+    .execute();
+
+  await placeTable('stockAlerts')
+    .addColumn('id', text, required)
+    .addColumn('openedAt', text, required)
+    .addColumn('acknowledgedAt', text)
+    .addColumn('closedAt', text)
+    .addPrimaryKeyConstraint('stockAlertsKey', ['companyId', 'id'])
+    .execute();
+  await index('stockAlerts', 'stockAlertsByAge', ['companyId', 'closedAt', 'openedAt', 'id']);
+  await index('stockAlerts', 'stockAlertsByPlace', ['companyId', 'productId', 'storeId']);
+}

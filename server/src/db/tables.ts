@@ -1,0 +1,25 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from './schema/accounts';
+import type { CatalogueTables } from './schema/catalogue';
+import type { ClientTables } from './schema/clients';
+import type { CompanyTables } from './schema/companies';
+import type { FormTables } from './schema/forms';
+import type { JobTables } from './schema/jobs';
+import type { ReportTables } from './schema/reports';
+import type { StockTables } from './schema/stock';
+import type { SyncTables } from './schema/sync';
+
+export interface Tables
+  extends
+    CompanyTables,
+    AccountTables,
+    ClientTables,
+    CatalogueTables,
+    StockTables,
+    FormTables,
+    JobTables,
+    SyncTables,
+    ReportTables {}
+
+/** The database, or a transaction on it. */
+export type Database = Kysely<Tables>;
