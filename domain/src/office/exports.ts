@@ -1,10 +1,12 @@
-import { boolean, object, string, type InferType, type NumberSchema, type ObjectSchema } from 'yup';
+import { boolean, object, string, type InferType, type NumberSchema, type Schema } from 'yup';
 import type { CalendarDate, Timestamp } from '../records';
 import { calendarDateText, checkedNumber, parsedText, trimmedText, uuidText } from '../schemaParts';
 import { refused, understood, type Parsed } from '../text/parsed';
 
 export const EXPORT_FORMATS = ['xero', 'quickbooks', 'pastel', 'generic'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export const JOBS_PER_EXPORT = 20_000;
 
 export const EXPORT_FORMAT_LABELS: Record<ExportFormat, string> = {
   xero: 'Xero',
@@ -56,7 +58,7 @@ const dueDays = wholeNumber(0, 365, 'Enter a number of days from 0 to 365.');
 const taxCode = code(50, 'Enter the tax code.');
 
 /** The settings that each package's layout has a place for. */
-export const PACKAGE_SETTINGS_SCHEMAS: Record<ExportFormat, ObjectSchema<Partial<PackageSettings>>> = {
+export const PACKAGE_SETTINGS_SCHEMAS: Record<ExportFormat, Schema<Partial<PackageSettings>>> = {
   xero: object({ salesAccount: code(10, 'Enter the sales account.'), taxCode, dueDays }),
   quickbooks: object({ taxCode, dueDays }),
   pastel: object({
@@ -68,10 +70,7 @@ export const PACKAGE_SETTINGS_SCHEMAS: Record<ExportFormat, ObjectSchema<Partial
     yearEndMonth: wholeNumber(1, 12, 'Choose a month from 1 to 12.'),
   }),
   generic: object({}),
-} as Record<ExportFormat, ObjectSchema<object>> as Record<
-  ExportFormat,
-  ObjectSchema<Partial<PackageSettings>>
->;
+};
 
 /** Why Pastel cannot take a client's account code. One that was cut short could bill another customer. */
 export function pastelCodeProblem(accountCode: string | null): string | undefined {
@@ -81,6 +80,13 @@ export function pastelCodeProblem(accountCode: string | null): string | undefine
     ? undefined
     : 'Use plain letters and digits, as the code has in Pastel.';
 }
+
+export const pastelCodeSchema = object({
+  accountCode: trimmedText(Infinity).test((typed, { createError }) => {
+    const message = pastelCodeProblem(typed ?? null);
+    return !message || createError({ message });
+  }),
+});
 
 export const exportFormatText = string()
   .required('Choose a format.')
@@ -115,12 +121,18 @@ export interface ExportJob {
 }
 
 /** `too_long` is a job with more lines than the package takes in one file. */
-export type LeftOutReason = 'invoiced' | 'needs_review' | 'too_long';
+export const LEFT_OUT_REASONS = ['needs_review', 'too_long', 'invoiced'] as const;
+export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
 
 /** A count, and as many of the jobs as a page has use for. */
-export interface JobSample<T extends ExportJob = ExportJob> {
+export interface JobSample {
   count: number;
-  first: T[];
+  first: ExportJob[];
+}
+
+export interface IncludedJob extends ExportJob {
+  lineCount: number;
+  totalCents: number;
 }
 
 export interface UncodedClient {
@@ -130,7 +142,7 @@ export interface UncodedClient {
 }
 
 export interface ExportPreview {
-  included: JobSample<ExportJob & { lineCount: number; totalCents: number }>;
+  included: IncludedJob[];
   totalCents: number;
   leftOut: Record<LeftOutReason, JobSample>;
   /** Completed before the range and not yet invoiced, oldest first. */

@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 import { Page } from '../../components/Page';
+import { ExportSection } from './ExportSection';
+import { PastExports } from './PastExports';
+import { PdfSection } from './PdfSection';
 
 export function ReportsPage(): ReactElement {
-  return <Page title="Reports">{null}</Page>;
+  return (
+    <Page title="Reports" lead="A PDF job card for your client, and CSV files for your accounting package.">
+      <PdfSection />
+      <ExportSection />
+      <PastExports />
+    </Page>
+  );
 }
