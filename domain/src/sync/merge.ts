@@ -102,7 +102,9 @@ function mergePhoto(card: JobCard, { entityId: id, payload }: Upsert<'photo'>, m
   if (!photo) {
     const { jobId, takenAt } = payload;
     const added = { id, jobId, takenAt, caption: incoming.value, updatedAt: incoming.at, remoteKey: null };
-    return edited(card, { photos: [...card.photos, added] }, merging);
+    // A new caption replaces a photo's waiting op, so the order of arrival is not the order of taking.
+    const photos = [...card.photos, added].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
+    return edited(card, { photos }, merging);
   }
   if (payload.caption === undefined) return card;
   const caption = lastWrite(

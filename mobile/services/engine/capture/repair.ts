@@ -1,0 +1,48 @@
+import type { JobView, OutboxItem } from '../../../types/phone';
+import { Refusal } from '../refusal';
+import { entryId, keeping, withOutcomes, withoutCompletion } from '../storage/entries';
+import type { Workspace } from '../workspace';
+import type { Plan } from './recorder';
+import { removal } from './rows';
+
+const failedItem = (job: JobView, itemId: string): OutboxItem | undefined =>
+  job.outbox.find(({ id, lastError }) => id === itemId && lastError !== null);
+
+export function retry(job: JobView, itemId: string): Plan | undefined {
+  // A stalled item is tried by every sync, and keeps its mark so that a discard still voids it.
+  if (failedItem(job, itemId)?.state !== 'failed') return undefined;
+  return {
+    revise: (outbox) => withOutcomes(outbox, (entry) => (entryId(entry) === itemId ? {} : undefined)),
+  };
+}
+
+export function discard({ cache }: Workspace, job: JobView, itemId: string): Plan | undefined {
+  const item = failedItem(job, itemId);
+  if (!item) return undefined;
+  if (item.kind === 'file')
+    return { revise: (outbox) => keeping(outbox, (entry) => entryId(entry) !== itemId) };
+
+  // The server gave no verdict on a stalled row and may have it, so it is voided, not just forgotten.
+  const { op } = item;
+  const voided = item.state === 'stalled' && op.op === 'upsert' ? removal(job, op.entityId) : undefined;
+  // A photo or signature takes its file with it, unless only a new caption had failed.
+  const onServer = cache.jobs.get(job.id)?.card.photos.some(({ id }) => id === op.entityId);
+  const dropped = onServer || op.op === 'delete' ? [itemId] : [itemId, op.entityId];
+  return {
+    changes: voided?.changes,
+    revise: (outbox) => {
+      const rest = keeping(voided?.revise?.(outbox) ?? outbox, (entry) => !dropped.includes(entryId(entry)));
+      return withoutCompletion(rest, cache.cursor.epoch);
+    },
+  };
+}
+
+export function setAsideDamaged({ outbox, damagedShelf, ports }: Workspace, jobId: string): Promise<void> {
+  return outbox.turns.take(async () => {
+    await outbox.reread();
+    if (outbox.unreadable.get(jobId) !== 'damaged') return;
+    await outbox.setAside(jobId, damagedShelf, `${jobId}/${ports.newId()}`).catch(() => {
+      throw new Refusal('The damaged changes could not be set aside. Free some space and try again.');
+    });
+  });
+}

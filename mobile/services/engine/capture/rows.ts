@@ -1,0 +1,66 @@
+import { LIMITS, quantityProblem, type Change, type JobCard, type RowEntity } from '@jobcard/domain';
+import type { PhotoInput, ProductInput } from '../../../types/capture';
+import type { JobView } from '../../../types/phone';
+import { Refusal } from '../refusal';
+import { keeping } from '../storage/entries';
+import type { Workspace } from '../workspace';
+import type { Plan } from './recorder';
+
+function entityOf(card: JobCard, rowId: string): RowEntity | undefined {
+  const has = (rows: { id: string }[]): boolean => rows.some(({ id }) => id === rowId);
+  if (has(card.timeEntries)) return 'timeEntry';
+  if (has(card.jobProducts)) return 'jobProduct';
+  return has(card.photos) ? 'photo' : undefined;
+}
+
+export const wasAdded = (card: JobCard, rowId: string): boolean =>
+  entityOf(card, rowId) !== undefined || card.voidedIds.includes(rowId);
+
+/** Voids a row. Its own failed ops leave the outbox, and a photo that has not gone yet never goes. */
+export function removal({ id: jobId, card }: JobView, rowId: string): Plan | undefined {
+  const entity = entityOf(card, rowId);
+  if (!entity) return undefined;
+  return {
+    changes: [{ entity, entityId: rowId, op: 'delete', payload: { jobId } }],
+    revise: (outbox) =>
+      keeping(outbox, (entry) =>
+        'op' in entry ? !(entry.failure && entry.op.entityId === rowId) : entry.id !== rowId,
+      ),
+  };
+}
+
+/** A new row, after the void of the one that it corrects. */
+export function addition(job: JobView, change: Change, replaces: string | undefined): Plan {
+  const voided = replaces === undefined ? undefined : removal(job, replaces);
+  return { ...voided, changes: [...(voided?.changes ?? []), change] };
+}
+
+export function productLine({ cache }: Workspace, job: JobView, input: ProductInput): Plan | undefined {
+  const { id, productId, storeId, quantity, replaces } = input;
+  if (wasAdded(job.card, id)) return undefined;
+  const problem = quantityProblem(quantity);
+  if (problem) throw new Refusal(problem, 'quantity');
+  if (!cache.stores.get(storeId)) throw new Refusal('Choose a store.', 'storeId');
+  const corrected = job.card.jobProducts.find((line) => line.id === replaces && line.productId === productId);
+  const unitPriceCents = (corrected ?? cache.products.get(productId))?.unitPriceCents;
+  if (unitPriceCents === undefined) throw new Refusal('Choose a product.', 'productId');
+  const payload = { jobId: job.id, productId, storeId, quantity, unitPriceCents };
+  return addition(job, { entity: 'jobProduct', entityId: id, op: 'upsert', payload }, replaces);
+}
+
+export function photo(
+  { clock }: Workspace,
+  job: JobView,
+  { id, sourceUri, caption }: PhotoInput,
+): Plan | undefined {
+  if (wasAdded(job.card, id)) return undefined;
+  if (job.card.photos.length >= LIMITS.photosPerJobOnPhone) {
+    throw new Refusal(`A job can have at most ${LIMITS.photosPerJobOnPhone} photos. Remove one first.`);
+  }
+  const takenAt = clock.stamp();
+  const payload = { jobId: job.id, takenAt, updatedAt: takenAt, caption: caption || undefined };
+  return {
+    changes: [{ entity: 'photo', entityId: id, op: 'upsert', payload }],
+    file: { id, kind: 'photo', sourceUri, summary: 'Photo image' },
+  };
+}

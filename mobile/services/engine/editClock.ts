@@ -1,0 +1,54 @@
+import { toTimestamp, type Timestamp } from '@jobcard/domain';
+import type { Clock } from './ports';
+import type { Entry } from './storage/entries';
+
+/** The last reading of the server's clock. */
+export interface ClockMark {
+  serverTime: Timestamp;
+  /** What to add to the phone's time. */
+  offset: number;
+  /** The last entry saved before it. */
+  seq: number;
+}
+
+/** The phone's time, corrected by the server's. Between syncs it only moves forward. */
+export class EditClock {
+  private offset = 0;
+  private latest = { time: 0, elapsed: 0 };
+
+  constructor(private readonly clock: Clock) {}
+
+  /** The entries saved since the mark are the record of how far the time had got before this launch. */
+  resume(mark: ClockMark | null, entries: Entry[]): void {
+    this.offset = mark?.offset ?? 0;
+    const reached = entries.reduce(
+      (latest, { seq, savedAt }) => (seq > (mark?.seq ?? 0) && savedAt > latest ? savedAt : latest),
+      mark?.serverTime ?? toTimestamp(0),
+    );
+    this.latest = { time: Date.parse(reached) + 1, elapsed: this.clock.elapsed() };
+  }
+
+  now(): number {
+    const elapsed = this.clock.elapsed();
+    const reading = this.clock.now() + this.offset;
+    const atLeast = this.latest.time + Math.floor(elapsed - this.latest.elapsed);
+    // The phone's clock was set back. Carrying on from where it was keeps a running timer true.
+    if (reading < atLeast) this.offset += atLeast - reading;
+    this.latest = { time: Math.max(reading, atLeast), elapsed };
+    return this.latest.time;
+  }
+
+  /** An edit's time. It is never before the value that it replaces on screen, so that it wins over that. */
+  stamp(replaces?: Timestamp | null): Timestamp {
+    const now = toTimestamp(this.now());
+    return replaces && replaces > now ? replaces : now;
+  }
+
+  /** Forgets whatever the phone's clock has said, however wild. */
+  setBy(serverTime: Timestamp, seq: number): ClockMark {
+    const time = Date.parse(serverTime);
+    this.offset = time - this.clock.now();
+    this.latest = { time, elapsed: this.clock.elapsed() };
+    return { serverTime, offset: this.offset, seq };
+  }
+}

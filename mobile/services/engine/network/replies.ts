@@ -1,0 +1,72 @@
+import {
+  isTimestamp,
+  OP_STATUSES,
+  type ApiError,
+  type LoginReply,
+  type OutboxOp,
+  type PullReply,
+  type PushReply,
+  type Tokens,
+  type UploadReply,
+} from '@jobcard/domain';
+import type { AxiosResponse } from 'axios';
+import { strangeAnswer, SyncFailure } from './failure';
+
+// A top-up page or a cut connection can answer anything with any status, so a reply counts only by its shape.
+
+const fieldsOf = (value: unknown): Record<string, unknown> =>
+  typeof value === 'object' && value !== null ? (value as Record<string, unknown>) : {};
+
+const hasText = (value: unknown, ...names: string[]): boolean =>
+  names.every((name) => typeof fieldsOf(value)[name] === 'string');
+
+const isListOf = (value: unknown, isItem: (item: unknown) => boolean): boolean =>
+  Array.isArray(value) && value.every(isItem);
+
+export function errorIn(body: unknown): ApiError | undefined {
+  const { error } = fieldsOf(body);
+  return hasText(error, 'code', 'message') ? (error as ApiError) : undefined;
+}
+
+export const isTokens = (body: unknown): body is Tokens => hasText(body, 'accessToken', 'refreshToken');
+
+export const isLoginReply = (body: unknown): body is LoginReply =>
+  isTokens(body) && hasText(fieldsOf(body).user, 'id') && hasText(fieldsOf(body).company, 'id');
+
+export const isUploadReply = (body: unknown): body is UploadReply => hasText(body, 'remoteKey');
+
+export const answersEvery =
+  (ops: OutboxOp[]) =>
+  (body: unknown): body is PushReply => {
+    const { results } = fieldsOf(body);
+    if (!Array.isArray(results)) return false;
+    const statuses = new Map(results.map(fieldsOf).map(({ id, status }) => [id, status]));
+    return ops.every(({ id }) => OP_STATUSES.some((status) => status === statuses.get(id)));
+  };
+
+export function isPullReply(body: unknown): body is PullReply {
+  const page = fieldsOf(body);
+  return (
+    hasText(page, 'since', 'epoch') &&
+    isTimestamp(String(page.serverTime)) &&
+    typeof page.more === 'boolean' &&
+    hasText(page.company, 'id') &&
+    isListOf(page.removedJobIds, (id) => typeof id === 'string') &&
+    isListOf(page.stockLevels, (level) => hasText(level, 'storeId', 'productId')) &&
+    [page.jobs, page.clients, page.products, page.stores, page.templates].every((rows) =>
+      isListOf(rows, (row) => hasText(row, 'id')),
+    )
+  );
+}
+
+/** The body, if it is the success that was asked for. Otherwise throws a `SyncFailure`. */
+export function bodyOf<T>(
+  { status, data }: AxiosResponse<unknown>,
+  isExpected: (body: unknown) => body is T,
+): T {
+  if (status >= 200 && status < 300 && isExpected(data)) return data;
+  const error = status >= 400 ? errorIn(data) : undefined;
+  if (error) throw new SyncFailure('server', error.message, { status, error });
+  if (status >= 500) throw new SyncFailure('server', 'The server is not working just now.', { status });
+  throw strangeAnswer(status);
+}

@@ -1,0 +1,214 @@
+import { statusAt, type Tokens } from '@jobcard/domain';
+import type { Capture, Drafts } from '../../types/capture';
+import type {
+  CatalogueView,
+  JobView,
+  PhoneView,
+  SessionView,
+  SignedOutReason,
+  SyncView,
+} from '../../types/phone';
+import { createCapture } from './capture/capture';
+import { createLocalBilling, type LocalBilling } from './localBilling';
+import { createHttp } from './network/http';
+import { normaliseServerUrl, requestSession } from './network/signIn';
+import type { Ports } from './ports';
+import { Refusal } from './refusal';
+import { Session } from './session';
+import { AccountStore, type StoredAccount } from './storage/accountStore';
+import { succeeds, Turns } from './turns';
+import { Memo } from './views/memo';
+import { Workspace } from './workspace';
+
+const NOBODYS: { jobs: JobView[]; catalogue: CatalogueView; sync: SyncView } = {
+  jobs: [],
+  catalogue: { loaded: false, products: new Map(), stores: [], onHand: new Map(), templates: [] },
+  sync: {
+    running: false,
+    progress: null,
+    problem: null,
+    waiting: 0,
+    failed: 0,
+    lastSyncAt: null,
+    cacheDamaged: false,
+  },
+};
+
+const signedOut = (reason: SignedOutReason, stored?: StoredAccount, workspace?: Workspace): SessionView => ({
+  phase: 'signed_out',
+  reason,
+  last: stored?.account ?? null,
+  keptChanges: workspace?.views.listing().waiting ?? 0,
+});
+
+/** The engine as the app sees it: who is signed in, what to show, and what can be done. */
+export class Phone {
+  readonly capture: Capture = createCapture(
+    () => this.signedIn().recorder,
+    () => statusAt(this.signedIn().stored.account.company, this.now()),
+  );
+  readonly drafts: Drafts = {
+    get: (key) => this.session?.workspace.drafts.get(key),
+    set: async (key, value) => this.signedIn().workspace.drafts.set(key, value),
+  };
+  readonly billing: LocalBilling = createLocalBilling({
+    subscription: () => this.signedIn().stored.account.company,
+    keep: async (subscription) =>
+      this.signedIn().keepCompany({ ...this.signedIn().stored.account.company, ...subscription }),
+    now: () => this.now(),
+    sync: () => this.syncNow(),
+  });
+
+  private readonly accounts: AccountStore;
+  private readonly listeners = new Set<() => void>();
+  /** Opening, signing in and signing out never overlap. */
+  private readonly transitions = new Turns();
+  private readonly closed = new AbortController();
+  private readonly memo = { view: new Memo<PhoneView>(), session: new Memo<SessionView>() };
+  private session: Session | undefined;
+  private withoutSession: SessionView = { phase: 'opening' };
+
+  constructor(private readonly ports: Ports) {
+    this.accounts = new AccountStore(ports);
+  }
+
+  readonly view = (): PhoneView => {
+    const { session, memo } = this;
+    if (!session)
+      return memo.view.get([this.withoutSession], () => ({ session: this.withoutSession, ...NOBODYS }));
+    const { account } = session.stored;
+    const view = {
+      session: memo.session.get([account], () => ({ phase: 'signed_in', account })),
+      jobs: session.workspace.views.listing().jobs,
+      catalogue: session.workspace.views.catalogue(),
+      sync: session.view(),
+    };
+    return memo.view.get(Object.values(view), () => view);
+  };
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Reads storage and starts syncing. It does nothing more once it has succeeded. */
+  open(): Promise<void> {
+    return this.transitions.take(async () => {
+      if (this.session || this.withoutSession.phase === 'signed_out') return;
+      if (!(await succeeds(this.resume()))) this.show({ phase: 'unreadable' });
+    });
+  }
+
+  async signIn(typed: { serverUrl: string; email: string; password: string }): Promise<void> {
+    const serverUrl = normaliseServerUrl(typed.serverUrl);
+    const { user, company, ...tokens } = await requestSession(
+      createHttp(serverUrl, this.ports, this.closed.signal),
+      typed,
+    );
+    await this.transitions.take(async () => {
+      await this.end('signed_out');
+      const stored = {
+        account: { serverUrl, user, company, logoUri: null },
+        logoFrom: null,
+        signedOut: null,
+      };
+      if (!(await succeeds(this.admit(stored, tokens)))) {
+        throw new Refusal("The phone's storage cannot be used just now. Nothing was changed; try again.");
+      }
+    });
+  }
+
+  signOut(): Promise<void> {
+    return this.transitions.take(async () => {
+      const account = this.session?.stored.account;
+      if (!account) return;
+      const tokens = await this.accounts.readTokens(account).catch(() => null);
+      await this.end('signed_out');
+      const http = createHttp(account.serverUrl, this.ports, this.closed.signal);
+      if (tokens) void succeeds(http.post('/auth/logout', { refreshToken: tokens.refreshToken }));
+    });
+  }
+
+  /** Resolves when the attempt has ended, however it went. */
+  async syncNow(): Promise<void> {
+    await this.session?.scheduler.now();
+    await this.transitions.take(() => undefined);
+  }
+
+  /** The corrected time. */
+  now(): number {
+    return this.session?.workspace.clock.now() ?? this.ports.clock.now();
+  }
+
+  close(): Promise<void> {
+    this.closed.abort();
+    return this.transitions.take(() => this.session?.close());
+  }
+
+  private signedIn(): Session {
+    if (!this.session) throw new Refusal('Sign in first.');
+    return this.session;
+  }
+
+  private async resume(): Promise<void> {
+    const keys = await this.ports.storage.getAllKeys();
+    const reading = await this.accounts.read(keys);
+    if (reading.unreadable === 'for_now') return this.show({ phase: 'unreadable' });
+    // Signing in again finds the user's work, which is filed under their id.
+    if (reading.unreadable || !reading.value)
+      return this.show(signedOut(reading.unreadable ? 'session_ended' : 'signed_out'));
+    const stored = reading.value;
+    const workspace = await this.loadWorkspace(stored, keys);
+    // A locked phone cannot say whether it has tokens, and capture goes on meanwhile.
+    const hasTokens = await this.accounts.readTokens(stored.account).then(Boolean, () => true);
+    if (stored.signedOut === null && hasTokens) this.begin(workspace, stored, keys);
+    else this.show(signedOut(stored.signedOut ?? 'session_ended', stored, workspace));
+  }
+
+  private async admit(stored: StoredAccount, tokens: Tokens): Promise<void> {
+    const keys = await this.ports.storage.getAllKeys();
+    const workspace = await this.loadWorkspace(stored, keys);
+    await this.accounts.writeTokens(stored.account, tokens);
+    // On a full phone the session lasts only for this launch, which still lets its waiting work go.
+    await succeeds(workspace.outbox.turns.take(() => workspace.store(() => this.accounts.write(stored))));
+    this.begin(workspace, stored, keys);
+  }
+
+  private async loadWorkspace({ account }: StoredAccount, keys: readonly string[]): Promise<Workspace> {
+    const workspace = new Workspace(this.ports, this.accounts.root, account, this.notify);
+    await workspace.load(keys);
+    return workspace;
+  }
+
+  private begin(workspace: Workspace, stored: StoredAccount, keys: readonly string[]): void {
+    if (this.closed.signal.aborted) return;
+    const session: Session = new Session(workspace, stored, this.accounts, (reason) => {
+      void this.transitions.take(() => (this.session === session ? this.end(reason) : undefined));
+    });
+    this.session = session;
+    workspace.loadRest(keys);
+    session.scheduler.start();
+    this.notify();
+  }
+
+  private async end(reason: SignedOutReason): Promise<void> {
+    const { session } = this;
+    if (!session) return;
+    this.session = undefined;
+    this.show(signedOut(reason, session.stored, session.workspace));
+    await session.close();
+    // Either of these keeps the next launch signed out.
+    await succeeds(this.accounts.clearTokens());
+    await succeeds(this.accounts.write({ ...session.stored, signedOut: reason }));
+    this.show(signedOut(reason, session.stored, session.workspace));
+  }
+
+  private show(view: SessionView): void {
+    this.withoutSession = view;
+    this.notify();
+  }
+
+  private readonly notify = (): void => this.listeners.forEach((listener) => listener());
+}
+
+export const createPhone = (ports: Ports): Phone => new Phone(ports);

@@ -1,0 +1,128 @@
+import { LIMITS, type Company } from '@jobcard/domain';
+import type { Account, SignedOutReason, SyncProblem, SyncProgress, SyncView } from '../../types/phone';
+import { Recorder } from './capture/recorder';
+import { Api } from './network/api';
+import { authorised } from './network/authorise';
+import { asFailure, SessionEnded } from './network/failure';
+import { createHttp } from './network/http';
+import type { SyncContext } from './phases/context';
+import { Scheduler, type SyncKind } from './scheduler';
+import type { AccountStore, StoredAccount } from './storage/accountStore';
+import { pullOnly, sync, type SyncResult } from './sync';
+import { succeeds, Turns } from './turns';
+import { Memo } from './views/memo';
+import type { Workspace } from './workspace';
+
+/** One sign-in: the user's workspace, and the syncing of it. */
+export class Session {
+  readonly recorder: Recorder;
+  readonly scheduler: Scheduler;
+  private readonly closed = new AbortController();
+  private readonly context: SyncContext;
+  private readonly accountWrites = new Turns();
+  private readonly logoFetches = new Turns();
+  private readonly syncView = new Memo<SyncView>();
+  private running = false;
+  private confirmed = 0;
+  private uploading: SyncProgress['uploading'] = null;
+  private problem: SyncProblem | null = null;
+
+  constructor(
+    readonly workspace: Workspace,
+    public stored: StoredAccount,
+    private readonly accounts: AccountStore,
+    private readonly onRefused: (reason: SignedOutReason) => void,
+  ) {
+    const { account } = stored;
+    const http = authorised(() => createHttp(account.serverUrl, workspace.ports, this.closed.signal), {
+      read: () => accounts.readTokens(account),
+      write: (tokens) => accounts.writeTokens(account, tokens),
+    });
+    this.scheduler = new Scheduler(workspace.ports, (kind) => this.attempt(kind));
+    this.recorder = new Recorder(workspace, () => this.scheduler.afterSave());
+    this.context = {
+      workspace,
+      api: new Api(http),
+      batchSize: LIMITS.opsPerBatch,
+      awaitingPull: new Set(),
+      report: {
+        reached: (confirmed) => {
+          this.confirmed += confirmed;
+          if (this.problem?.kind === 'offline') this.problem = null;
+          workspace.changed();
+        },
+        uploading: (file) => {
+          this.uploading = file;
+          workspace.changed();
+        },
+        company: (company) => void this.keepCompany(company).then(() => this.fetchLogo()),
+      },
+    };
+  }
+
+  view(): SyncView {
+    const { running, confirmed: done, uploading, problem } = this;
+    const { cache, views } = this.workspace;
+    const { waiting, failed } = views.listing();
+    const { lastSyncAt } = cache.cursor;
+    return this.syncView.get(
+      [running, done, uploading, problem, waiting, failed, lastSyncAt, cache.damaged],
+      () => {
+        const total = done + waiting - failed;
+        const progress = running && total > 0 ? { done, total, uploading } : null;
+        return { running, progress, problem, waiting, failed, lastSyncAt, cacheDamaged: cache.damaged };
+      },
+    );
+  }
+
+  async keepCompany(company: Company): Promise<void> {
+    if (JSON.stringify(company) !== JSON.stringify(this.stored.account.company))
+      await this.keepAccount({ company });
+  }
+
+  /** Stops syncing, and resolves when nothing of this session can write any more. */
+  async close(): Promise<void> {
+    this.closed.abort();
+    await this.scheduler.stop();
+    await this.workspace.catalogueReady;
+    for (const turns of [this.logoFetches, this.accountWrites, this.workspace.outbox.turns])
+      await turns.take(() => undefined);
+  }
+
+  private async keepAccount(fields: Partial<Account>, logoFrom = this.stored.logoFrom): Promise<void> {
+    this.stored = { ...this.stored, logoFrom, account: { ...this.stored.account, ...fields } };
+    this.workspace.changed();
+    await succeeds(this.accountWrites.take(() => this.accounts.write(this.stored)));
+  }
+
+  private async fetchLogo(): Promise<void> {
+    const fetch = async (): Promise<void> => {
+      const { logoUrl } = this.stored.account.company;
+      if (logoUrl === this.stored.logoFrom || this.closed.signal.aborted) return;
+      await this.keepAccount({ logoUri: logoUrl && (await this.context.api.image(logoUrl)) }, logoUrl);
+    };
+    await succeeds(this.logoFetches.take(fetch));
+  }
+
+  private async attempt(kind: SyncKind): Promise<SyncResult> {
+    this.running = true;
+    this.workspace.changed();
+    let result: SyncResult;
+    try {
+      result = await (kind === 'pull'
+        ? pullOnly(this.context)
+        : sync(this.context, () => this.scheduler.wanted));
+    } catch (error) {
+      if (error instanceof SessionEnded) this.onRefused(error.reason);
+      result = { failure: asFailure(error), pulled: false, again: false };
+    }
+    const { failure, again } = result;
+    // A pull that passes says nothing of why the push failed.
+    if (failure || kind === 'full')
+      this.problem = failure ? { kind: failure.kind, message: failure.message } : null;
+    this.running = again || this.scheduler.wanted;
+    if (!this.running) this.confirmed = 0;
+    this.workspace.changed();
+    return result;
+  }
+}

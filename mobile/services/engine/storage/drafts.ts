@@ -1,0 +1,35 @@
+import type { Drafts } from '../../../types/capture';
+import type { Shelf } from './shelf';
+
+export class DraftStore implements Drafts {
+  private readonly values = new Map<string, string>();
+
+  constructor(
+    private readonly shelf: Shelf,
+    /** Runs a write in its turn, making room for it if it must. */
+    private readonly store: (write: () => Promise<void>) => Promise<void>,
+  ) {}
+
+  async load(storageKeys: readonly string[]): Promise<void> {
+    const names = this.shelf.namesAmong(storageKeys);
+    for (const [key, reading] of await this.shelf.readMany<string>(
+      names,
+      (value) => typeof value === 'string',
+    )) {
+      if (!reading.unreadable) this.values.set(key, reading.value);
+    }
+  }
+
+  get(key: string): string | undefined {
+    return this.values.get(key);
+  }
+
+  async set(key: string, value: string | null): Promise<void> {
+    if (value !== null) {
+      this.values.set(key, value);
+      await this.store(() => this.shelf.write(key, value));
+    } else if (this.values.delete(key)) {
+      await this.store(() => this.shelf.remove(key));
+    }
+  }
+}

@@ -1,0 +1,117 @@
+import { isCompletion, type Change, type OutboxOp, type Timestamp } from '@jobcard/domain';
+
+/** The server's word that it has an op or a file. */
+export interface Receipt {
+  /** It holds only in this epoch. So one change of the cursor's epoch makes everything wait again. */
+  epoch: string;
+  held?: true;
+  /** The server's time at the end of the first pull begun after the receipt. */
+  settledAt?: Timestamp;
+}
+
+export interface Failure {
+  message: string;
+  /** The server gave no verdict, so it is tried again without being asked. */
+  stalled?: true;
+}
+
+export interface Entry {
+  /** The order of saving, across jobs. */
+  seq: number;
+  savedAt: Timestamp;
+  /** In plain words, written at capture, when the names are at hand. */
+  summary: string;
+  receipt?: Receipt;
+  failure?: Failure;
+}
+
+export interface OpEntry extends Entry {
+  op: OutboxOp;
+}
+
+export interface FileEntry extends Entry {
+  /** The photo's or signature's. */
+  id: string;
+  kind: 'photo' | 'signature';
+  path: string;
+}
+
+/** One storage value, so that a save is a single atomic write. */
+export interface JobOutbox {
+  ops: OpEntry[];
+  files: FileEntry[];
+}
+
+export const EMPTY_OUTBOX: JobOutbox = { ops: [], files: [] };
+
+export const entriesOf = ({ ops, files }: JobOutbox): (OpEntry | FileEntry)[] => [...ops, ...files];
+export const entryId = (entry: OpEntry | FileEntry): string => ('op' in entry ? entry.op.id : entry.id);
+
+export const keeping = (outbox: JobOutbox, keep: (entry: OpEntry | FileEntry) => boolean): JobOutbox => ({
+  ops: outbox.ops.filter(keep),
+  files: outbox.files.filter(keep),
+});
+
+export type Outcome = Pick<Entry, 'receipt' | 'failure'>;
+
+export function withOutcomes(
+  outbox: JobOutbox,
+  outcomeOf: (entry: OpEntry | FileEntry) => Outcome | undefined,
+): JobOutbox {
+  const revise = <T extends OpEntry | FileEntry>(entry: T): T => {
+    const outcome = outcomeOf(entry);
+    return outcome ? { ...entry, receipt: outcome.receipt, failure: outcome.failure } : entry;
+  };
+  return { ops: outbox.ops.map(revise), files: outbox.files.map(revise) };
+}
+
+/** While the epoch is unknown, a receipt is taken at its word. */
+export const isConfirmed = ({ receipt }: Entry, epoch: string | null): boolean =>
+  receipt !== undefined && (epoch === null || receipt.epoch === epoch);
+
+/** Confirmed, and already part of the cached card. */
+export const isSettled = (entry: Entry, epoch: string | null): boolean =>
+  isConfirmed(entry, epoch) && entry.receipt?.settledAt !== undefined;
+
+export const isRefused = ({ failure }: Entry): boolean => failure !== undefined && !failure.stalled;
+
+/** The last-write-wins field that a change writes. A newer edit of the same field takes its place. */
+export function fieldWritten(change: Change): string | undefined {
+  if (change.op === 'delete') return undefined;
+  switch (change.entity) {
+    case 'job':
+      return change.payload.notes === undefined ? undefined : 'notes';
+    case 'client':
+      return `client/${change.entityId}/${Object.keys(change.payload).sort().join()}`;
+    case 'formResponse':
+      return `answer/${change.payload.templateId}/${Object.keys(change.payload.answers).join()}`;
+    case 'photo':
+      return `photo/${change.entityId}`;
+    default:
+      return undefined;
+  }
+}
+
+/** A job's ops that may go now, in order. They stop at a stalled op, and at a completion behind a refused one. */
+export function sendableOps({ ops }: JobOutbox, epoch: string): OpEntry[] {
+  const sendable: OpEntry[] = [];
+  let refusedAny = false;
+  for (const entry of ops) {
+    if (isConfirmed(entry, epoch)) continue;
+    if (refusedAny && isCompletion(entry.op)) break;
+    if (entry.failure?.stalled) return sendable.length > 0 ? sendable : [entry];
+    if (entry.failure) refusedAny = true;
+    else sendable.push(entry);
+  }
+  return sendable;
+}
+
+/** Takes back a completion that the server has not confirmed, with its GPS stamp, and so reopens sign-off. */
+export function withoutCompletion(outbox: JobOutbox, epoch: string | null): JobOutbox {
+  const isPartOfCompletion = (op: OutboxOp): boolean =>
+    isCompletion(op) || (op.entity === 'job' && op.payload.completeLat !== undefined);
+  return {
+    ...outbox,
+    ops: outbox.ops.filter((entry) => isConfirmed(entry, epoch) || !isPartOfCompletion(entry.op)),
+  };
+}

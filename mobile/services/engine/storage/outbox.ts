@@ -1,0 +1,155 @@
+import { jobIdOf } from '@jobcard/domain';
+import type { FileStorage } from '../ports';
+import { succeeds, Turns } from '../turns';
+import {
+  EMPTY_OUTBOX,
+  entriesOf,
+  entryId,
+  keeping,
+  withOutcomes,
+  type Entry,
+  type FileEntry,
+  type JobOutbox,
+  type OpEntry,
+  type Outcome,
+} from './entries';
+import type { Shelf, Unreadable } from './shelf';
+
+const isWhole = ({ ops, files }: JobOutbox): boolean =>
+  ops.every(({ op, seq }) => typeof op.id === 'string' && typeof jobIdOf(op) === 'string' && seq > 0) &&
+  files.every(({ path, seq }) => typeof path === 'string' && seq > 0);
+
+/**
+ * One user's ops and files, waiting and recently confirmed, with a storage key for each job.
+ * Whatever changes it runs inside `turns`, so that no write is based on a stale read.
+ */
+export class Outbox {
+  readonly turns = new Turns();
+  readonly jobs = new Map<string, JobOutbox>();
+  /** These keys are never written while they are listed here. */
+  readonly unreadable = new Map<string, Unreadable>();
+  /** Rises on every change. */
+  version = 0;
+  lastSeq = 0;
+  /** Jobs whose stored value lacks the latest results. Losing those only means sending again. */
+  private readonly unwritten = new Set<string>();
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly files: FileStorage,
+    private readonly onChange: () => void,
+  ) {}
+
+  load(storageKeys: readonly string[]): Promise<void> {
+    return this.read(this.shelf.namesAmong(storageKeys));
+  }
+
+  /** Tries the unreadable jobs again. */
+  reread(): Promise<void> {
+    return this.read([...this.unreadable.keys()]);
+  }
+
+  of(jobId: string): JobOutbox {
+    return this.jobs.get(jobId) ?? EMPTY_OUTBOX;
+  }
+
+  entries(): (OpEntry | FileEntry)[] {
+    return [...this.jobs.values()].flatMap(entriesOf);
+  }
+
+  /** The commit point: memory, and so the screen, changes only after storage has. */
+  async commit(jobId: string, next: JobOutbox): Promise<void> {
+    const dropped = this.of(jobId).files.filter(({ path }) => !next.files.some((file) => file.path === path));
+    const empty = next.ops.length + next.files.length === 0;
+    await (empty ? this.shelf.remove(jobId) : this.shelf.write(jobId, next));
+    this.unwritten.delete(jobId);
+    if (next === this.jobs.get(jobId)) return;
+    if (empty) this.jobs.delete(jobId);
+    else this.jobs.set(jobId, next);
+    this.changed();
+    for (const { path } of dropped) await succeeds(this.files.remove(path));
+  }
+
+  /** Notes what became of entries, by job and id. An entry that has since been replaced is passed over. */
+  note(outcomes: { jobId: string; id: string; outcome: Outcome }[]): Promise<void> {
+    return this.turns.take(() => {
+      const byId = new Map(outcomes.map(({ id, outcome }) => [id, outcome]));
+      for (const jobId of new Set(outcomes.map((noted) => noted.jobId))) {
+        if (!this.jobs.has(jobId)) continue;
+        this.jobs.set(
+          jobId,
+          withOutcomes(this.of(jobId), (entry) => byId.get(entryId(entry))),
+        );
+        this.unwritten.add(jobId);
+      }
+      this.changed();
+    });
+  }
+
+  /** Stores noted outcomes, a job to a turn so that a save never waits behind all of them. */
+  async flush(): Promise<void> {
+    for (const jobId of [...this.unwritten]) {
+      await succeeds(this.turns.take(() => this.commit(jobId, this.of(jobId))));
+    }
+  }
+
+  /** The jobs that have such entries, oldest first. */
+  jobsWith(matches: (entry: Entry) => boolean): string[] {
+    return [...this.jobs]
+      .flatMap(([jobId, outbox]) => {
+        const first = entriesOf(outbox).find(matches);
+        return first ? [{ jobId, seq: first.seq }] : [];
+      })
+      .sort((a, b) => a.seq - b.seq)
+      .map(({ jobId }) => jobId);
+  }
+
+  drop(jobId: string, matches: (entry: Entry) => boolean): Promise<void> {
+    return this.commit(
+      jobId,
+      keeping(this.of(jobId), (entry) => !matches(entry)),
+    );
+  }
+
+  /** Runs a write. While it fails, gives up spare entries and their files, a job at a time, and tries again. */
+  async withRoom<T>(write: () => Promise<T>, isSpare: (entry: Entry) => boolean): Promise<T> {
+    let spareJobs: string[] | undefined;
+    for (;;) {
+      try {
+        return await write();
+      } catch (error) {
+        // The first failure is tried again as it is, so that a passing fault costs nothing.
+        if (spareJobs) {
+          const jobId = spareJobs.shift();
+          if (jobId === undefined) throw error;
+          await succeeds(this.drop(jobId, isSpare));
+        }
+        spareJobs ??= this.jobsWith(isSpare);
+      }
+    }
+  }
+
+  async setAside(jobId: string, to: Shelf, newName: string): Promise<void> {
+    await this.shelf.move(jobId, to, newName);
+    this.unreadable.delete(jobId);
+    this.changed();
+  }
+
+  private async read(jobIds: string[]): Promise<void> {
+    for (const [jobId, reading] of await this.shelf.readMany(jobIds, isWhole)) {
+      if (reading.unreadable) {
+        this.unreadable.set(jobId, reading.unreadable);
+        continue;
+      }
+      this.unreadable.delete(jobId);
+      this.jobs.set(jobId, reading.value);
+      for (const { seq } of entriesOf(reading.value)) this.lastSeq = Math.max(this.lastSeq, seq);
+    }
+    if (jobIds.length > 0) this.changed();
+  }
+
+  private changed(): void {
+    this.version++;
+    this.onChange();
+  }
+}

@@ -1,0 +1,58 @@
+import { asFailure, SessionEnded, type SyncFailure } from './network/failure';
+import type { SyncContext } from './phases/context';
+import { pull } from './phases/pull';
+import { push } from './phases/push';
+import { tidy } from './phases/tidy';
+import { upload } from './phases/upload';
+
+export interface SyncResult {
+  /** The first thing that went wrong, if anything did. */
+  failure?: SyncFailure;
+  pulled: boolean;
+  /** The pull learned something that calls for another sync at once. */
+  again: boolean;
+}
+
+type Phase = (result: SyncResult) => Promise<void>;
+
+/** A phase that fails holds up the later ones only when the server is out of reach. */
+async function runPhases({ workspace }: SyncContext, phases: Phase[]): Promise<SyncResult> {
+  const result: SyncResult = { pulled: false, again: false };
+  try {
+    for (const phase of phases) {
+      try {
+        await phase(result);
+      } catch (error) {
+        if (error instanceof SessionEnded) throw error;
+        const failure = asFailure(error);
+        if (failure.kind === 'offline') return { ...result, failure };
+        result.failure ??= failure;
+      }
+    }
+    return result;
+  } finally {
+    await tidy(workspace);
+  }
+}
+
+const pullPhase =
+  (context: SyncContext): Phase =>
+  async (result) => {
+    result.again = await pull(context);
+    result.pulled = true;
+  };
+
+/** The protocol. Rejects only with `SessionEnded`. */
+export function sync(context: SyncContext, isSaveWaiting: () => boolean): Promise<SyncResult> {
+  const { outbox } = context.workspace;
+  return runPhases(context, [
+    () => outbox.turns.take(() => outbox.reread()),
+    () => push(context),
+    pullPhase(context),
+    async ({ again }) => (again ? undefined : upload(context, isSaveWaiting)),
+  ]);
+}
+
+/** The cheap way to find out, during a back-off, whether the server can be reached again. */
+export const pullOnly = (context: SyncContext): Promise<SyncResult> =>
+  runPhases(context, [pullPhase(context)]);

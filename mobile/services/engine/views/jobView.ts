@@ -1,0 +1,91 @@
+import {
+  blankCard,
+  isOpen,
+  merge,
+  toTimestamp,
+  type Client,
+  type JobCard,
+  type MergeContext,
+} from '@jobcard/domain';
+import type { JobGroup, JobView, SyncBadge } from '../../../types/phone';
+import type { CachedJob } from '../storage/cache';
+import type { JobOutbox } from '../storage/entries';
+import type { Unreadable } from '../storage/shelf';
+import { showsOnCard, type Digest } from './digest';
+
+export interface JobSources {
+  id: string;
+  /** Absent when the cache was damaged. The work on the job stays in view all the same. */
+  cached: CachedJob | undefined;
+  client: Client | undefined;
+  outbox: JobOutbox;
+  digest: Digest;
+  unreadable: Unreadable | null;
+  context: MergeContext;
+}
+
+const UNKNOWN_CLIENT: Client = {
+  id: '',
+  name: 'Details not on this phone',
+  address: '',
+  contactName: null,
+  phone: null,
+  email: null,
+  accountCode: null,
+  contactEditedAt: {},
+  updatedAt: toTimestamp(0),
+  deleted: false,
+};
+
+function unknownCard({ id, outbox, context }: JobSources): JobCard {
+  const scheduledAt = outbox.ops[0]?.savedAt ?? toTimestamp(0);
+  const plan = {
+    id,
+    number: 'Job',
+    clientId: '',
+    assigneeId: context.userId,
+    description: '',
+    templateIds: [],
+  };
+  return blankCard({ ...plan, scheduledAt }, scheduledAt);
+}
+
+function groupOf(card: JobCard, digest: Digest, gone: boolean): JobGroup {
+  if (gone) return 'done';
+  if (card.status === 'scheduled' || card.status === 'in_progress') return card.status;
+  return digest.waiting > 0 ? 'pending_sync' : 'done';
+}
+
+function badgeOf({ digest, unreadable }: JobSources): SyncBadge {
+  if (digest.failed > 0 || unreadable) return 'failed';
+  if (digest.waiting > 0) return 'waiting';
+  return digest.items.length > 0 ? 'in_review' : 'synced';
+}
+
+/** Undefined for a job that is no longer this user's and has nothing of theirs to show. */
+export function jobViewOf(sources: JobSources): JobView | undefined {
+  const { id, cached, outbox, digest, unreadable, context } = sources;
+  const current = cached !== undefined && !cached.removed;
+  if (!current && digest.items.length === 0 && !unreadable) return undefined;
+
+  const client = sources.client ?? UNKNOWN_CLIENT;
+  const base = cached?.card ?? unknownCard(sources);
+  // No newer copy of a removed job will come, so all of this phone's work on it is replayed.
+  const replayed = (current ? digest.unsettled : outbox.ops).filter(showsOnCard);
+  const card = replayed.reduce((state, { op }) => merge({ card: state, client }, op, context).card, base);
+  const gone = !current && digest.waiting === 0 && !unreadable;
+  const open = isOpen(card.status) || (digest.completionBlocked && isOpen(base.status));
+
+  return {
+    id,
+    card,
+    client,
+    group: groupOf(card, digest, gone),
+    badge: badgeOf(sources),
+    removed: cached?.removed ?? false,
+    editable: cached !== undefined && open && !gone && !unreadable,
+    unreadable,
+    outbox: digest.items,
+    files: digest.files,
+  };
+}

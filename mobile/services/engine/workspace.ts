@@ -1,0 +1,99 @@
+import type { Account } from '../../types/phone';
+import { EditClock } from './editClock';
+import { SyncFailure } from './network/failure';
+import type { Ports } from './ports';
+import { Refusal } from './refusal';
+import { ownerOf } from './storage/accountStore';
+import { Cache } from './storage/cache';
+import { stableHash } from './storage/collection';
+import { DraftStore } from './storage/drafts';
+import { isConfirmed, isSettled, type Entry } from './storage/entries';
+import { Outbox } from './storage/outbox';
+import type { Shelf } from './storage/shelf';
+import { succeeds } from './turns';
+import { Views } from './views/views';
+
+const STORAGE_FULL = "The phone's storage is full or cannot be written.";
+
+/** All that one user has on this phone for one server. Signing out closes it and clears nothing. */
+export class Workspace {
+  readonly userId: string;
+  readonly folder: string;
+  readonly outbox: Outbox;
+  readonly cache: Cache;
+  readonly drafts: DraftStore;
+  readonly clock: EditClock;
+  readonly views: Views;
+  /** Outbox values that were damaged and set aside. */
+  readonly damagedShelf: Shelf;
+  catalogueReady: Promise<void> = Promise.resolve();
+
+  constructor(
+    readonly ports: Ports,
+    root: Shelf,
+    account: Account,
+    readonly changed: () => void,
+  ) {
+    const shelf = root.within(ownerOf(account));
+    this.userId = account.user.id;
+    this.folder = `${account.user.id}-${stableHash(account.serverUrl).toString(16)}`;
+    this.outbox = new Outbox(shelf.within('outbox'), ports.files, changed);
+    this.cache = new Cache(shelf.within('cache'));
+    this.drafts = new DraftStore(shelf.within('drafts'), (write) =>
+      this.outbox.turns.take(() => this.store(write)),
+    );
+    this.damagedShelf = shelf.within('damaged');
+    this.clock = new EditClock(ports.clock);
+    this.views = new Views(this.userId, this.cache, this.outbox);
+  }
+
+  /** Reads what the job list needs. */
+  async load(keys: readonly string[]): Promise<void> {
+    await Promise.all([this.outbox.load(keys), this.cache.loadJobs(keys), this.drafts.load(keys)]);
+    const mark = this.cache.cursor.clock;
+    this.outbox.lastSeq = Math.max(this.outbox.lastSeq, mark?.seq ?? 0);
+    this.clock.resume(mark, this.outbox.entries());
+  }
+
+  /** Starts on what can wait until the jobs are on screen. */
+  loadRest(keys: readonly string[]): void {
+    this.catalogueReady = this.cache.loadCatalogue(keys).then(this.changed);
+    if (this.damagedShelf.namesAmong(keys).length === 0)
+      void succeeds(this.outbox.turns.take(() => this.sweepFiles()));
+  }
+
+  /** Settled work is kept only in case the server is restored, so it gives way to new work. */
+  readonly isSpare = (entry: Entry): boolean => isSettled(entry, this.cache.cursor.epoch);
+
+  /** Runs a write for the technician, in a turn that the caller holds. */
+  async store<T>(write: () => Promise<T>): Promise<T> {
+    try {
+      return await this.outbox.withRoom(write, this.isSpare);
+    } catch {
+      throw new Refusal(`Not saved. ${STORAGE_FULL} Free some space and try again.`);
+    }
+  }
+
+  async storeCache(): Promise<void> {
+    const { cache, outbox } = this;
+    if (await succeeds(cache.flush())) return;
+    // Confirmed work cannot settle until the cache is stored, so here it gives way too.
+    const stored = outbox.turns.take(() =>
+      outbox.withRoom(
+        () => cache.flush(),
+        (entry) => isConfirmed(entry, cache.cursor.epoch),
+      ),
+    );
+    if (!(await succeeds(stored))) throw new SyncFailure('phone', `${STORAGE_FULL} Free some space.`);
+  }
+
+  /** Removes files that no entry names: a kill can fall between storing a file and its op. */
+  private async sweepFiles(): Promise<void> {
+    if (this.outbox.unreadable.size > 0) return;
+    const named = new Set(
+      [...this.outbox.jobs.values()].flatMap(({ files }) => files.map(({ path }) => path)),
+    );
+    for (const path of await this.ports.files.list(this.folder))
+      if (!named.has(path)) await this.ports.files.remove(path);
+  }
+}
