@@ -48,14 +48,8 @@ const tests = (title: string, start: (reportFile: string) => Promise<Finished>):
 
 /** These can run side by side. The longest come first. */
 export const CHECKS: Step[] = [
-  {
-    title: 'Builds, with the Android and iOS bundles',
-    // In turn, since they share Metro's cache.
-    async run() {
-      const built = await call('', build).run();
-      return built.tally.failed ? built : command('', ['run', 'build:native', '-w', 'mobile']).run();
-    },
-  },
+  call('Server, office and phone preview builds', build),
+  command('Android and iOS bundles', ['run', 'build:native', '-w', 'mobile']),
   tool('ESLint', ['eslint', '--max-warnings=0', '.']),
   ...TYPED_FOLDERS.map((folder) => tool(`Types in ${folder}/`, ['tsc', '-p', folder])),
   tool('Formatting', ['prettier', '--check', '.']),

@@ -25,3 +25,8 @@ export async function inFolder<T>(folder: string, work: () => T | Promise<T>): P
     throw problem ? new OperatorError(`Cannot use ${folder}: ${problem}.`, { cause: error }) : error;
   }
 }
+
+export function reportFailure(error: unknown): void {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}

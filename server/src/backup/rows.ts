@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import { insertAll } from '../db/chunks';
+import { openDatabase } from '../db/open';
+import type { Database, Tables } from '../db/tables';
+import { readTogether } from '../db/write';
+
+// Both databases have the same tables, so a backup of either is a SQLite file, and restores into either.
+
+type Table = keyof Tables;
+type Row = Parameters<typeof insertAll>[2][number];
+
+/** Few enough that a batch of the largest cards or exports still fits in memory. */
+const BATCH = 200;
+
+/** In the order of their making, which puts a table after those that it refers to. */
+async function tablesOf(sqlite: Database): Promise<Table[]> {
+  const { rows } = await sql<{ name: Table }>`
+    select name from sqlite_master
+    where type = 'table' and name not like 'sqlite%' and name not like 'kysely%'
+    order by rowid`.execute(sqlite);
+  return rows.map(({ name }) => name);
+}
+
+async function copyOutOfPostgres(snapshot: Database, sqlite: Database): Promise<void> {
+  for (const table of await tablesOf(sqlite)) {
+    await sql`declare batch no scroll cursor for select * from ${sql.table(table)}`.execute(snapshot);
+    for (let more = true; more;) {
+      const { rows } = await sql<Row>`fetch ${sql.lit(BATCH)} from batch`.execute(snapshot);
+      await insertAll(sqlite, table, rows);
+      more = rows.length === BATCH;
+    }
+    await sql`close batch`.execute(snapshot);
+  }
+}
+
+/** Writes the database as it is at one moment into a new SQLite file, while others go on writing. */
+export async function writeSnapshot(db: Database, isPostgres: boolean, file: string): Promise<void> {
+  if (!isPostgres) return void (await sql`vacuum into ${file}`.execute(db));
+  const sqlite = await openDatabase({ file });
+  try {
+    await readTogether(db, (snapshot) =>
+      sqlite.transaction().execute((copy) => copyOutOfPostgres(snapshot, copy)),
+    );
+  } finally {
+    await sqlite.destroy();
+  }
+}
+
+/** Replaces every row in PostgreSQL, in one transaction. */
+export async function loadIntoPostgres(sqlite: Database, postgres: Database): Promise<void> {
+  const tables = await tablesOf(sqlite);
+  const names = sql.join(tables.map((table) => sql.table(table)));
+  await postgres.transaction().execute(async (target) => {
+    await sql`truncate ${names}`.execute(target);
+    for (const table of tables) {
+      const batch: Row[] = [];
+      for await (const row of sqlite.selectFrom(table).selectAll().stream()) {
+        if (batch.push(row) === BATCH) await insertAll(target, table, batch.splice(0));
+      }
+      await insertAll(target, table, batch);
+    }
+    await sql`analyze ${names}`.execute(target);
+  });
+}

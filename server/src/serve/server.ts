@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import type { FastifyInstance } from 'fastify';
+import { createApp } from '../app';
+import { codeOf, inFolder, OperatorError, reasonOf } from '../cli/operatorError';
+import { diskMedia } from '../media/store';
+import { servePages } from '../pages';
+import type { DataSettings, ServerSettings } from '../settings';
+import { publicAddress } from './addresses';
+import { readCertificate } from './certificate';
+import { makePrivateFolder, MEDIA_FOLDER, openData } from './data';
+import { logOptions } from './logs';
+import { refusePlainHttp } from './proxy';
+
+export interface RunningServer {
+  url: string;
+  /** Lets requests under way finish, then closes the database. */
+  stop(): Promise<void>;
+}
+
+const GRACE_MS = 5_000;
+
+/** Finds a folder that cannot be written now, not at a technician's first photo. */
+async function prepareFolder(folder: string): Promise<void> {
+  await makePrivateFolder(folder);
+  const probe = join(folder, `${randomUUID()}.part`);
+  await writeFile(probe, '');
+  await rm(probe);
+}
+
+async function listen(app: FastifyInstance, { host, port }: ServerSettings): Promise<number> {
+  await app.ready();
+  try {
+    await app.listen({ host, port });
+    return (app.server.address() as AddressInfo).port;
+  } catch (error) {
+    const advice: Record<string, string> = {
+      EADDRINUSE: `Port ${port} is taken. Stop what is using it, or set PORT to another.`,
+      EACCES: `This user may not listen on port ${port}. Set PORT to 1024 or higher.`,
+      EADDRNOTAVAIL: `HOST is ${host}, which is not an address of this machine.`,
+    };
+    throw new OperatorError(advice[codeOf(error)] ?? `Cannot listen on HOST ${host}: ${reasonOf(error)}`);
+  }
+}
+
+async function drain(app: FastifyInstance): Promise<void> {
+  // A connection that is busy now would otherwise be kept alive after its reply.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+export async function startServer(
+  settings: DataSettings & ServerSettings,
+  pagesFolder: string,
+): Promise<RunningServer> {
+  const { dataDir, tls, proxies, logLevel } = settings;
+  const mediaFolder = join(dataDir, MEDIA_FOLDER);
+  const https = tls && (await readCertificate(tls));
+  await inFolder(dataDir, () => prepareFolder(mediaFolder));
+  const data = await openData(settings);
+  try {
+    const options = { database: data.db, media: diskMedia(mediaFolder), https, trustProxy: proxies };
+    const app = await inFolder(dataDir, () =>
+      createApp({ ...options, ...logOptions(logLevel, process.stderr) }),
+    );
+    if (proxies) refusePlainHttp(app);
+    await servePages(app, pagesFolder);
+    const port = await listen(app, settings);
+    return {
+      url: publicAddress({ ...settings, port }),
+      async stop() {
+        await drain(app);
+        await data.close();
+        app.log.info('stopped');
+      },
+    };
+  } catch (error) {
+    await data.close();
+    throw error;
+  }
+}
