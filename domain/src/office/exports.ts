@@ -1,4 +1,5 @@
 import { boolean, object, string, type InferType, type NumberSchema, type Schema } from 'yup';
+import { isCalendarDate } from '../dates';
 import type { CalendarDate, Timestamp } from '../records';
 import { calendarDateText, checkedNumber, parsedText, trimmedText, uuidText } from '../schemaParts';
 import { refused, understood, type Parsed } from '../text/parsed';
@@ -98,7 +99,7 @@ export const exportRangeSchema = object({
     .required('Choose the last day.')
     .test('order', 'The range ends before it starts.', (to, { parent }) => {
       const { from } = parent as { from?: CalendarDate };
-      return !to || !from || from <= to;
+      return !to || !from || !isCalendarDate(from) || from <= to;
     }),
   format: exportFormatText,
 });

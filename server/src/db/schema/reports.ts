@@ -1,23 +1,31 @@
-import type { CalendarDate, Timestamp } from '@jobcard/domain';
-import { required, type Bit, type JsonText, type SchemaKit } from './parts';
+import type { CalendarDate, ExportFormat, Timestamp } from '@jobcard/domain';
+import { required, type Bit, type ClockReading, type JsonText, type SchemaKit } from './parts';
 
 export interface ReportTables {
   exports: {
     companyId: string;
     id: string;
     userId: string;
-    format: string;
+    format: ExportFormat;
     fromDate: CalendarDate;
     toDate: CalendarDate;
     markInvoiced: Bit;
     jobCount: number;
+    totalCents: number;
+    fileCount: number;
     createdAt: Timestamp;
+    changedAt: ClockReading;
   };
-  exportFiles: { companyId: string; exportId: string; position: number; name: string; content: string };
-  exportSettings: { companyId: string; format: string; settings: JsonText };
+  exportFiles: { companyId: string; exportId: string; position: number; gzipped: Buffer };
+  exportSettings: { companyId: string; format: ExportFormat; settings: JsonText };
 }
 
-export async function createReportTables({ text, companyTable, index }: SchemaKit): Promise<void> {
+export async function createReportTables({
+  text,
+  isPostgres,
+  companyTable,
+  index,
+}: SchemaKit): Promise<void> {
   await index('jobs', 'jobsByCompletion', ['companyId', 'status', 'completedAt', 'sequence']);
 
   await companyTable('exports')
@@ -28,16 +36,18 @@ export async function createReportTables({ text, companyTable, index }: SchemaKi
     .addColumn('toDate', text, required)
     .addColumn('markInvoiced', 'integer', required)
     .addColumn('jobCount', 'integer', required)
+    .addColumn('totalCents', 'bigint', required)
+    .addColumn('fileCount', 'integer', required)
     .addColumn('createdAt', text, required)
+    .addColumn('changedAt', 'bigint', required)
     .addPrimaryKeyConstraint('exportsKey', ['companyId', 'id'])
     .execute();
-  await index('exports', 'exportsByAge', ['companyId', 'createdAt', 'id']);
+  await index('exports', 'exportsByAge', ['companyId', 'changedAt']);
 
   await companyTable('exportFiles')
     .addColumn('exportId', text, required)
     .addColumn('position', 'integer', required)
-    .addColumn('name', text, required)
-    .addColumn('content', text, required)
+    .addColumn('gzipped', isPostgres ? 'bytea' : 'blob', required)
     .addPrimaryKeyConstraint('exportFilesKey', ['companyId', 'exportId', 'position'])
     .execute();
 

@@ -1,0 +1,165 @@
+import { createHash } from 'node:crypto';
+import {
+  billFor,
+  dateRange,
+  JOBS_PER_EXPORT,
+  pastelCodeProblem,
+  type Bill,
+  type Client,
+  type ExportRange,
+  type JobCard,
+  type JobStatus,
+  type Rates,
+  type Timestamp,
+} from '@jobcard/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { loadCompany } from '../accounts/company';
+import { inChunks } from '../db/chunks';
+import { clientOf } from '../db/schema/clients';
+import type { ClockReading } from '../db/schema/parts';
+import type { Database, Tables } from '../db/tables';
+import type { Context } from '../http/context';
+import { errors } from '../http/errors';
+import { mostItems } from './csv/files';
+import { pacer } from './pace';
+
+/** Few enough cards to read and price in a few milliseconds. */
+const JOBS_PER_QUERY = 100;
+
+export interface BilledJob extends Pick<JobCard, 'id' | 'number' | 'assigneeId'> {
+  client: Client;
+  completedAt: Timestamp;
+  changedAt: ClockReading;
+  bill: Bill;
+}
+
+/** The jobs that an export of a range would hold. */
+export interface Selection {
+  jobs: BilledJob[];
+  tooLong: BilledJob[];
+  totalCents: number;
+  /** Clients with something to bill, and no code that Pastel can take. */
+  uncodedClients: Client[];
+  /** Changes when a job comes or goes, or its bill changes. */
+  fingerprint: string;
+}
+
+export type JobQuery = SelectQueryBuilder<Tables, 'jobs', object>;
+
+export const jobsWith = (db: Database, companyId: string, status: JobStatus): JobQuery =>
+  db.selectFrom('jobs').where('jobs.companyId', '=', companyId).where('status', '=', status);
+
+export function completedWithin(jobs: JobQuery, { from, to }: ExportRange): JobQuery {
+  const { start, before } = dateRange(from, to);
+  return jobs.where('completedAt', '>=', start).where('completedAt', '<', before);
+}
+
+export async function countJobs(jobs: JobQuery): Promise<number> {
+  const { count } = await jobs
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+// As a plain comparison, this tempts SQLite to walk all of a company's jobs by their review index.
+export const REVIEWED = sql<boolean>`"needsReview" + 0 = 0`;
+
+/** All that a job is billed for, as text to compare. */
+export const billText = ({ rates, lines }: Bill): string =>
+  `${rates.vatRate};${lines.map((line) => `${line.product?.productId} ${line.quantity} ${line.unitPriceCents}`).join()}`;
+
+async function addClients(
+  db: Database,
+  companyId: string,
+  known: Map<string, Client>,
+  ids: string[],
+): Promise<void> {
+  const rows = await inChunks(new Set(ids.filter((id) => !known.has(id))), (chunk) =>
+    db
+      .selectFrom('clients')
+      .selectAll()
+      .where('companyId', '=', companyId)
+      .where('id', 'in', chunk)
+      .execute(),
+  );
+  for (const row of rows) known.set(row.id, clientOf(row));
+}
+
+/** Oldest first. It holds no lock, and lets other requests through between its queries. */
+async function* readyJobs(
+  db: Database,
+  companyId: string,
+  range: ExportRange,
+  rates: Rates,
+): AsyncGenerator<BilledJob> {
+  const { start, before } = dateRange(range.from, range.to);
+  const clients = new Map<string, Client>();
+  const pause = pacer();
+  let last = { completedAt: start, sequence: 0 };
+  for (;;) {
+    const rows = await jobsWith(db, companyId, 'completed')
+      .select(['clientId', 'completedAt', 'sequence', 'changedAt', 'card'])
+      .$narrowType<{ completedAt: Timestamp }>()
+      .where(sql<boolean>`("completedAt", "sequence") > (${last.completedAt}, ${last.sequence})`)
+      .where('completedAt', '<', before)
+      .where(REVIEWED)
+      .orderBy('completedAt')
+      .orderBy('sequence')
+      .limit(JOBS_PER_QUERY)
+      .execute();
+    if (rows.length === 0) return;
+    await addClients(
+      db,
+      companyId,
+      clients,
+      rows.map((row) => row.clientId),
+    );
+    for (const row of rows) {
+      const card = JSON.parse(row.card) as JobCard;
+      const { id, number, assigneeId } = card;
+      const { completedAt, changedAt } = row;
+      const client = clients.get(row.clientId) as Client;
+      yield { id, number, assigneeId, client, completedAt, changedAt, bill: billFor(card, rates) };
+      last = row;
+      await pause();
+    }
+  }
+}
+
+export async function selectJobs(
+  { db, now }: Context,
+  companyId: string,
+  range: ExportRange,
+): Promise<Selection> {
+  const count = await countJobs(completedWithin(jobsWith(db, companyId, 'completed'), range));
+  if (count > JOBS_PER_EXPORT) {
+    throw errors.tooLarge(
+      `This range has ${count} jobs, and an export takes ${JOBS_PER_EXPORT}. Choose fewer days.`,
+    );
+  }
+
+  const company = await loadCompany(db, companyId, now());
+  const jobs: BilledJob[] = [];
+  const tooLong: BilledJob[] = [];
+  const uncoded = new Set<Client>();
+  const hash = createHash('sha256');
+  for await (const job of readyJobs(db, companyId, range, company)) {
+    const { client, bill } = job;
+    if (bill.lines.length > mostItems(range.format)) {
+      tooLong.push(job);
+      continue;
+    }
+    jobs.push(job);
+    hash.update(`${job.id} ${billText(bill)}\n`);
+    if (range.format === 'pastel' && bill.lines.length > 0 && pastelCodeProblem(client.accountCode)) {
+      uncoded.add(client);
+    }
+  }
+  return {
+    jobs,
+    tooLong,
+    totalCents: jobs.reduce((sum, job) => sum + job.bill.totals.totalCents, 0),
+    uncodedClients: [...uncoded],
+    fingerprint: hash.digest('base64url'),
+  };
+}
