@@ -5,12 +5,14 @@ interface Props {
   action: string;
   /** The row that it acts on, for screen readers. */
   subject: string;
+  /** The tooltip, where the action alone does not read well. */
+  hint?: string;
   icon: ReactElement;
   disabled?: boolean;
   onClick: () => void;
 }
 
-export function RowButton({ action, subject, icon, disabled, onClick }: Props): ReactElement {
+export function RowButton({ action, subject, hint = action, icon, disabled, onClick }: Props): ReactElement {
   const button = (
     <IconButton
       aria-label={`${action} ${subject}`}
@@ -22,7 +24,7 @@ export function RowButton({ action, subject, icon, disabled, onClick }: Props): 
     </IconButton>
   );
   return (
-    <Tooltip title={disabled ? '' : action} disableInteractive>
+    <Tooltip title={disabled ? '' : hint} disableInteractive>
       {button}
     </Tooltip>
   );

@@ -51,3 +51,6 @@ export function changedPart<Input extends object>(
 /** A parsed day and time of day as one moment, in South African time. */
 export const momentOf = (day: unknown, time: unknown): Timestamp | undefined =>
   typeof day === 'string' && typeof time === 'string' ? fromLocal(day, time) : undefined;
+
+/** The field that shows a schema's message: `fields[2].options[0]` is typed into `fields.2.options`. */
+export const fieldAt = (path: string): string => path.replace(/\[\d+]$/, '').replace(/\[(\d+)]/g, '.$1');

@@ -9,8 +9,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
-import { problemOf } from '../store/requestError';
-import { changedPart, readForm, type FormRules } from './readForm';
+import { mayHaveArrived, problemOf } from '../store/requestError';
+import { changedPart, fieldAt, readForm, type FormRules } from './readForm';
 import type { Submission } from './saveRecord';
 
 interface Options<Typed, Input, Saved> extends FormRules<Input> {
@@ -42,7 +42,7 @@ export function useOfficeForm<Typed extends FieldValues, Input extends object, S
       const read = readForm(options, typed);
       if (read.ok) return { values: read.value, errors: {} };
       const errors = Object.entries(read.fields).map(([path, message]) => [
-        path,
+        fieldAt(path),
         { type: 'invalid', message },
       ]);
       return { values: {}, errors: toNestErrors(Object.fromEntries(errors) as FieldErrors, resolverOptions) };
@@ -55,11 +55,11 @@ export function useOfficeForm<Typed extends FieldValues, Input extends object, S
   }
 
   function showRefusal(thrown: unknown, typed: Typed): void {
-    const { status, fields = {} } = problemOf(thrown);
-    if (status === 0 || status >= 500) session.current.inDoubt.push(typed);
+    const { fields = {} } = problemOf(thrown);
+    if (mayHaveArrived(thrown)) session.current.inDoubt.push(typed);
     const beside = Object.entries(fields)
-      .map(([path, message]) => [path.replace(/\[(\d+)]/g, '.$1') as Path<Typed>, message] as const)
-      .filter(([path]) => typeof methods.getValues(path) === 'string');
+      .map(([path, message]) => [fieldAt(path) as Path<Typed>, message] as const)
+      .filter(([path]) => !['undefined', 'boolean'].includes(typeof methods.getValues(path)));
     beside.forEach(([path, message], index) =>
       methods.setError(path, { type: 'refused', message }, { shouldFocus: index === 0 }),
     );

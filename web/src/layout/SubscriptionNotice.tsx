@@ -2,9 +2,13 @@ import { Alert, Button } from '@mui/material';
 import type { ReactElement } from 'react';
 import { Link as RouterLink, useMatch } from 'react-router';
 import { useMe } from '../hooks/useMe';
+import { useNow } from '../hooks/useNow';
+import { subscriptionInWords } from '../pages/billing/subscriptionInWords';
 
 export function SubscriptionNotice(): ReactElement | null {
-  const { subscriptionStatus: status, paidUntil } = useMe().company;
+  const { company } = useMe();
+  const status = company.subscriptionStatus;
+  const now = useNow();
   const onBilling = useMatch('/billing');
   if (onBilling || (status !== 'past_due' && status !== 'expired')) return null;
   return (
@@ -17,9 +21,7 @@ export function SubscriptionNotice(): ReactElement | null {
         </Button>
       }
     >
-      {status === 'expired'
-        ? `Your ${paidUntil ? 'subscription' : 'trial'} has ended, so changes are blocked. You can still read and export, and phones still send their work.`
-        : 'Your subscription is past due. Renew it soon to keep making changes.'}
+      {subscriptionInWords(company, now)}
     </Alert>
   );
 }

@@ -25,3 +25,9 @@ export function problemOf(thrown: unknown): RequestError {
 }
 
 export const needsSubscription = (problem: RequestError): boolean => problem.status === 402;
+
+/** True when a failure leaves open whether the server acted on the request. */
+export function mayHaveArrived(thrown: unknown): boolean {
+  const { status } = problemOf(thrown);
+  return status === 0 || status >= 500;
+}

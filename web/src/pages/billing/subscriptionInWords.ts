@@ -1,0 +1,31 @@
+import {
+  countOf,
+  DAY,
+  formatDay,
+  GRACE_DAYS,
+  localDate,
+  toTimestamp,
+  trialDaysLeft,
+  type Subscription,
+  type Timestamp,
+} from '@jobcard/domain';
+
+export const dayOf = (at: Timestamp): string => formatDay(localDate(at));
+
+export function subscriptionInWords(subscription: Subscription, now: number): string {
+  const { subscriptionStatus, trialEndsAt, paidUntil } = subscription;
+  switch (subscriptionStatus) {
+    case 'trial':
+      return `Your free trial has ${countOf(trialDaysLeft(subscription, now), 'day')} left, and ends on ${dayOf(trialEndsAt)}.`;
+    case 'active':
+      return paidUntil
+        ? `Your subscription is paid until ${dayOf(paidUntil)}.`
+        : 'Your subscription is active.';
+    case 'past_due': {
+      const blockedAt = paidUntil && toTimestamp(Date.parse(paidUntil) + GRACE_DAYS * DAY);
+      return `Your subscription is past due. Renew it ${blockedAt ? `before ${dayOf(blockedAt)}` : 'soon'} to keep making changes.`;
+    }
+    case 'expired':
+      return 'Your trial or subscription has ended, so changes are blocked. You can still read and export, and phones still send their work.';
+  }
+}

@@ -1,0 +1,79 @@
+import ArrowDownward from '@mui/icons-material/ArrowDownward';
+import ArrowUpward from '@mui/icons-material/ArrowUpward';
+import DeleteOutlined from '@mui/icons-material/DeleteOutlined';
+import { Box, Card, Stack } from '@mui/material';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { FieldType } from '@jobcard/domain';
+import { RowButton } from '../../components/RowButton';
+import { CheckInput, SelectInput, TextInput } from '../../forms/fields';
+
+const TYPE_LABELS: Record<FieldType, string> = {
+  check: 'Checklist item',
+  yesno: 'Yes or no',
+  choice: 'Single choice',
+  text: 'Text',
+  number: 'Number',
+  date: 'Date',
+};
+
+interface Props {
+  index: number;
+  count: number;
+  onMove: (to: number) => void;
+  onDelete: () => void;
+}
+
+export function FieldCard({ index, count, onMove, onDelete }: Props): ReactElement {
+  const path = `fields.${index}`;
+  const type: unknown = useWatch({ name: `${path}.type` });
+  const subject = `field ${index + 1}`;
+  return (
+    <Card role="group" aria-label={`Field ${index + 1}`} sx={{ p: 2 }}>
+      <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap', alignItems: 'start' }}>
+        <TextInput name={`${path}.label`} label="Label" size="small" sx={{ flex: '1 1 180px' }} />
+        <SelectInput
+          name={`${path}.type`}
+          label="Type"
+          size="small"
+          options={TYPE_LABELS}
+          sx={{ width: 164 }}
+        />
+        <CheckInput name={`${path}.required`} label="Required" />
+        <Box sx={{ display: 'flex', py: 1, mx: -1 }}>
+          <RowButton
+            action="Move up"
+            subject={subject}
+            icon={<ArrowUpward />}
+            disabled={index === 0}
+            onClick={() => onMove(index - 1)}
+          />
+          <RowButton
+            action="Move down"
+            subject={subject}
+            icon={<ArrowDownward />}
+            disabled={index === count - 1}
+            onClick={() => onMove(index + 1)}
+          />
+          <RowButton
+            action="Delete"
+            subject={subject}
+            icon={<DeleteOutlined />}
+            disabled={count === 1}
+            onClick={onDelete}
+          />
+        </Box>
+        {type === 'choice' && (
+          <TextInput
+            name={`${path}.options`}
+            label="Options"
+            size="small"
+            multiline
+            minRows={2}
+            helperText="One on each line."
+          />
+        )}
+      </Stack>
+    </Card>
+  );
+}

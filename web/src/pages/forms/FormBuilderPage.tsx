@@ -1,0 +1,103 @@
+import Add from '@mui/icons-material/Add';
+import { Button, Card, Stack } from '@mui/material';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useNavigate, useParams } from 'react-router';
+import { LIMITS, type FormTemplate } from '@jobcard/domain';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { ProblemAlert } from '../../components/ProblemAlert';
+import { TextInput } from '../../forms/fields';
+import { Form } from '../../forms/Form';
+import { saveRecord } from '../../forms/saveRecord';
+import { UnsavedGuard } from '../../forms/UnsavedGuard';
+import { useOfficeForm } from '../../forms/useOfficeForm';
+import { useToast } from '../../hooks/useToast';
+import {
+  useCreateTemplateMutation,
+  useSaveVersionMutation,
+  useTemplateQuery,
+} from '../../store/templatesApi';
+import { FieldCard } from './FieldCard';
+import { blankField, TEMPLATE_RULES, typedTemplate } from './typedTemplate';
+
+const BACK = { to: '/forms', label: 'Forms' };
+
+function Builder({ template }: { template?: FormTemplate }): ReactElement {
+  const [create] = useCreateTemplateMutation();
+  const [saveVersion] = useSaveVersionMutation();
+  const navigate = useNavigate();
+  const toast = useToast();
+  const form = useOfficeForm({
+    ...TEMPLATE_RULES,
+    initial: typedTemplate(template),
+    // A version is whole, so any change sends all of it.
+    save: (submission) =>
+      saveRecord(template, create, ({ id }) => saveVersion({ ...submission.input, id }))(submission),
+    onSaved({ version }) {
+      toast.show(`Saved as version ${version}`);
+      return navigate(BACK.to);
+    },
+  });
+  const { fields, append, move, remove } = useFieldArray({ control: form.methods.control, name: 'fields' });
+  const addField = (): void => append(blankField(), { focusName: `fields.${fields.length}.label` });
+
+  return (
+    <Form form={form} spacing={1.5} sx={{ maxWidth: 900 }}>
+      <Card sx={{ p: 2 }}>
+        <TextInput name="name" label="Form name" autoFocus={!template} />
+      </Card>
+      {fields.map(({ id }, index) => (
+        <FieldCard
+          key={id}
+          index={index}
+          count={fields.length}
+          onMove={(to) => move(index, to)}
+          onDelete={() => remove(index)}
+        />
+      ))}
+      <ProblemAlert error={form.error} />
+      <Stack direction="row" sx={{ justifyContent: 'space-between' }}>
+        <Button
+          variant="outlined"
+          startIcon={<Add />}
+          disabled={fields.length >= LIMITS.fieldsPerForm}
+          onClick={addField}
+        >
+          Add field
+        </Button>
+        <Button type="submit" variant="contained" loading={form.saving}>
+          {template ? 'Save as a new version' : 'Save form'}
+        </Button>
+      </Stack>
+      <UnsavedGuard hasChanges={form.hasChanges} />
+    </Form>
+  );
+}
+
+export function NewFormPage(): ReactElement {
+  return (
+    <Page
+      title="New form"
+      back={BACK}
+      lead="A job cannot be completed until its required fields are filled in."
+    >
+      <Builder />
+    </Page>
+  );
+}
+
+export function EditFormPage(): ReactElement {
+  const { id = '' } = useParams();
+  const query = useTemplateQuery(id);
+  const version = query.currentData?.version;
+  return (
+    <Page
+      title="Edit form"
+      back={BACK}
+      lead={version && `This is version ${version}. Jobs that have started keep the version they began with.`}
+    >
+      <Loaded query={query}>{(template) => <Builder key={template.id} template={template} />}</Loaded>
+    </Page>
+  );
+}

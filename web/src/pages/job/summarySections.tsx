@@ -1,0 +1,109 @@
+import { Box, Stack, Typography } from '@mui/material';
+import type { ReactElement } from 'react';
+import {
+  billFor,
+  formatLocation,
+  formatMoment,
+  formatRand,
+  formatVatRate,
+  isOpen,
+  type JobDetail,
+  type Timestamp,
+} from '@jobcard/domain';
+import { Pill } from '../../components/Pill';
+import { Section } from '../../components/Section';
+import { useMe } from '../../hooks/useMe';
+import { ClientContact } from '../clients/ClientContact';
+import { Fact, Facts, Quiet, TypedText } from './parts';
+
+function Stamp({
+  label,
+  at,
+  lat,
+  lng,
+}: {
+  label: string;
+  at: Timestamp | null;
+  lat: number | null;
+  lng: number | null;
+}): ReactElement | null {
+  if (!at) return null;
+  return (
+    <Fact label={label}>
+      {formatMoment(at)}
+      <Quiet>
+        {lat !== null && 'GPS '}
+        {formatLocation(lat, lng)}
+      </Quiet>
+    </Fact>
+  );
+}
+
+export function WorkSection({ job }: { job: JobDetail }): ReactElement {
+  return (
+    <Section title="Work">
+      <Stack spacing={2}>
+        <TypedText>{job.description}</TypedText>
+        <Facts>
+          <Fact label="Assigned to">{job.assigneeName}</Fact>
+          <Fact label="Scheduled">{formatMoment(job.scheduledAt)}</Fact>
+        </Facts>
+        {(job.startedAt ?? job.completedAt) && (
+          <Facts>
+            <Stamp label="Started" at={job.startedAt} lat={job.startLat} lng={job.startLng} />
+            <Stamp label="Completed" at={job.completedAt} lat={job.completeLat} lng={job.completeLng} />
+          </Facts>
+        )}
+      </Stack>
+    </Section>
+  );
+}
+
+export function ClientSection({ job: { client } }: { job: JobDetail }): ReactElement {
+  return (
+    <Section title="Client">
+      <Typography variant="body2" sx={{ fontWeight: 600 }}>
+        {client.name} {client.deleted && <Pill label="Deleted" />}
+      </Typography>
+      <TypedText>{client.address}</TypedText>
+      <Box sx={{ mt: 1 }}>
+        <ClientContact client={client} />
+      </Box>
+    </Section>
+  );
+}
+
+function Amount({ label, cents, strong }: { label: string; cents: number; strong?: boolean }): ReactElement {
+  const emphasis = strong && { typography: 'h2', mt: 0.5, pt: 1, borderTop: 1, borderColor: 'divider' };
+  return (
+    <Stack
+      direction="row"
+      spacing={1}
+      sx={{ justifyContent: 'space-between', typography: 'body2', ...emphasis }}
+    >
+      <dt>{label}</dt>
+      <Box component="dd" sx={{ m: 0, fontVariantNumeric: 'tabular-nums' }}>
+        {formatRand(cents)}
+      </Box>
+    </Stack>
+  );
+}
+
+export function TotalsSection({ job }: { job: JobDetail }): ReactElement {
+  const { rates, lines, totals } = billFor(job, useMe().company);
+  const labourCents = lines.find((line) => line.product === null)?.amountCents ?? 0;
+  return (
+    <Section title={isOpen(job.status) ? 'Totals so far' : 'Totals'}>
+      <Stack component="dl" spacing={0.75} sx={{ m: 0 }}>
+        <Amount
+          label={`Labour, ${totals.billableHours} h × ${formatRand(rates.hourlyRateCents)}`}
+          cents={labourCents}
+        />
+        <Amount label="Products" cents={totals.subtotalCents - labourCents} />
+        <Amount label="Subtotal" cents={totals.subtotalCents} />
+        <Amount label={`VAT at ${formatVatRate(rates.vatRate)}`} cents={totals.vatCents} />
+        <Amount label="Total" cents={totals.totalCents} strong />
+      </Stack>
+    </Section>
+  );
+}
