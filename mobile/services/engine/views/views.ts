@@ -137,11 +137,8 @@ export class Views {
 
   private client(clientId: string, entries: OpEntry[]): Client | undefined {
     const cached = this.cache.clients.get(clientId);
-    const context = { userId: this.userId, findTemplate: this.findTemplate };
     const replay = (client: Client, { op }: OpEntry): Client =>
-      op.entity === 'client'
-        ? mergeContact(client, op.payload, context, { changed: false, lost: [] })
-        : client;
+      op.entity === 'client' ? mergeContact(client, op.payload, {}, { changed: false, lost: [] }) : client;
     return this.memo.clients.get(
       clientId,
       [cached, ...entries],
