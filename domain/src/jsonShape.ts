@@ -18,6 +18,8 @@ const kindOf = (value: unknown): string => (Array.isArray(value) ? 'array' : typ
 export function shapedFor(schema: Schema, value: unknown, path = ''): unknown {
   const wanted = KIND_NAMES[schema.type];
   if (!wanted || value === undefined || (value === null && path !== '')) return value;
+  // A query string has only text. Whether text will do for a number is the schema's to say.
+  if (schema.type === 'number' && typeof value === 'string') return value;
   if (value === null || kindOf(value) !== schema.type) {
     throw new ValidationError(`${path || 'The input'} must be ${wanted}.`, undefined, path);
   }

@@ -44,7 +44,11 @@ function addMonths(time: number, months: number): Timestamp {
 }
 
 /** Adds a plan to the time that is still left, so paying early loses nothing. */
-export function afterPurchase(subscription: Subscription, plan: Plan, now: number): Subscription {
+export function afterPurchase(
+  subscription: Subscription,
+  plan: Plan,
+  now: number,
+): Subscription & { paidUntil: Timestamp } {
   const status = statusAt(subscription, now);
   const end = status === 'trial' ? subscription.trialEndsAt : subscription.paidUntil;
   const from = end === null || status === 'expired' ? now : Math.max(now, Date.parse(end));

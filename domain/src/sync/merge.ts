@@ -23,7 +23,7 @@ export interface MergeContext {
 export type Merged = JobState & MergeLog;
 type Merging = MergeContext & { log: MergeLog };
 
-const editTime = (claimed: Timestamp, { arrivedAt }: MergeContext): Timestamp =>
+const editTime = (claimed: Timestamp, { arrivedAt }: Pick<MergeContext, 'arrivedAt'>): Timestamp =>
   arrivedAt !== undefined && claimed > arrivedAt ? arrivedAt : claimed;
 
 function edited(card: JobCard, fields: Partial<JobCard>, { log }: Merging): JobCard {
@@ -197,8 +197,8 @@ function mergeCard(card: JobCard, change: Exclude<Change, Upsert<'client'>>, mer
 
 export function mergeContact(
   before: Client,
-  payload: Payloads['client'],
-  context: MergeContext,
+  payload: Omit<Payloads['client'], 'jobId'>,
+  context: Pick<MergeContext, 'arrivedAt'>,
   log: MergeLog,
 ): Client {
   const at = editTime(payload.updatedAt, context);

@@ -12,11 +12,12 @@ export function excerpt(text: string, length = 60): string {
   return characters.length > length ? `${characters.slice(0, length - 1).join('')}…` : characters.join('');
 }
 
-/** Text as searches compare it: without case or accents. */
+/** Text as searches compare it: without case or accents, and with a phone keyboard's curly apostrophe as a plain one. */
 export const searchable = (text: string): string =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
     .toLowerCase();
 
 /** A record matches when its searchable text holds every one of these. */

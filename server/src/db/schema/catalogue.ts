@@ -74,7 +74,14 @@ export async function createCatalogueTables({ text, companyTable, index }: Schem
     .addPrimaryKeyConstraint('productsKey', ['companyId', 'id'])
     .addUniqueConstraint('productsBySku', ['companyId', 'skuKey'])
     .execute();
-  await index('products', 'productsByName', ['companyId', 'sortName', 'id']);
+  await index('products', 'productsByName', [
+    'companyId',
+    'sortName',
+    'id',
+    'labour',
+    'active',
+    'searchText',
+  ]);
   await index('products', 'productsByChange', ['companyId', 'changedAt', 'id']);
 
   await companyTable('stores')

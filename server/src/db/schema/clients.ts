@@ -28,6 +28,10 @@ export function clientOf({ id, name, address, accountCode, contact, updatedAt, d
   return { id, name, address, ...contactFields, accountCode, updatedAt, deleted: deleted === 1 };
 }
 
+/** People search for `082 123 4567`, not for its stored form. */
+const dialledLocally = (phone: string | null): string | null =>
+  phone?.startsWith('+27') ? `0${phone.slice(3)}` : null;
+
 export function clientRow(
   { companyId, changedAt }: Pick<ClientRow, 'companyId' | 'changedAt'>,
   client: Client,
@@ -43,7 +47,7 @@ export function clientRow(
     deleted: bit(client.deleted),
     updatedAt,
     sortName: foldForSearch(name),
-    searchText: foldForSearch(name, address, contactName, phone, email, accountCode),
+    searchText: foldForSearch(name, address, contactName, phone, dialledLocally(phone), email, accountCode),
     changedAt,
   };
 }
@@ -62,5 +66,6 @@ export async function createClientTables({ text, companyTable, index }: SchemaKi
     .addColumn('changedAt', 'bigint', required)
     .addPrimaryKeyConstraint('clientsKey', ['companyId', 'id'])
     .execute();
-  await index('clients', 'clientsByName', ['companyId', 'deleted', 'sortName', 'id']);
+  // With `searchText` in it, a search reads the index alone until it finds a match.
+  await index('clients', 'clientsByName', ['companyId', 'deleted', 'sortName', 'id', 'searchText']);
 }

@@ -1,4 +1,5 @@
 import { fromThousandths, type MovementReason, type StockLevel, type Timestamp } from '@jobcard/domain';
+import { sql, type SqlBool } from 'kysely';
 import { required, type Bit, type ClockReading, type SchemaKit } from './parts';
 
 interface Place {
@@ -32,6 +33,9 @@ export interface StockTables {
   };
 }
 
+/** The levels that stand out in the office. A query must use these very words to get their index. */
+export const LOW_OR_NEGATIVE = sql<SqlBool>`("alertOpen" = 1 or "quantityThousandths" < 0)`;
+
 export const levelOf = (row: StockLevelRow): StockLevel => ({
   storeId: row.storeId,
   productId: row.productId,
@@ -40,7 +44,13 @@ export const levelOf = (row: StockLevelRow): StockLevel => ({
   alertOpen: row.alertOpen === 1,
 });
 
-export async function createStockTables({ text, companyTable, compact, index }: SchemaKit): Promise<void> {
+export async function createStockTables({
+  db,
+  text,
+  companyTable,
+  compact,
+  index,
+}: SchemaKit): Promise<void> {
   const placeTable: SchemaKit['companyTable'] = (name) =>
     companyTable(name).addColumn('productId', text, required).addColumn('storeId', text, required);
 
@@ -53,6 +63,12 @@ export async function createStockTables({ text, companyTable, compact, index }: 
     .modifyEnd(compact)
     .execute();
   await index('stockLevels', 'stockLevelsByChange', ['companyId', 'changedAt', 'productId', 'storeId']);
+  await db.schema
+    .createIndex('stockLevelsLow')
+    .on('stockLevels')
+    .columns(['companyId', 'productId'])
+    .where(LOW_OR_NEGATIVE)
+    .execute();
 
   await placeTable('stockMovements')
     .addColumn('id', text, required)

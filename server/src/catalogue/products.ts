@@ -1,0 +1,108 @@
+import type { Page, Product, ProductInput, ProductListItem } from '@jobcard/domain';
+import { inChunks } from '../db/chunks';
+import { comesAfter } from '../db/keyset';
+import { productOf, productRow, type ProductRow } from '../db/schema/catalogue';
+import { LOW_OR_NEGATIVE, levelOf } from '../db/schema/stock';
+import { hasWords } from '../db/search';
+import type { Database } from '../db/tables';
+import type { CompanyWrite } from '../db/write';
+import { errors } from '../http/errors';
+import type { PageQuery } from '../http/listQuery';
+import { readAfter, toPage } from '../http/paging';
+
+export async function listProducts(
+  db: Database,
+  companyId: string,
+  { q, after, limit, lowOnly, withInactive }: PageQuery & { lowOnly: boolean; withInactive: boolean },
+): Promise<Page<ProductListItem>> {
+  const levelsOfCompany = db.selectFrom('stockLevels').where('companyId', '=', companyId);
+  const rows = await db
+    .selectFrom('products')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('labour', '=', 0)
+    .$if(!withInactive, (query) => query.where('active', '=', 1))
+    .$if(lowOnly, (query) =>
+      query.where('id', 'in', levelsOfCompany.select('productId').where(LOW_OR_NEGATIVE)),
+    )
+    .where(hasWords('searchText', q))
+    .where(comesAfter(['sortName', 'id'], readAfter(after, ['', ''])))
+    .orderBy('sortName')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const levels = await inChunks(
+    rows.map((row) => row.id),
+    (ids) =>
+      levelsOfCompany
+        .selectAll()
+        .where('productId', 'in', ids)
+        .orderBy('productId')
+        .orderBy('storeId')
+        .execute(),
+  );
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.sortName, row.id],
+    (row) => ({
+      ...productOf(row),
+      levels: levels.filter((level) => level.productId === row.id).map(levelOf),
+    }),
+  );
+}
+
+const findRow = (
+  { db, companyId }: CompanyWrite,
+  column: 'id' | 'skuKey',
+  value: string,
+): Promise<ProductRow | undefined> =>
+  db
+    .selectFrom('products')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where(column, '=', value)
+    .executeTakeFirst();
+
+/** Labour is set through the company's hourly rate, and answers here as a product that does not exist. */
+export async function findProduct(write: CompanyWrite, id: string): Promise<Product | undefined> {
+  const row = await findRow(write, 'id', id);
+  return row && !row.labour ? productOf(row) : undefined;
+}
+
+async function refuseTakenSku(write: CompanyWrite, row: ProductRow): Promise<void> {
+  const holder = await findRow(write, 'skuKey', row.skuKey);
+  if (!holder || holder.id === row.id) return;
+  if (holder.labour)
+    throw errors.taken('sku', 'This SKU is kept for labour, which is billed at the hourly rate.');
+  throw errors.taken('sku', `${holder.name}${holder.active ? '' : ' (retired)'} already has this SKU.`);
+}
+
+export async function createProduct(write: CompanyWrite, input: ProductInput): Promise<Product> {
+  const { id = write.newId(), active = true, ...fields } = input;
+  const earlier = await findRow(write, 'id', id);
+  if (earlier?.labour) throw errors.taken('id', 'This id is kept for labour.');
+  if (earlier) return productOf(earlier);
+  const row = productRow(write, { id, ...fields, active });
+  await refuseTakenSku(write, row);
+  await write.db.insertInto('products').values(row).execute();
+  return productOf(row);
+}
+
+export async function editProduct(
+  write: CompanyWrite,
+  id: string,
+  patch: Partial<Omit<Product, 'id'>>,
+): Promise<Product> {
+  const before = await findProduct(write, id);
+  if (!before) throw errors.notFound('product');
+  const row = productRow(write, { ...before, ...patch });
+  await refuseTakenSku(write, row);
+  await write.db
+    .updateTable('products')
+    .set(row)
+    .where('companyId', '=', write.companyId)
+    .where('id', '=', id)
+    .execute();
+  return productOf(row);
+}

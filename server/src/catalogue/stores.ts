@@ -1,0 +1,62 @@
+import type { Page, Store, StoreInput } from '@jobcard/domain';
+import { caseless, comesAfter } from '../db/keyset';
+import type { Database } from '../db/tables';
+import type { CompanyWrite } from '../db/write';
+import { errors } from '../http/errors';
+import type { PageQuery } from '../http/listQuery';
+import { readAfter, toPage } from '../http/paging';
+
+export async function listStores(
+  db: Database,
+  companyId: string,
+  { after, limit }: PageQuery,
+): Promise<Page<Store>> {
+  const rows = await db
+    .selectFrom('stores')
+    .select(['id', 'name', caseless('name').as('sortName')])
+    .where('companyId', '=', companyId)
+    .where(comesAfter([caseless('name'), 'id'], readAfter(after, ['', ''])))
+    .orderBy('sortName')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.sortName, row.id],
+    ({ id, name }) => ({ id, name }),
+  );
+}
+
+export const findStore = ({ db, companyId }: CompanyWrite, id: string): Promise<Store | undefined> =>
+  db
+    .selectFrom('stores')
+    .select(['id', 'name'])
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+export async function createStore(write: CompanyWrite, input: StoreInput): Promise<Store> {
+  const { db, companyId, changedAt } = write;
+  const { id = write.newId(), name } = input;
+  const earlier = await findStore(write, id);
+  if (earlier) return earlier;
+  await db.insertInto('stores').values({ companyId, id, name, changedAt }).execute();
+  return { id, name };
+}
+
+export async function renameStore(
+  { db, companyId, changedAt }: CompanyWrite,
+  id: string,
+  name: string,
+): Promise<Store> {
+  const store = await db
+    .updateTable('stores')
+    .set({ name, changedAt })
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .returning(['id', 'name'])
+    .executeTakeFirst();
+  if (!store) throw errors.notFound('store');
+  return store;
+}

@@ -1,0 +1,94 @@
+import type { FormTemplate, Page, TemplateInput } from '@jobcard/domain';
+import { caseless, comesAfter } from '../db/keyset';
+import { templateOf } from '../db/schema/forms';
+import { bit } from '../db/schema/parts';
+import type { Database } from '../db/tables';
+import type { CompanyWrite } from '../db/write';
+import { errors } from '../http/errors';
+import type { PageQuery } from '../http/listQuery';
+import { readAfter, toPage } from '../http/paging';
+
+/** The newest version of each. */
+export async function listTemplates(
+  db: Database,
+  companyId: string,
+  { after, limit, withArchived }: PageQuery & { withArchived: boolean },
+): Promise<Page<FormTemplate>> {
+  const rows = await db
+    .selectFrom('templates')
+    .selectAll()
+    .select(caseless('name').as('sortName'))
+    .where('companyId', '=', companyId)
+    .where('version', '=', ({ selectFrom }) =>
+      selectFrom('templates as versions')
+        .select(({ fn }) => fn.max('versions.version').as('newest'))
+        .where('versions.companyId', '=', companyId)
+        .whereRef('versions.id', '=', 'templates.id'),
+    )
+    .$if(!withArchived, (query) => query.where('archived', '=', 0))
+    .where(comesAfter([caseless('name'), 'id'], readAfter(after, ['', ''])))
+    .orderBy('sortName')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, (row) => [row.sortName, row.id], templateOf);
+}
+
+async function findNewest(db: Database, companyId: string, id: string): Promise<FormTemplate | undefined> {
+  const row = await db
+    .selectFrom('templates')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .orderBy('version', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row && templateOf(row);
+}
+
+export async function loadTemplate(db: Database, companyId: string, id: string): Promise<FormTemplate> {
+  const template = await findNewest(db, companyId, id);
+  if (!template) throw errors.notFound('form');
+  return template;
+}
+
+async function insertVersion(
+  { db, companyId, changedAt }: CompanyWrite,
+  template: FormTemplate,
+): Promise<FormTemplate> {
+  const stored = { fields: JSON.stringify(template.fields), archived: bit(template.archived) };
+  await db
+    .insertInto('templates')
+    .values({ ...template, ...stored, companyId, changedAt })
+    .execute();
+  return template;
+}
+
+export async function createTemplate(write: CompanyWrite, input: TemplateInput): Promise<FormTemplate> {
+  const { id = write.newId(), name, fields } = input;
+  const earlier = await findNewest(write.db, write.companyId, id);
+  return earlier ?? insertVersion(write, { id, name, version: 1, fields, archived: false });
+}
+
+export async function addVersion(
+  write: CompanyWrite,
+  id: string,
+  { name, fields }: TemplateInput,
+): Promise<FormTemplate> {
+  const newest = await loadTemplate(write.db, write.companyId, id);
+  return insertVersion(write, { ...newest, name, fields, version: newest.version + 1 });
+}
+
+export async function archiveTemplate(
+  { db, companyId, changedAt }: CompanyWrite,
+  id: string,
+  archived: boolean,
+): Promise<FormTemplate> {
+  await db
+    .updateTable('templates')
+    .set({ archived: bit(archived), changedAt })
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .execute();
+  return loadTemplate(db, companyId, id);
+}

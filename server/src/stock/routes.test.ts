@@ -1,0 +1,96 @@
+import { MINUTE } from '@jobcard/domain';
+import { sampleId } from '@jobcard/domain/samples';
+import { beforeEach, expect, test } from 'vitest';
+import { ok } from '../testing/caller';
+import { addProduct, allItems } from '../testing/office';
+import { startServer } from '../testing/server';
+
+let server, admin, place;
+beforeEach(async () => {
+  server = await startServer();
+  admin = await server.signUp();
+  place = { storeId: (await allItems(admin, '/stores'))[0].id, productId: (await addProduct(admin)).id };
+});
+
+const adjust = (delta, fields) => ok(admin.post('/stock/adjustments', { ...place, delta, ...fields }));
+const setThreshold = (lowThreshold, fields) =>
+  ok(admin.put('/stock/threshold', { ...place, lowThreshold, ...fields }));
+const alerts = () => ok(admin.get('/alerts'));
+
+test('adjustments made at once add up exactly, and the level equals its movements', async () => {
+  await Promise.all([0.1, 0.2, 1.005, -2, 0.1].map((delta) => adjust(delta)));
+  const movements = await server.db.selectFrom('stockMovements').selectAll().execute();
+  expect(await allItems(admin, `/stock?productId=${place.productId}`)).toEqual([
+    { ...place, quantity: -0.595, lowThreshold: null, alertOpen: false },
+  ]);
+  expect(movements.reduce((sum, movement) => sum + movement.deltaThousandths, 0)).toBe(-595);
+  expect(movements[0]).toMatchObject({ reason: 'adjustment', userId: admin.user.id });
+});
+
+test('a repeated adjustment moves stock once', async () => {
+  const levels = await Promise.all([1, 2, 3].map(() => adjust(6, { id: sampleId(1) })));
+  expect(levels.map((level) => level.quantity)).toEqual([6, 6, 6]);
+});
+
+test.each([0, 1.2345, '2', 1e7, null])('an adjustment of %j is refused beside its field', async (delta) => {
+  const { status, body } = await admin.post('/stock/adjustments', { ...place, delta });
+  expect([status, Object.keys(body.error.fields)]).toEqual([400, ['delta']]);
+});
+
+test('levels are paged, and narrowed by product or store', async () => {
+  const van = await ok(admin.post('/stores', { name: 'Van' }));
+  const tee = await addProduct(admin, { sku: 'T' });
+  await adjust(1);
+  await adjust(2, { storeId: van.id });
+  await adjust(3, { storeId: van.id, productId: tee.id });
+  const quantities = async (query) =>
+    (await allItems(admin, `/stock?${query}`)).map((level) => level.quantity).sort();
+  expect(await quantities('')).toEqual([1, 2, 3]);
+  expect(await quantities(`productId=${place.productId}`)).toEqual([1, 2]);
+  expect(await quantities(`storeId=${van.id}`)).toEqual([2, 3]);
+});
+
+test('an acknowledged alert stays open until stock rises, and a new fall opens a new one', async () => {
+  await adjust(6);
+  await setThreshold(5);
+  expect(await alerts()).toEqual({ items: [], unacknowledged: 0 });
+
+  await adjust(-1);
+  const [first] = (await alerts()).items;
+  expect(first).toMatchObject({
+    ...place,
+    productName: 'Ball valve',
+    storeName: 'Main store',
+    quantity: 5,
+    lowThreshold: 5,
+    acknowledgedAt: null,
+  });
+  const { acknowledgedAt } = await ok(admin.post(`/alerts/${first.id}/acknowledge`));
+  await server.advance(MINUTE);
+  await ok(admin.post(`/alerts/${first.id}/acknowledge`));
+  await adjust(-1);
+  expect(await alerts()).toEqual({ items: [{ ...first, quantity: 4, acknowledgedAt }], unacknowledged: 0 });
+
+  await adjust(1.001);
+  expect((await admin.post(`/alerts/${first.id}/acknowledge`)).status).toBe(409);
+  await adjust(-1);
+  expect(await alerts()).toMatchObject({
+    items: [{ id: expect.not.stringMatching(first.id) }],
+    unacknowledged: 1,
+  });
+});
+
+test('changing a threshold re-checks the alert, counting a missing level as 0', async () => {
+  expect(await setThreshold(0)).toMatchObject({ quantity: 0, alertOpen: true });
+  expect(await setThreshold(null)).toMatchObject({ lowThreshold: null, alertOpen: false });
+  expect((await alerts()).items).toEqual([]);
+});
+
+test('alerts are paged newest first, and the count covers every page', async () => {
+  for (const sku of ['A', 'B', 'C']) {
+    await setThreshold(1, { productId: (await addProduct(admin, { sku })).id });
+    await server.advance(MINUTE);
+  }
+  expect((await allItems(admin, '/alerts')).map((alert) => alert.sku)).toEqual(['C', 'B', 'A']);
+  expect((await ok(admin.get('/alerts?limit=1'))).unacknowledged).toBe(3);
+});
