@@ -1,0 +1,38 @@
+import { PALETTE } from '@jobcard/domain';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import Pad from 'signature_pad';
+import type { SignaturePadProps } from '../types/platform';
+
+/** Sharp enough for a PDF, on few bytes. */
+const PIXELS_A_POINT = 2;
+
+/** The canvas's `touch-action` keeps the page still, so this twin has no need of `onTouching`. */
+export function SignaturePad({ onDrawn }: SignaturePadProps): ReactElement {
+  const canvasRef = useRef<HTMLCanvasElement>(null);
+  const drawn = useEffectEvent((pad: Pad) =>
+    onDrawn({ strokes: [...pad.toData()], png: pad.toDataURL('image/png') }),
+  );
+
+  useEffect(() => {
+    const canvas = canvasRef.current;
+    if (!canvas) return;
+    const pad = new Pad(canvas, { backgroundColor: PALETTE.surface });
+    pad.addEventListener('endStroke', () => drawn(pad));
+    // Sizing a canvas wipes it, so the strokes are drawn again.
+    const observer = new ResizeObserver(() => {
+      if (canvas.offsetWidth === 0) return;
+      const strokes = pad.toData();
+      canvas.width = canvas.offsetWidth * PIXELS_A_POINT;
+      canvas.height = canvas.offsetHeight * PIXELS_A_POINT;
+      canvas.getContext('2d')?.scale(PIXELS_A_POINT, PIXELS_A_POINT);
+      pad.fromData(strokes);
+    });
+    observer.observe(canvas);
+    return () => {
+      observer.disconnect();
+      pad.off();
+    };
+  }, []);
+
+  return <canvas ref={canvasRef} style={{ width: '100%', height: '100%' }} />;
+}

@@ -1,0 +1,79 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { AnyObjectSchema } from 'yup';
+import { offerDraft, readDraft } from '../store/draftThunks';
+import { useAppDispatch } from '../store/hooks';
+import { fieldOf, messageOf } from '../utils/failures';
+import { useAttempt } from './useAttempt';
+import { useSteadyWriter } from './useSteadyWriter';
+
+interface Options<Values> {
+  draftKey: string;
+  schema: AnyObjectSchema;
+  context?: object;
+  initial(): Values;
+  /** True for a draft that was saved just before the app was killed. */
+  isSpent?(draft: Partial<Values>): boolean;
+}
+
+export interface KeptForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  /** The values that the form began with, before any draft. */
+  initial: Values;
+  busy: boolean;
+  /** A failure that belongs to no one field. */
+  error: string | null;
+  /** Validates and saves. If that fails, the typed values stay. Never rejects. */
+  submit(save: (values: Values) => Promise<void>, onSaved: () => void): Promise<void>;
+}
+
+/** A form with a Save button, whose half-typed values survive leaving it and a restart. */
+export function useKeptForm<Values extends FieldValues>(options: Options<Values>): KeptForm<Values> {
+  const { draftKey, schema, context, isSpent } = options;
+  const dispatch = useAppDispatch();
+  const writer = useSteadyWriter();
+  const { busy, error, run } = useAttempt();
+  const [initial] = useState(options.initial);
+  const [defaultValues] = useState(() => {
+    const draft = JSON.parse(dispatch(readDraft(draftKey)) ?? '{}') as Partial<Values>;
+    return { ...initial, ...(isSpent?.(draft) ? {} : draft) } as DefaultValues<Values>;
+  });
+  const form = useForm<Values>({ defaultValues, context, resolver: yupResolver(schema) as Resolver<Values> });
+
+  useEffect(() => {
+    const keep = ({ values }: { values: Values }): void => {
+      // Only what was changed, so that an old draft hides nothing newer. The id marks a spent one.
+      const changed = Object.entries(values).filter(
+        ([name, value]) => name === 'id' || value !== initial[name],
+      );
+      writer.schedule(() => dispatch(offerDraft(draftKey, JSON.stringify(Object.fromEntries(changed)))));
+    };
+    return form.subscribe({ formState: { values: true }, callback: keep });
+  }, [dispatch, draftKey, form, initial, writer]);
+
+  function submit(save: (values: Values) => Promise<void>, onSaved: () => void): Promise<void> {
+    return run(
+      form.handleSubmit(async (values) => {
+        try {
+          await save(values);
+        } catch (failure) {
+          const field = fieldOf(failure, Object.keys(values) as Path<Values>[]);
+          if (!field) throw failure;
+          return form.setError(field, { message: messageOf(failure) });
+        }
+        writer.schedule(() => dispatch(offerDraft(draftKey, null)));
+        void writer.flush();
+        onSaved();
+      }),
+    );
+  }
+  return { form, initial, busy, error, submit };
+}

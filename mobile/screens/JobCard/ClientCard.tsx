@@ -1,0 +1,89 @@
+import { formatLocation, formatMoment, type Timestamp } from '@jobcard/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { IconAction } from '../../components/IconAction';
+import { shared } from '../../constants/sharedStyles';
+import { useBrand } from '../../hooks/useBrand';
+import type { JobView } from '../../types/phone';
+import type { Navigation } from '../../types/routes';
+import { toast } from '../../utils/toast';
+
+function Stamp(props: {
+  label: string;
+  at: Timestamp | null;
+  lat: number | null;
+  lng: number | null;
+}): ReactElement | null {
+  const { label, at, lat, lng } = props;
+  if (!at) return null;
+  return (
+    <Text variant="bodySmall" style={shared.muted}>
+      {`${label} ${formatMoment(at)} · ${formatLocation(lat, lng)}`}
+    </Text>
+  );
+}
+
+const call = (phone: string): void =>
+  void Linking.openURL(`tel:${phone}`).catch(() => toast('danger', 'This device cannot make calls.'));
+
+/** Who the job is for, and what is to be done. */
+export function ClientCard({ job }: { job: JobView }): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const { primary } = useBrand();
+  const { card, client } = job;
+  const { contactName, phone, email } = client;
+  const contact = [contactName, phone, email].filter(Boolean);
+  return (
+    <View style={shared.card}>
+      <View style={[styles.part, styles.first]}>
+        <Text variant="titleMedium">{client.name}</Text>
+        <Text selectable variant="bodyMedium" style={shared.muted}>
+          {client.address}
+        </Text>
+      </View>
+      <View style={styles.contact}>
+        <Text selectable variant="bodyMedium" style={[shared.fill, contact.length === 0 && shared.muted]}>
+          {contact.join('\n') || 'No contact details'}
+        </Text>
+        {phone && (
+          <IconAction
+            icon="phone-outline"
+            label={`Call ${phone}`}
+            colour={primary}
+            onPress={() => call(phone)}
+          />
+        )}
+        {job.editable && (
+          <IconAction
+            icon="pencil-outline"
+            label="Edit contact"
+            colour={primary}
+            onPress={() => navigation.navigate('Contact', { jobId: job.id })}
+          />
+        )}
+      </View>
+      <View style={[shared.ruled, styles.part]}>
+        <Text selectable variant="bodyLarge">
+          {card.description}
+        </Text>
+        <Stamp label="Started" at={card.startedAt} lat={card.startLat} lng={card.startLng} />
+        <Stamp label="Completed" at={card.completedAt} lat={card.completeLat} lng={card.completeLng} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { paddingHorizontal: 14, paddingVertical: 12, gap: 4 },
+  first: { paddingBottom: 0, gap: 2 },
+  contact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 40,
+    paddingLeft: 14,
+    paddingRight: 2,
+    paddingVertical: 6,
+  },
+});

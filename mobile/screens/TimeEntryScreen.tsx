@@ -1,0 +1,166 @@
+import { durationOf, formatDuration, formatSpan, spanProblem, toTimestamp } from '@jobcard/domain';
+import type { ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { ActionButton } from '../components/ActionButton';
+import { DayField } from '../components/DayField';
+import { Heading } from '../components/Heading';
+import { Notice } from '../components/Notice';
+import { OptionRow } from '../components/OptionRow';
+import { Page } from '../components/Page';
+import { SaveFooter } from '../components/SaveFooter';
+import { FieldLabel, FormText } from '../components/TextField';
+import { WithJob } from '../components/WithJob';
+import { DIGITS } from '../constants/keypads';
+import { shared } from '../constants/sharedStyles';
+import { useKeptForm } from '../hooks/useKeptForm';
+import { useLeaveSaved } from '../hooks/useLeaveSaved';
+import { newId } from '../services/platform/ids';
+import { useAppDispatch } from '../store/hooks';
+import { capture } from '../store/jobsSlice';
+import { readNow } from '../store/syncSlice';
+import type { JobView } from '../types/phone';
+import type { Correction, ScreenProps } from '../types/routes';
+import { DRAFT_KEYS } from '../utils/draftKeys';
+import { hasRow } from '../utils/jobRows';
+import { fieldsOf, lasting, spanOf, timeSchema, type TimeFields } from '../utils/timeForm';
+
+type Values = TimeFields & { id: string; billable: boolean };
+
+const LENGTHS = [
+  { minutes: 30, label: '½ h' },
+  { minutes: 60, label: '1 h' },
+  { minutes: 90, label: '1½ h' },
+  { minutes: 120, label: '2 h' },
+];
+const CLOCK = {
+  keyboardType: DIGITS,
+  selectTextOnFocus: true,
+  autoComplete: 'off',
+  style: shared.fill,
+} as const;
+
+function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'timeEntry'> }): ReactElement {
+  const dispatch = useAppDispatch();
+  const leave = useLeaveSaved(job);
+  const now = (): number => dispatch(readNow());
+  const { form, busy, error, submit } = useKeptForm<Values>({
+    draftKey: DRAFT_KEYS.time(job.id, corrects?.id),
+    schema: timeSchema,
+    context: { original: corrects },
+    isSpent: ({ id }) => hasRow(job.card, id ?? ''),
+    initial: () => ({
+      id: newId(),
+      billable: corrects?.billable ?? true,
+      ...(corrects
+        ? fieldsOf(corrects)
+        : { ...fieldsOf({ start: toTimestamp(now()), end: null }), start: '' }),
+    }),
+  });
+  const { control } = form;
+  const values = useWatch({ control }) as Values;
+  const { errors, isSubmitted } = useFormState({ control });
+  const span = spanOf(values, corrects);
+
+  function change(fields: Partial<Values>): void {
+    for (const [name, value] of Object.entries(fields)) form.setValue(name as keyof Values, value);
+    if (isSubmitted) void form.trigger();
+  }
+
+  function last(minutes: number): void {
+    const fields = lasting(minutes, values, now());
+    if (fields) change(fields);
+    else void form.trigger(['day', 'start']);
+  }
+
+  async function save({ id, billable, ...fields }: Values): Promise<void> {
+    const typed = spanOf(fields, corrects);
+    if (!typed) throw new Error('the times could not be read');
+    await dispatch(capture('addTime', job.id, { id, billable, replaces: corrects?.id, ...typed }));
+  }
+
+  return (
+    <Page
+      footer={
+        <SaveFooter
+          label="Save"
+          busy={busy}
+          error={error}
+          onPress={() => submit(save, () => leave('Time saved'))}
+        />
+      }
+    >
+      <Heading
+        title={corrects ? 'Correct time' : 'Add time'}
+        detail={`${job.card.number} · ${job.client.name}`}
+      />
+      <View style={[shared.card, shared.padded, shared.stack]}>
+        <DayField
+          label="Day"
+          value={values.day}
+          error={errors.day?.message}
+          onChangeText={(day) => change({ day })}
+          onPick={(day) => change({ day })}
+        />
+        <View style={shared.topRow}>
+          <FormText
+            control={control}
+            name="start"
+            label="Start"
+            placeholder="e.g. 0830"
+            rules={{ deps: ['end'] }}
+            {...CLOCK}
+          />
+          <FormText
+            control={control}
+            name="end"
+            label="End"
+            placeholder="e.g. 1400"
+            rules={{ deps: ['start'] }}
+            {...CLOCK}
+          />
+        </View>
+        <View style={shared.tight}>
+          <FieldLabel label="Or tap how long it took" />
+          <View style={shared.wrap}>
+            {LENGTHS.map(({ minutes, label }) => (
+              <ActionButton
+                key={label}
+                label={label}
+                spoken={`Took ${minutes} minutes`}
+                mode="outlined"
+                compact
+                style={{ flexGrow: 1 }}
+                onPress={() => last(minutes)}
+              />
+            ))}
+          </View>
+        </View>
+        <View>
+          <OptionRow
+            role="checkbox"
+            label="Ended after midnight"
+            checked={values.endsNextDay}
+            onPress={() => change({ endsNextDay: !values.endsNextDay })}
+          />
+          <OptionRow
+            role="checkbox"
+            label="Billable"
+            checked={values.billable}
+            onPress={() => change({ billable: !values.billable })}
+          />
+        </View>
+      </View>
+      {span && !spanProblem(span) && (
+        <Notice
+          tone="neutral"
+          message={`${formatDuration(durationOf(span))}: ${formatSpan(span.start, span.end)}`}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function TimeEntryScreen({ route: { params } }: ScreenProps<'TimeEntry'>): ReactElement {
+  return <WithJob jobId={params.jobId}>{(job) => <TimeForm job={job} corrects={params.corrects} />}</WithJob>;
+}

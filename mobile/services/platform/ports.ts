@@ -1,0 +1,23 @@
+import type { Ports } from '../engine/ports';
+import { files } from './files';
+import { newId } from './ids';
+import { secrets } from './secrets';
+import { storage } from './storage';
+
+export const platformPorts: Ports = {
+  storage,
+  secrets,
+  files,
+  clock: {
+    now: () => Date.now(),
+    elapsed: () => performance.now(),
+    after(milliseconds, run) {
+      const timer = setTimeout(run, milliseconds);
+      return () => clearTimeout(timer);
+    },
+  },
+  // Expo's fetch can neither send a file from disk nor report an upload's progress.
+  transport: 'xhr',
+  newId,
+  random: Math.random,
+};

@@ -1,0 +1,17 @@
+import { templateFinder } from '@jobcard/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '.';
+import { mirrorOf } from './mirror';
+
+export const catalogueReducer = mirrorOf('catalogue', {
+  loaded: false,
+  products: new Map(),
+  stores: [],
+  onHand: new Map(),
+  templates: [],
+});
+
+export const selectFindTemplate = createSelector(
+  [(state: RootState) => state.catalogue.templates],
+  (templates) => templateFinder(templates),
+);

@@ -1,0 +1,17 @@
+import type { AppThunk } from '.';
+import { mirrorOf } from './mirror';
+
+export const syncReducer = mirrorOf('sync', {
+  running: false,
+  progress: null,
+  problem: null,
+  waiting: 0,
+  failed: 0,
+  lastSyncAt: null,
+  cacheDamaged: false,
+});
+
+export const syncNow = (): AppThunk => (_dispatch, _getState, phone) => phone.syncNow();
+
+/** The time, corrected by the server's clock. */
+export const readNow = (): AppThunk<number> => (_dispatch, _getState, phone) => phone.now();
