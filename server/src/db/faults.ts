@@ -1,4 +1,4 @@
-const codeOf = (error: unknown): string =>
+export const codeOf = (error: unknown): string =>
   error instanceof Error && 'code' in error && typeof error.code === 'string' ? error.code : '';
 
 export const isUniqueViolation = (error: unknown): boolean =>

@@ -23,8 +23,7 @@ function asHttpError(error: FastifyError, request: FastifyRequest): HttpError {
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, body } = asHttpError(error, request);
-  // Not the whole error: a database's details quote the values of the row.
-  if (statusCode >= 500) request.log.error({ code: error.code, stack: error.stack }, body.message);
+  if (statusCode >= 500) request.log.error({ err: error }, body.message);
   void reply
     .status(statusCode)
     .type('application/json')

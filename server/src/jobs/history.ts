@@ -1,7 +1,9 @@
-import type { HistoryKind, OutboxOp, Timestamp } from '@jobcard/domain';
+import type { HistoryKind, JobProduct, OutboxOp, Photo, TimeEntry } from '@jobcard/domain';
 import { inChunks, insertAll } from '../db/chunks';
 import type { Tables } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
+
+export type CardRow = TimeEntry | JobProduct | Photo;
 
 /** The part of a history entry that is stored as JSON. */
 export interface StoredEvent {
@@ -10,22 +12,22 @@ export interface StoredEvent {
   /** The photo or signature that it is about. */
   fileId?: string;
   op?: OutboxOp;
+  /** The row that the op removed. */
+  row?: CardRow;
 }
 
 export interface NewEvent extends StoredEvent {
   kind: HistoryKind;
   userId: string;
-  /** When it happened, if not now. */
-  at?: Timestamp;
 }
 
 /** All that one write adds to one job's history. */
 export const historyRows = (
-  { companyId, changedAt, at: writtenAt }: CompanyWrite,
+  { companyId, changedAt, at }: CompanyWrite,
   jobId: string,
   events: NewEvent[],
 ): Tables['history'][] =>
-  events.map(({ kind, userId, at = writtenAt, ...event }, position) => {
+  events.map(({ kind, userId, ...event }, position) => {
     return { companyId, jobId, changedAt, position, userId, at, kind, event: JSON.stringify(event) };
   });
 

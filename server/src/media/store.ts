@@ -11,7 +11,10 @@ export interface MediaStore {
 
 const KEY = /^[\w-]+(\/[\w-]+)*(\.\w+)?$/;
 
-async function syncFolder(path: string): Promise<void> {
+/** Ends the name of a file that is still being written. */
+export const UNFINISHED = '.part';
+
+export async function syncFolder(path: string): Promise<void> {
   // Windows cannot flush a folder, and journals the rename itself.
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
@@ -31,7 +34,7 @@ export function diskMedia(folder: string): MediaStore {
   return {
     async put(key, bytes) {
       const path = pathOf(key);
-      const unfinished = `${path}.${randomUUID()}.part`;
+      const unfinished = `${path}.${randomUUID()}${UNFINISHED}`;
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
       try {
         await writeFile(unfinished, bytes, { flush: true });

@@ -1,0 +1,129 @@
+import {
+  formsOn,
+  templateFinder,
+  type Client,
+  type FormTemplate,
+  type JobCard,
+  type PullReply,
+  type User,
+} from '@jobcard/domain';
+import { sql } from 'kysely';
+import { clientOf } from '../db/schema/clients';
+import { cardOf } from '../db/schema/jobs';
+import type { Database } from '../db/tables';
+import { loadTemplates, templateIdsOn } from '../jobs/references';
+import { loadClients, loadJobRows } from '../jobs/workbench';
+import type { Mark } from './cursor';
+
+/** Of JSON. A page takes about a sixth of this on the wire. */
+const PAGE_BYTES = 1_000_000;
+const REMOVAL_BYTES = 40;
+
+/** One user's pull, from one mark to another. */
+export interface PullScope {
+  db: Database;
+  user: User;
+  from: Mark;
+  to: Mark;
+}
+
+export interface JobsPage extends Pick<PullReply, 'jobs' | 'removedJobIds' | 'clients' | 'templates'> {
+  /** Set when more jobs follow this one. */
+  lastId?: string;
+}
+
+interface Touched {
+  id: string;
+  onPhone: boolean;
+  bytes: number;
+}
+
+/** The jobs that the phone must add, replace or remove. Each query has an index of its own. */
+async function touchedJobs({ db, user, from, to }: PullScope): Promise<Touched[]> {
+  const assigned = db
+    .selectFrom('jobs')
+    .select(['id', 'onPhoneUntil', sql<number>`octet_length("card")`.as('bytes')])
+    .where('companyId', '=', user.companyId)
+    .where('assigneeId', '=', user.id);
+  // Time alone takes a finished job off the phone, and brings it back if the server's clock steps back.
+  const crossingWindow = assigned
+    .where('onPhoneUntil', '>', Math.min(from.time, to.time))
+    .where('onPhoneUntil', '<=', Math.max(from.time, to.time));
+  const query =
+    from.clock === 0
+      ? assigned.where('onPhoneUntil', '>', to.time)
+      : crossingWindow.union(assigned.where('changedAt', '>', from.clock));
+  const rows = await query.execute();
+  return rows.map(({ id, onPhoneUntil, bytes }) =>
+    onPhoneUntil > to.time ? { id, onPhone: true, bytes } : { id, onPhone: false, bytes: REMOVAL_BYTES },
+  );
+}
+
+async function reassignedJobs({ db, user, from }: PullScope): Promise<Touched[]> {
+  const rows = await db
+    .selectFrom('pastAssignees')
+    .select('jobId')
+    .where('companyId', '=', user.companyId)
+    .where('userId', '=', user.id)
+    .where('changedAt', '>', from.clock)
+    .execute();
+  return rows.map(({ jobId }) => ({ id: jobId, onPhone: false, bytes: REMOVAL_BYTES }));
+}
+
+/** Of the jobs on the phone, whether or not those have changed. */
+async function changedClients({ db, user, from, to }: PullScope): Promise<Client[]> {
+  const clientIds = db
+    .selectFrom('jobs')
+    .select('clientId')
+    .where('companyId', '=', user.companyId)
+    .where('assigneeId', '=', user.id)
+    .where('onPhoneUntil', '>', to.time);
+  const rows = await db
+    .selectFrom('clients')
+    .selectAll()
+    .where('companyId', '=', user.companyId)
+    .where('id', 'in', clientIds)
+    .where('changedAt', '>', from.clock)
+    .execute();
+  return rows.map(clientOf);
+}
+
+/** The version that each form is shown on, and the newest, which a Start would pin. */
+async function templatesFor({ db, user }: PullScope, cards: JobCard[]): Promise<FormTemplate[]> {
+  const findTemplate = templateFinder(await loadTemplates(db, user.companyId, cards.flatMap(templateIdsOn)));
+  const shown = cards.flatMap((card) => formsOn(card, findTemplate).map((form) => form.template));
+  return [...new Set(shown.flatMap((template) => [template, findTemplate(template.id) ?? template]))];
+}
+
+/** The jobs after `afterId`, each with its client and forms however old those are. */
+export async function pullJobs(scope: PullScope, afterId: string): Promise<JobsPage> {
+  const { db, user, from, to } = scope;
+  const hasChanges = from.clock !== 0 && from.clock < to.clock;
+  // In this order, so that a job that was taken away and given back counts as the user's.
+  const all = [...(hasChanges ? await reassignedJobs(scope) : []), ...(await touchedJobs(scope))];
+  const waiting = [...new Map(all.map((job) => [job.id, job])).values()]
+    .filter((job) => job.id > afterId)
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+  let bytes = 0;
+  const page = waiting.filter((job) => (bytes += job.bytes) - job.bytes < PAGE_BYTES);
+  const idsWhere = (onPhone: boolean): string[] =>
+    page.filter((job) => job.onPhone === onPhone).map((job) => job.id);
+
+  const rows = await loadJobRows(db, user.companyId, idsWhere(true));
+  const jobs = rows.sort((a, b) => a.sequence - b.sequence).map(cardOf);
+  const clients = [
+    ...(await loadClients(
+      db,
+      user.companyId,
+      jobs.map((job) => job.clientId),
+    )),
+    ...(hasChanges && afterId === '' ? await changedClients(scope) : []),
+  ];
+  return {
+    jobs,
+    removedJobIds: idsWhere(false),
+    clients: [...new Map(clients.map((client) => [client.id, client])).values()],
+    templates: await templatesFor(scope, jobs),
+    lastId: page.length < waiting.length ? page.at(-1)?.id : undefined,
+  };
+}
