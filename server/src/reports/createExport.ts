@@ -18,15 +18,7 @@ import { markInvoiced } from '../jobs/history';
 import { csvFiles } from './csv/files';
 import { invoicesFor } from './invoices';
 import { findExport, zipFiles } from './saved';
-import {
-  billText,
-  completedWithin,
-  jobsWith,
-  REVIEWED,
-  selectJobs,
-  type BilledJob,
-  type Selection,
-} from './selection';
+import { billText, completedWithin, jobsWith, selectJobs, type BilledJob, type Selection } from './selection';
 import { loadSettings } from './settings';
 
 const ATTEMPTS = 3;
@@ -57,7 +49,7 @@ async function stillAsBilled(
   input: ExportInput,
   jobs: BilledJob[],
 ): Promise<boolean> {
-  const ready = jobsWith(db, companyId, 'completed').where(REVIEWED);
+  const ready = jobsWith(db, companyId, 'completed').where('needsReview', '=', 0);
   const rows = await completedWithin(ready, input).select(['id', 'changedAt']).execute();
   const readings = new Map(rows.map((row) => [row.id, row.changedAt]));
   for (const { id, changedAt, bill } of jobs) {

@@ -6,8 +6,12 @@ import { itemsOn } from './items';
 import { pacer } from './pace';
 import type { BilledJob } from './selection';
 
-/** Puts the names of products and technicians to the jobs' bills. */
-export async function invoicesFor(db: Database, companyId: string, jobs: BilledJob[]): Promise<Invoice[]> {
+/** Puts the names of products and technicians to the jobs' bills, one job at a time. */
+export async function invoicesFor(
+  db: Database,
+  companyId: string,
+  jobs: BilledJob[],
+): Promise<Iterable<Invoice>> {
   const pause = pacer();
   const productIds = new Set<string>();
   for (const { bill } of jobs)
@@ -29,17 +33,17 @@ export async function invoicesFor(db: Database, companyId: string, jobs: BilledJ
     .execute();
   const technicians = new Map(users.map((user) => [user.id, user.fullName]));
 
-  const invoices: Invoice[] = [];
-  for (const { number, completedAt, client, assigneeId, bill } of jobs) {
-    invoices.push({
-      number,
-      date: localDate(completedAt),
-      client,
-      technician: technicians.get(assigneeId) ?? '',
-      vatRate: bill.rates.vatRate,
-      items: itemsOn(bill, products),
-    });
-    await pause();
+  function* invoices(): Generator<Invoice> {
+    for (const { number, completedAt, client, assigneeId, bill } of jobs) {
+      yield {
+        number,
+        date: localDate(completedAt),
+        client,
+        technician: technicians.get(assigneeId) ?? '',
+        vatRate: bill.rates.vatRate,
+        items: itemsOn(bill, products),
+      };
+    }
   }
-  return invoices;
+  return invoices();
 }

@@ -61,9 +61,6 @@ export async function countJobs(jobs: JobQuery): Promise<number> {
   return count;
 }
 
-// As a plain comparison, this tempts SQLite to walk all of a company's jobs by their review index.
-export const REVIEWED = sql<boolean>`"needsReview" + 0 = 0`;
-
 /** All that a job is billed for, as text to compare. */
 export const billText = ({ rates, lines }: Bill): string =>
   `${rates.vatRate};${lines.map((line) => `${line.product?.productId} ${line.quantity} ${line.unitPriceCents}`).join()}`;
@@ -102,7 +99,7 @@ async function* readyJobs(
       .$narrowType<{ completedAt: Timestamp }>()
       .where(sql<boolean>`("completedAt", "sequence") > (${last.completedAt}, ${last.sequence})`)
       .where('completedAt', '<', before)
-      .where(REVIEWED)
+      .where('needsReview', '=', 0)
       .orderBy('completedAt')
       .orderBy('sequence')
       .limit(JOBS_PER_QUERY)

@@ -26,8 +26,6 @@ export async function createReportTables({
   companyTable,
   index,
 }: SchemaKit): Promise<void> {
-  await index('jobs', 'jobsByCompletion', ['companyId', 'status', 'completedAt', 'sequence']);
-
   await companyTable('exports')
     .addColumn('id', text, required)
     .addColumn('userId', text, required)

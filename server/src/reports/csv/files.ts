@@ -12,44 +12,34 @@ const LAYOUTS: Record<ExportFormat, Layout> = { xero, quickbooks, pastel, generi
 /** The most items that one invoice can have, since a file is never split inside an invoice. */
 export const mostItems = (format: ExportFormat): number => (LAYOUTS[format].limit?.lines ?? Infinity) - 1;
 
-function splitIntoFiles(invoices: Invoice[], format: ExportFormat): Invoice[][] {
-  const files: Invoice[][] = [];
-  let lines = 0;
-  for (const invoice of invoices) {
-    const file = files.at(-1);
-    lines += invoice.items.length;
-    if (file && lines <= mostItems(format) && file.length !== LAYOUTS[format].limit?.invoices) {
-      file.push(invoice);
-    } else {
-      files.push([invoice]);
-      lines = invoice.items.length;
-    }
-  }
-  return files;
-}
-
 /** The bytes of each file. An invoice with no items is in none of them. */
 export async function csvFiles(
-  invoices: Invoice[],
+  invoices: Iterable<Invoice>,
   format: ExportFormat,
   settings: PackageSettings,
 ): Promise<Buffer[]> {
-  const { columns, records, csvOptions } = LAYOUTS[format];
+  const { columns, limit, records, csvOptions } = LAYOUTS[format];
   const options: Options = {
     ...csvOptions,
     record_delimiter: 'windows',
     cast: { object: (field) => (field as Extract<Field, object>).digits },
   };
+  const head = Buffer.from(columns ? stringify([columns], options) : '');
+  const laterOptions = { ...options, bom: false };
   const pause = pacer();
-  const billed = invoices.filter((invoice) => invoice.items.length > 0);
-  const files: Buffer[] = [];
-  for (const file of splitIntoFiles(billed, format)) {
-    const parts = columns ? [Buffer.from(stringify([columns], options))] : [];
-    for (const invoice of file) {
-      parts.push(Buffer.from(stringify(records(invoice, settings), { ...options, bom: false })));
-      await pause();
+  const files: { invoices: Buffer[]; items: number }[] = [];
+
+  for (const invoice of invoices) {
+    const items = invoice.items.length;
+    if (items === 0) continue;
+    let file = files.at(-1);
+    if (!file || file.items + items > mostItems(format) || file.invoices.length === limit?.invoices) {
+      file = { invoices: [], items: 0 };
+      files.push(file);
     }
-    files.push(Buffer.concat(parts));
+    file.invoices.push(Buffer.from(stringify(records(invoice, settings), laterOptions)));
+    file.items += items;
+    await pause();
   }
-  return files;
+  return files.map((file) => Buffer.concat([head, ...file.invoices]));
 }
