@@ -109,6 +109,9 @@ export interface PushReply {
   results: OpResult[];
 }
 
+/** With `?stock=inline`, a product may carry its stock levels, by store id, in place of rows in `stockLevels`. */
+export type PulledProduct = Product & { onHand?: Record<string, number> };
+
 export interface PullReply {
   since: string;
   more: boolean;
@@ -118,7 +121,7 @@ export interface PullReply {
   jobs: JobCard[];
   removedJobIds: string[];
   clients: Client[];
-  products: Product[];
+  products: PulledProduct[];
   stores: Store[];
   stockLevels: StockOnHand[];
   templates: FormTemplate[];

@@ -8,6 +8,16 @@ import { answersEvery, bodyOf, isPullReply, isUploadReply } from './replies';
 /** Below this, gzip's own header costs about what it saves. */
 const GZIP_FROM = 400;
 
+function withStockApart(page: PullReply): PullReply {
+  const stockLevels = [...page.stockLevels];
+  const products = page.products.map(({ onHand, ...product }) => {
+    for (const [storeId, quantity] of Object.entries(onHand ?? {}))
+      stockLevels.push({ storeId, productId: product.id, quantity });
+    return product;
+  });
+  return { ...page, products, stockLevels };
+}
+
 /** The routes that sync calls. Each resolves only with a well-formed success. */
 export class Api {
   constructor(private readonly http: AxiosInstance) {}
@@ -27,8 +37,9 @@ export class Api {
   }
 
   async pull(since: string | null): Promise<PullReply> {
-    const query = since === null ? '' : `?since=${encodeURIComponent(since)}`;
-    return bodyOf(await this.http.get(`/sync${query}`), isPullReply);
+    const query = since === null ? '' : `&since=${encodeURIComponent(since)}`;
+    // Stock inside each product spares a first sync a quarter of its bytes.
+    return withStockApart(bodyOf(await this.http.get(`/sync?stock=inline${query}`), isPullReply));
   }
 
   async upload(jobId: string, form: unknown, onProgress: (fraction: number) => void): Promise<void> {

@@ -5,6 +5,8 @@ import type { SyncContext } from './context';
 
 /** A character is at most three bytes, so this keeps a batch under the server's limit. */
 const BATCH_CHARACTERS = LIMITS.batchBytes / 4;
+/** A day's work fits. After an hour offline the token has expired, and the first batch has to go twice. */
+const FIRST_BATCH = 300;
 const SMALLEST_BATCH_AFTER_TIMEOUT = 100;
 /** Bounds the data that one sync spends on finding ops that break their batch. */
 const BROKEN_BATCHES_PER_SYNC = 40;
@@ -20,14 +22,14 @@ function sendableIn(
 }
 
 /** The oldest ops that may go. A stalled op goes last and alone, so that it holds up nothing but its own job. */
-function nextBatch(context: SyncContext, epoch: string, putOff: Set<string>): OpEntry[] {
+function nextBatch(context: SyncContext, epoch: string, putOff: Set<string>, most: number): OpEntry[] {
   const sendable = sendableIn(context, epoch, (jobId) => !putOff.has(jobId)).sort((a, b) => a.seq - b.seq);
   const batch: OpEntry[] = [];
   let characters = 0;
   for (const entry of sendable) {
     if (entry.failure) continue;
     characters += JSON.stringify(entry.op).length;
-    if (batch.length > 0 && (batch.length >= context.batchSize || characters > BATCH_CHARACTERS)) break;
+    if (batch.length > 0 && (batch.length >= most || characters > BATCH_CHARACTERS)) break;
     batch.push(entry);
   }
   return batch.length > 0 ? batch : sendable.slice(0, 1);
@@ -82,7 +84,8 @@ async function sendAll(context: SyncContext, epoch: string): Promise<void> {
   // Jobs that must wait for the next sync: nothing of theirs may overtake the op that was not done.
   const putOff = new Set<string>();
   let brokenBatches = 0;
-  for (let batch; (batch = nextBatch(context, epoch, putOff)).length > 0;) {
+  let most = Math.min(FIRST_BATCH, context.batchSize);
+  for (let batch; (batch = nextBatch(context, epoch, putOff, most)).length > 0; most = context.batchSize) {
     try {
       await sendBatch(context, epoch, batch, putOff);
     } catch (error) {
