@@ -2,8 +2,8 @@ import { EXPORT_FORMATS, formatRand, localDate, toTimestamp, DAY } from '@jobcar
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ok } from '../testing/caller';
-import { startServer, TEST_START } from '../testing/server';
-import { openOffice } from './testing/office';
+import { TEST_START } from '../testing/server';
+import { startBilling } from './testing/billing';
 import { csvRows, pdfText } from './testing/readBack';
 
 const cents = (text) => Number(text.replace('.', ''));
@@ -40,7 +40,7 @@ const anyJob = fc.record({
 });
 
 it("agrees to the cent on any job's detail, PDF and CSV lines, whatever the rates have become", async () => {
-  const office = await openOffice(await startServer());
+  const office = await startBilling();
   const { admin } = office;
   let days = 0;
 

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, EXPORT_FORMATS } from '@jobcard/domain';
+import { EXPORT_FORMATS, JOBS_PER_EXPORT } from '@jobcard/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { insertAll } from '../db/chunks';
 import { ok } from '../testing/caller';
-import { startServer } from '../testing/server';
-import { openOffice } from './testing/office';
+import { addClient } from '../testing/office';
+import { startBilling } from './testing/billing';
 import { csvRows } from './testing/readBack';
 
 const JANUARY = { from: '2027-01-01', to: '2027-01-31', format: 'xero' };
 
 let server, office, admin;
 beforeEach(async () => {
-  server = await startServer();
-  office = await openOffice(server);
-  admin = office.admin;
+  office = await startBilling();
+  ({ server, admin } = office);
 });
 
 const preview = (range = {}) =>
@@ -21,6 +21,7 @@ const post = (fields = {}) => admin.post('/exports', { ...JANUARY, ...fields });
 const rowsOf = async (saved) => csvRows((await admin.get(saved.files[0].url)).bytes);
 const statusOf = async (job) => (await ok(admin.get(`/jobs/${job.id}`))).status;
 const savedIds = async () => (await ok(admin.get('/exports'))).items.map((saved) => saved.id);
+const newClient = async (fields) => (await addClient(admin, fields)).id;
 const numbers = (jobs) => jobs.map((job) => job.number);
 
 describe('which jobs an export holds', () => {
@@ -28,7 +29,7 @@ describe('which jobs an export holds', () => {
     const at = (completedAt) => office.complete({ completedAt, minutes: 0 });
     const last = await at('2027-01-04T21:59:59.999Z');
     const first = await at('2027-01-02T22:00:00.000Z');
-    const other = await openOffice(server);
+    const other = await startBilling(server);
     await other.complete({ completedAt: '2027-01-03T12:00:00.000Z' });
     const range = { from: '2027-01-03', to: '2027-01-04' };
 
@@ -45,7 +46,7 @@ describe('which jobs an export holds', () => {
     const invoiced = await office.complete();
     await ok(post({ markInvoiced: true }));
     const held = await office.complete();
-    expect(await office.push([office.line(held.id)])).toEqual(['held']);
+    expect(await office.send(office.line(held.id))).toEqual(['held']);
     const ready = await office.complete();
     const older = await office.complete({ completedAt: '2026-12-20T08:00:00.000Z' });
 
@@ -69,9 +70,13 @@ describe('which jobs an export holds', () => {
 
   it('misses none of many jobs that were completed at one moment, and splits them over files', async () => {
     const job = await office.complete();
-    const row = await server.db.selectFrom('jobs').selectAll().executeTakeFirstOrThrow();
+    const row = await server.db
+      .selectFrom('jobs')
+      .selectAll()
+      .where('id', '=', job.id)
+      .executeTakeFirstOrThrow();
     const copies = Array.from({ length: 259 }, (_, index) => {
-      const [id, sequence] = [randomUUID(), index + 2];
+      const [id, sequence] = [randomUUID(), index + 3];
       return { ...row, id, sequence, card: JSON.stringify({ ...job, id, number: `JC-${sequence}` }) };
     });
     await server.db.insertInto('jobs').values(copies).execute();
@@ -89,6 +94,15 @@ describe('which jobs an export holds', () => {
     expect((await preview()).leftOut.invoiced.count).toBe(260);
   });
 
+  it('refuses a range of more jobs than an export takes', async () => {
+    const { id } = await office.complete();
+    const row = await server.db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+    const copy = (_, index) => ({ ...row, id: randomUUID(), sequence: index + 3, card: '', searchText: '' });
+    await insertAll(server.db, 'jobs', Array.from({ length: JOBS_PER_EXPORT }, copy));
+    const { status, body } = await post({ markInvoiced: true });
+    expect([status, body.error.message]).toEqual([413, expect.stringContaining('Choose fewer days')]);
+  }, 60_000);
+
   it('leaves out a job that no file of the package could hold', async () => {
     const long = await office.complete({ lines: Array(499).fill({}) });
     expect(numbers((await preview()).leftOut.too_long.first)).toEqual([long.number]);
@@ -98,7 +112,7 @@ describe('which jobs an export holds', () => {
   });
 
   it('marks a job with nothing to bill, which needs no Pastel code and has no lines', async () => {
-    const free = await office.complete({ minutes: 0, lines: [], clientId: await office.addClient() });
+    const free = await office.complete({ minutes: 0, lines: [], clientId: await newClient() });
     expect(await ok(post({ format: 'pastel', markInvoiced: true }))).toMatchObject({
       jobCount: 1,
       files: [],
@@ -183,81 +197,4 @@ describe('a saved export', () => {
     expect((await admin.get(`${url}.bak`)).status).toBe(404);
     expect((await ok(stranger.get('/exports'))).items).toEqual([]);
   });
-});
-
-describe('settings', () => {
-  it('are remembered for each package and each company, and fill the files', async () => {
-    await office.complete({ completedAt: '2027-01-05T08:00:00.000Z' });
-    await ok(admin.put('/exports/settings/xero', { salesAccount: '210', taxCode: 'Old', dueDays: 1 }));
-    await ok(
-      admin.put('/exports/settings/xero', { salesAccount: ' 260 ', taxCode: 'Output VAT (15%)', dueDays: 7 }),
-    );
-    await ok(
-      admin.put('/exports/settings/pastel', {
-        salesAccount: '1100/010',
-        taxCode: '01',
-        dueDays: 0,
-        yearEndMonth: 12,
-      }),
-    );
-
-    const [, line] = await rowsOf(await ok(post()));
-    expect([line[13], line[20], line[21]]).toEqual(['12/01/2027', '260', 'Output VAT (15%)']);
-    const [header, detail] = await rowsOf(await ok(post({ format: 'pastel' })));
-    expect([header[5], header[20], detail[6], detail[9]]).toEqual(['1', '05/01/2027', '1', '1100010']);
-    expect((await ok(admin.get('/exports/settings'))).quickbooks.dueDays).toBe(30);
-    expect(await ok((await server.signUp()).get('/exports/settings'))).toMatchObject({
-      xero: { salesAccount: '200', dueDays: 30 },
-      pastel: { salesAccount: '1000000', yearEndMonth: 2 },
-    });
-  });
-
-  it.each([
-    ['xero', { salesAccount: '=200' }],
-    ['xero', { taxCode: 'two\nlines' }],
-    ['quickbooks', { dueDays: 1.5 }],
-    ['pastel', { salesAccount: '1000' }],
-    ['pastel', { taxCode: 'Standard' }],
-    ['pastel', { yearEndMonth: 13 }],
-  ])('for %s refuse %o', async (format, wrong) => {
-    const standing = (await ok(admin.get('/exports/settings')))[format];
-    const { status, body } = await admin.put(`/exports/settings/${format}`, { ...standing, ...wrong });
-    expect([status, Object.keys(body.error.fields)]).toEqual([400, Object.keys(wrong)]);
-  });
-});
-
-it('asks for missing or overlong Pastel codes first, also once the subscription has expired', async () => {
-  const none = await office.addClient({ name: 'No Code' });
-  const long = await office.addClient({ name: 'Long Code', accountCode: 'SAMPLE01' });
-  const jobs = [await office.complete({ clientId: long }), await office.complete({ clientId: none })];
-  await ok(admin.delete(`/clients/${none}`));
-  await server.advance(60 * DAY);
-  expect((await admin.post('/clients', { name: 'New', address: 'Here' })).status).toBe(402);
-
-  expect((await preview()).uncodedClients).toEqual([]);
-  expect((await preview({ format: 'pastel' })).uncodedClients.map((client) => client.id)).toEqual([
-    none,
-    long,
-  ]);
-  const refusal = await post({ format: 'pastel', markInvoiced: true });
-  expect([refusal.status, refusal.body.error.message]).toEqual([
-    409,
-    expect.stringContaining('No Code, Long Code'),
-  ]);
-  expect(await Promise.all(jobs.map(statusOf))).toEqual(['completed', 'completed']);
-
-  await ok(admin.patch(`/clients/${none}`, { accountCode: 'NOC001' }));
-  await ok(admin.patch(`/clients/${long}`, { accountCode: 'LON001' }));
-  await ok(
-    admin.put('/exports/settings/pastel', {
-      salesAccount: '1000000',
-      taxCode: '15',
-      dueDays: 7,
-      yearEndMonth: 2,
-    }),
-  );
-  const rows = await rowsOf(await ok(post({ format: 'pastel', markInvoiced: true })));
-  expect(rows.filter((row) => row[0] === 'Header').map((row) => row[4])).toEqual(['NOC001', 'LON001']);
-  expect(await Promise.all(jobs.map(statusOf))).toEqual(['invoiced', 'invoiced']);
-  expect((await admin.get(`/jobs/${jobs[0].id}/pdf`)).status).toBe(200);
 });

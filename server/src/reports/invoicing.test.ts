@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { ok } from '../testing/caller';
-import { startServer } from '../testing/server';
 import { zipFiles } from './saved';
-import { openOffice } from './testing/office';
+import { startBilling } from './testing/billing';
 import { csvRows } from './testing/readBack';
 
 // Zipping is the last step before the lock is taken, so a test can make things happen just then.
@@ -14,9 +13,8 @@ const JANUARY = { from: '2027-01-01', to: '2027-01-31', format: 'generic' };
 
 let server, office, admin;
 beforeEach(async () => {
-  server = await startServer();
-  office = await openOffice(server);
-  admin = office.admin;
+  office = await startBilling();
+  ({ server, admin } = office);
 });
 
 const invoice = (fields = {}, manager = admin) =>
@@ -38,7 +36,7 @@ function whileFilesAreMade(happening) {
 
 const CHANGES = {
   'is corrected': (job) => ok(admin.post(`/jobs/${job.id}/corrections`, { changes: [office.line(job.id)] })),
-  'gets late work': (job) => office.push([office.line(job.id)]),
+  'gets late work': (job) => office.send(office.line(job.id)),
   'is invoiced by a colleague': () => ok(invoice()),
 };
 

@@ -17,8 +17,6 @@ import { useCreateExportMutation } from './exportsApi';
 interface Props {
   range: ExportRange;
   preview: ExportPreview;
-  /** A newer preview is on its way. */
-  stale: boolean;
   onExported: (reply: ExportReply) => void;
   children: ReactNode;
 }
@@ -29,11 +27,11 @@ interface Proposal {
   preview: ExportPreview;
 }
 
-export function ExportActions({ range, preview, stale, onExported, children }: Props): ReactElement {
+export function ExportActions({ range, preview, onExported, children }: Props): ReactElement {
   const [createExport, { isLoading }] = useCreateExportMutation();
   const [proposal, setProposal] = useState<Proposal>();
   const [error, setError] = useState<unknown>();
-  const blocked = stale || isLoading || preview.uncodedClients.length > 0;
+  const blocked = isLoading || preview.uncodedClients.length > 0;
 
   async function send({ id, preview: { fingerprint } }: Proposal, markInvoiced: boolean): Promise<void> {
     setError(undefined);

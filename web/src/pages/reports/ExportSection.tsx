@@ -54,6 +54,9 @@ function useTypedRange(): [ReturnType<typeof useForm<Typed>>, Typed] {
   return [methods, { from, to, format }];
 }
 
+const bringIntoView = (element: HTMLElement | null): void =>
+  void element?.scrollIntoView({ block: 'center' });
+
 function Outcome({ reply, onClose }: { reply: ExportReply; onClose: () => void }): ReactElement {
   if (reply.id === null) {
     return (
@@ -63,7 +66,7 @@ function Outcome({ reply, onClose }: { reply: ExportReply; onClose: () => void }
     );
   }
   return (
-    <Alert severity="success" onClose={onClose} sx={{ '.MuiAlert-message': { flex: 1 } }}>
+    <Alert ref={bringIntoView} severity="success" onClose={onClose} sx={{ '.MuiAlert-message': { flex: 1 } }}>
       <Stack spacing={1} sx={{ alignItems: 'start' }}>
         <span>
           {countOf(reply.jobCount, 'job')} exported for {EXPORT_FORMAT_LABELS[reply.format]}
@@ -78,7 +81,9 @@ function Outcome({ reply, onClose }: { reply: ExportReply; onClose: () => void }
 
 export function ExportSection(): ReactElement {
   const [methods, typed] = useTypedRange();
-  const [reply, setReply] = useState<ExportReply>();
+  // Shown only beside the choices it was made with, so that its file is never taken for another.
+  const [outcome, setOutcome] = useState<{ reply: ExportReply; chosen: string }>();
+  const chosen = JSON.stringify(typed);
   const read = readForm(RULES, { ...typed });
   const typing = useSettled(typed.from + typed.to) !== typed.from + typed.to;
 
@@ -103,7 +108,9 @@ export function ExportSection(): ReactElement {
           </FieldRow>
         </FormProvider>
         <PackageSettingsRow format={typed.format} />
-        {reply && <Outcome reply={reply} onClose={() => setReply(undefined)} />}
+        {outcome?.chosen === chosen && (
+          <Outcome key={outcome.reply.id} reply={outcome.reply} onClose={() => setOutcome(undefined)} />
+        )}
       </Stack>
       {read.ok && (
         // A new range starts a new preview, so the last one's jobs are never on show under its name.
@@ -112,7 +119,7 @@ export function ExportSection(): ReactElement {
           range={read.value}
           waiting={typing}
           onStartFrom={(day) => methods.setValue('from', formatDayNumeric(day))}
-          onExported={setReply}
+          onExported={(reply) => setOutcome({ reply, chosen })}
         />
       )}
     </Section>

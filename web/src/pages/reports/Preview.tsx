@@ -60,7 +60,7 @@ export function Preview({ range, waiting, onStartFrom, onExported }: Props): Rea
             <Stack spacing={1.5} sx={{ p: 2 }}>
               <LeftOut preview={preview} format={range.format} onStartFrom={onStartFrom} />
               {preview.uncodedClients.length > 0 && <PastelCodes clients={preview.uncodedClients} />}
-              <ExportActions range={range} preview={preview} stale={query.isFetching} onExported={onExported}>
+              <ExportActions range={range} preview={preview} onExported={onExported}>
                 {preview.included.length > 0 ? (
                   <Typography sx={{ fontWeight: 600 }}>
                     {countOf(preview.included.length, 'job')}, {formatRand(preview.totalCents)} with VAT
