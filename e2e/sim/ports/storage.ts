@@ -9,6 +9,8 @@ export type KillMoment = 'before' | 'after';
 /** Counts a phone's writes to storage, secrets and files, and kills the app at a chosen one. */
 export class Writes {
   count = 0;
+  /** Called whenever one fails. */
+  onFailure = (): void => undefined;
   #planned: { at: number; moment: KillMoment } | undefined;
 
   /** 1 is the next write. */
@@ -25,7 +27,12 @@ export class Writes {
       this.count += 1;
       const moment = this.#planned?.at === this.count ? this.#planned.moment : undefined;
       if (moment) launch.kill();
-      return moment === 'before' ? (undefined as never) : write();
+      try {
+        return moment === 'before' ? (undefined as never) : write();
+      } catch (error) {
+        this.onFailure();
+        throw error;
+      }
     });
   }
 }

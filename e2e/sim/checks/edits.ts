@@ -1,0 +1,73 @@
+import { OFFICE, sameAuthor, type Entry } from '../record';
+import { fieldKey, type Edit, type Field } from '../work';
+import { arrivalsOf, isShownAsFailed, type Evidence } from './evidence';
+
+// Last write wins, judged by true time and by what each author saw, not by the ops' own dates.
+
+type EditEntry = Entry & { work: Edit };
+
+const editsOf = ({ world }: Evidence, field: Field): EditEntry[] =>
+  world.record.entries.filter(
+    (entry): entry is EditEntry =>
+      entry.work.kind === 'edit' && fieldKey(entry.work.field) === fieldKey(field),
+  );
+
+function standingValue({ jobs }: Evidence, field: Field): unknown {
+  if (field.of === 'contact')
+    return [...jobs.values()].find(({ clientId }) => clientId === field.clientId)?.client[field.name];
+  const job = jobs.get(field.jobId);
+  if (field.of === 'notes') return job?.notes;
+  if (field.of === 'caption') return job?.photos.find(({ id }) => id === field.photoId)?.caption;
+  return job?.formResponses.find(({ templateId }) => templateId === field.templateId)?.answers[field.key];
+}
+
+/** A phone's newer edit of a field takes the place of its waiting one. */
+export function isReplaced(evidence: Evidence, entry: Entry): boolean {
+  if (entry.work.kind !== 'edit' || entry.phone === OFFICE) return false;
+  const landed = (later: Entry): boolean =>
+    later.state !== 'unsure' ||
+    arrivalsOf(evidence.world.record, later).length > 0 ||
+    isShownAsFailed(evidence, later);
+  return editsOf(evidence, entry.work.field).some(
+    (later) => later.order > entry.order && sameAuthor(later, entry) && landed(later),
+  );
+}
+
+/** An edit that is dated in the future counts as made when it arrives, which may be after later ones. */
+function arrivedFromTheFuture({ world: { record } }: Evidence, edit: Entry, after: Entry): boolean {
+  const [arrival] = arrivalsOf(record, edit).filter(({ undone }) => !undone);
+  if (!arrival || !('updatedAt' in arrival.op.payload)) return false;
+  return (
+    Date.parse(arrival.op.payload.updatedAt) > after.at &&
+    arrival.at > after.at &&
+    edit.clockError === Infinity
+  );
+}
+
+function mayBeat(evidence: Evidence, winner: EditEntry, loser: EditEntry): boolean {
+  const followed = sameAuthor(winner, loser)
+    ? winner.order < loser.order
+    : loser.work.over === winner.work.value;
+  if (followed && (sameAuthor(winner, loser) || evidence.world.record.restores === 0))
+    return arrivedFromTheFuture(evidence, winner, loser);
+  return winner.clockError === Infinity || winner.at >= loser.at - loser.clockError;
+}
+
+export function fateOfEdit(evidence: Evidence, entry: Entry, work: Edit): string | undefined {
+  const { field, value } = work;
+  const job = evidence.jobs.get(entry.jobId);
+  const standing = standingValue(evidence, field);
+  if (standing === value) return 'applied';
+  if (field.of === 'caption' && job?.voidedIds.includes(field.photoId)) return 'voided';
+  // The office can see a client only through its jobs here, and a restore may have taken them all.
+  if (standing === undefined && entry.phone === OFFICE) return 'applied';
+
+  const arrived =
+    entry.phone === OFFICE || arrivalsOf(evidence.world.record, entry).some(({ undone }) => !undone);
+  if (!arrived) return isReplaced(evidence, entry) ? 'replaced by a newer edit' : undefined;
+  const winner = editsOf(evidence, field).find((other) => other.work.value === standing);
+  if (!winner || !mayBeat(evidence, winner, { ...entry, work })) return undefined;
+  if (field.of !== 'notes') return 'overwritten';
+  const kept = job?.history.some(({ kind, summary }) => kind === 'lost' && summary.includes(String(value)));
+  return kept ? 'in history' : undefined;
+}

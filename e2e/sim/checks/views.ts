@@ -1,0 +1,86 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { PullReply } from '@jobcard/domain';
+import { stockKey } from '../../../mobile/services/engine';
+import { itemCarries } from '../actions/save';
+import { Caller } from '../caller';
+import type { Handset } from '../handset';
+import { sameAuthor } from '../record';
+import type { Work } from '../work';
+import type { World } from '../world';
+
+// Check 4: every phone's view equals a fresh pull, and holds nothing of another user's.
+
+/** Kinds of work that no two people can do alike. */
+const UNIQUE: Work['kind'][] = ['edit', 'jobProduct', 'signature', 'file'];
+
+/** Holds at every moment, so it is checked after every step. */
+export function checkPrivacy({ record, journal }: World, handset: Handset): void {
+  if (!handset.device.running) return;
+  const { session, jobs } = handset.app.view();
+  const breach = (what: string, jobId?: string): void =>
+    journal.breach('views', `${handset.label} is shown ${what}.`, jobId);
+  if (session.phase !== 'signed_in') return jobs.length > 0 ? breach('jobs while signed out') : undefined;
+  if (session.account.user.id !== handset.user.id) return breach("another user's account");
+  for (const { id, outbox } of jobs) {
+    if (!record.given.has(`${handset.user.id}/${id}`)) breach('a job that was never theirs', id);
+    const others = record.entries.filter(
+      (entry) => entry.jobId === id && UNIQUE.includes(entry.work.kind) && !sameAuthor(entry, handset.author),
+    );
+    for (const item of outbox)
+      if (others.some((entry) => itemCarries(item, entry))) breach(`another user's "${item.summary}"`, id);
+  }
+}
+
+async function freshPull({ stage }: World, { user }: Handset): Promise<PullReply> {
+  const token = stage.technicians.find((technician) => technician.user === user)?.accessToken;
+  const pull = await new Caller(stage.server, user.email, token).must<PullReply>('GET', '/sync');
+  if (pull.more) throw new Error('The sample company should fit on one page.');
+  return pull;
+}
+
+const keyed = <T>(rows: Iterable<T>, keyOf: (row: T) => string): Record<string, T> =>
+  Object.fromEntries([...rows].map((row) => [keyOf(row), row]));
+
+export async function checkView(world: World, handset: Handset): Promise<void> {
+  const pull = await freshPull(world, handset);
+  const { session, jobs, catalogue } = handset.app.view();
+  const compare = (what: string, shown: unknown, pulled: unknown, jobId?: string): void => {
+    if (isDeepStrictEqual(shown, pulled)) return;
+    world.journal.breach('views', `${handset.label} differs from a fresh pull in ${what}.`, jobId);
+    world.journal.note(`  shown:  ${JSON.stringify(shown)}`, null);
+    world.journal.note(`  pulled: ${JSON.stringify(pulled)}`, null);
+  };
+  const byId = <T extends { id: string }>(rows: Iterable<T>): Record<string, T> =>
+    keyed(rows, ({ id }) => id);
+  const byVersion = (rows: PullReply['templates']): object =>
+    keyed(rows, ({ id, version }) => `${id}/${version}`);
+  const levels = pull.stockLevels.map(
+    (level) => [stockKey(level.storeId, level.productId), level.quantity] as const,
+  );
+  compare('the company', session.phase === 'signed_in' && session.account.company, pull.company);
+  compare('products', byId(catalogue.products.values()), byId(pull.products));
+  compare('stores', byId(catalogue.stores), byId(pull.stores));
+  compare('forms', byVersion(catalogue.templates), byVersion(pull.templates));
+  compare('stock', Object.fromEntries(catalogue.onHand), Object.fromEntries(levels));
+
+  // A job that is no longer theirs stays, labelled, while the phone has work on it to show.
+  const current = jobs.filter(
+    ({ removed, outbox, card }) => !(outbox.length > 0 && (removed || card.clientId === '')),
+  );
+  compare('its list of jobs', Object.keys(byId(current)).sort(), Object.keys(byId(pull.jobs)).sort());
+  // A failed change stays in view on its card or its client.
+  const unsent = jobs
+    .flatMap(({ outbox }) => outbox)
+    .filter((item) => item.kind === 'op')
+    .filter(({ state }) => state !== 'held');
+  for (const card of pull.jobs) {
+    const job = handset.job(card.id);
+    if (!job) continue;
+    const name = world.jobName(card.id);
+    if (unsent.some(({ jobId }) => jobId === card.id))
+      compare(name, job.card.updatedAt, card.updatedAt, card.id);
+    else compare(name, job.card, card, card.id);
+    if (!unsent.some(({ op }) => op.entityId === card.clientId))
+      compare(`the client of ${name}`, job.client, byId(pull.clients)[card.clientId], card.id);
+  }
+}
