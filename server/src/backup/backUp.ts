@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { readdir, rm } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { toTimestamp } from '@jobcard/domain';
@@ -7,7 +6,7 @@ import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
 import { DATABASE_FILE, makePrivateFolder, MEDIA_FOLDER, withData } from '../serve/data';
 import type { DataSettings } from '../settings';
-import { copyWhole, eachFile, filesIn, syncFile, syncNames } from './durable';
+import { copyWhole, eachFile, mediaKeysIn, syncFile, syncNames } from './durable';
 import { writeManifest } from './manifest';
 import { writeSnapshot } from './rows';
 
@@ -43,8 +42,7 @@ async function copyData(db: Database, settings: DataSettings, folder: string): P
   const file = join(folder, DATABASE_FILE);
   await writeSnapshot(db, settings.databaseUrl !== undefined, file);
 
-  const media = join(settings.dataDir, MEDIA_FOLDER);
-  const keys = existsSync(media) ? await filesIn(media) : [];
+  const keys = await mediaKeysIn(join(settings.dataDir, MEDIA_FOLDER));
   const images = keys.map((key) => `${MEDIA_FOLDER}/${key}`);
   await eachFile(images, (path) => copyWhole(join(settings.dataDir, path), join(folder, path)));
 

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
-import { constants, createReadStream } from 'node:fs';
+import { constants, createReadStream, existsSync } from 'node:fs';
 import { copyFile, open, readdir, rename, rm } from 'node:fs/promises';
-import { dirname, join, relative, sep } from 'node:path';
+import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { syncFolder, UNFINISHED } from '../media/store';
 import { makePrivateFolder } from '../serve/data';
 
 const FILES_AT_ONCE = 8;
-const UNFINISHED = '.part';
 
 /** Works on a few files at a time. After a failure it starts no more, and ends once the others have. */
 export async function eachFile(paths: string[], work: (path: string) => Promise<unknown>): Promise<void> {
@@ -21,9 +21,6 @@ export async function syncFile(path: string): Promise<void> {
   const file = await open(path, process.platform === 'win32' ? 'r+' : 'r');
   await file.sync().finally(() => file.close());
 }
-
-const syncFolder = async (path: string): Promise<void> =>
-  process.platform === 'win32' ? undefined : syncFile(path);
 
 /** The copy appears under its name whole or not at all. */
 export async function copyWhole(from: string, to: string): Promise<void> {
@@ -44,12 +41,18 @@ export async function sha256(file: string): Promise<string> {
   return hash.digest('hex');
 }
 
-/** The whole files in a folder, relative to it and with forward slashes. */
-export async function filesIn(folder: string): Promise<string[]> {
-  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
-  return entries
-    .filter((entry) => entry.isFile() && !entry.name.endsWith(UNFINISHED))
-    .map((entry) => relative(folder, join(entry.parentPath, entry.name)).replaceAll(sep, '/'));
+/** The keys of a media folder's whole files. Passes over what the system keeps there, such as lost+found. */
+export async function mediaKeysIn(folder: string): Promise<string[]> {
+  const keys: string[] = [];
+  async function walk(prefix: string): Promise<void> {
+    for (const entry of await readdir(join(folder, prefix), { withFileTypes: true })) {
+      if (!/^[\w-]+(\.\w+)?$/.test(entry.name) || entry.name.endsWith(UNFINISHED)) continue;
+      if (entry.isDirectory()) await walk(`${prefix}${entry.name}/`);
+      else keys.push(prefix + entry.name);
+    }
+  }
+  if (existsSync(folder)) await walk('');
+  return keys;
 }
 
 /** Makes the names of these files, and of the folders that lead to them, survive a power cut. */

@@ -1,7 +1,8 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { isTimestamp, type Timestamp } from '@jobcard/domain';
-import { codeOf, OperatorError, reasonOf } from '../cli/operatorError';
+import { OperatorError, reasonOf } from '../cli/operatorError';
+import { codeOf } from '../db/faults';
 import { DATABASE_FILE, MEDIA_FOLDER } from '../serve/data';
 import { eachFile, sha256 } from './durable';
 
@@ -39,6 +40,9 @@ function parseManifest(text: string): Manifest | undefined {
 
 export const refusal = (reason: string): OperatorError => new OperatorError(`${reason} Nothing was changed.`);
 
+export const newerBackup = (): OperatorError =>
+  refusal('A newer release made this backup. Restore it with that release.');
+
 /** Reads every file of a backup, and refuses one that is not exactly as it was written. */
 export async function verifyBackup(folder: string): Promise<Manifest> {
   const damaged = (how: string): OperatorError => refusal(`The backup in ${folder} is damaged: ${how}.`);
@@ -49,8 +53,7 @@ export async function verifyBackup(folder: string): Promise<Manifest> {
   });
   const manifest = parseManifest(text);
   if (!manifest) throw damaged(`${MANIFEST_FILE} cannot be read`);
-  if (manifest.format > FORMAT)
-    throw refusal('A newer release made this backup. Restore it with that release.');
+  if (manifest.format > FORMAT) throw newerBackup();
   await eachFile(Object.keys(manifest.files), async (path) => {
     const found = await sha256(join(folder, path)).catch((error: unknown) => {
       throw damaged(

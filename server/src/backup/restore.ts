@@ -1,24 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, realpathSync } from 'node:fs';
-import { chmod, rename, rm, symlink } from 'node:fs/promises';
+import { chmod, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { toTimestamp, type Timestamp } from '@jobcard/domain';
-import Sqlite from 'better-sqlite3';
 import { inFolder } from '../cli/operatorError';
 import { NewerDatabaseError } from '../db/migrations';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
-import { connect, DATABASE_FILE, lockData, makePrivateFolder, MEDIA_FOLDER } from '../serve/data';
+import { UNFINISHED } from '../media/store';
+import { connect, DATABASE_FILE, lockData, makePrivateFolder } from '../serve/data';
 import type { DataSettings } from '../settings';
-import { afterRestore, type LostTime } from './afterRestore';
+import { afterRestore } from './afterRestore';
 import { copyWhole, eachFile, sha256, syncFile, syncNames } from './durable';
-import { refusal, verifyBackup, type Manifest } from './manifest';
-import { loadIntoPostgres, writeSnapshot } from './rows';
+import { newerBackup, refusal, verifyBackup, type Manifest } from './manifest';
+import { keepPostgres, keepSqlite, lastJobNumbersIn } from './replaced';
+import { loadIntoPostgres } from './rows';
 
 export interface Restored {
   takenAt: Timestamp;
-  /** A data folder holding what was there before, if anything was. */
-  replaced: string | undefined;
+  /** The folders that hold what was there before. */
+  replaced: string[];
 }
 
 interface Restore extends DataSettings {
@@ -26,63 +27,26 @@ interface Restore extends DataSettings {
   manifest: Manifest;
   /** The backup's database, being made ready. */
   staged: string;
-  replaced: string;
+  kept: { files: string; postgres: string };
 }
 
-const WITH_JOURNAL = [`${DATABASE_FILE}-wal`, DATABASE_FILE];
-
-async function closing<T>(db: Database, work: (db: Database) => Promise<T>): Promise<T> {
+async function using<T>(opening: Promise<Database>, work: (db: Database) => Promise<T>): Promise<T> {
+  const db = await opening;
   return work(db).finally(() => db.destroy());
 }
 
-async function openStaged({ staged }: Restore): Promise<Database> {
-  return openDatabase({ file: staged }).catch((error: unknown) => {
-    throw error instanceof NewerDatabaseError
-      ? refusal('A newer release made this backup. Restore it with that release.')
-      : error;
+const openStaged = (file: string): Promise<Database> =>
+  openDatabase({ file }).catch((error: unknown) => {
+    throw error instanceof NewerDatabaseError ? newerBackup() : error;
   });
-}
 
-/** SQLite's files are copied unread, since damage to them is a common reason to restore. */
-async function keepReplaced(job: Restore): Promise<void> {
-  const { dataDir, databaseUrl, replaced } = job;
-  if (databaseUrl) {
-    await closing(await connect(job), async (db) => {
-      if (!(await db.selectFrom('companies').select('id').limit(1).executeTakeFirst())) return;
-      await makePrivateFolder(replaced);
-      await writeSnapshot(db, true, join(replaced, DATABASE_FILE));
-    });
-  } else {
-    for (const name of WITH_JOURNAL.filter((each) => existsSync(join(dataDir, each)))) {
-      await copyWhole(join(dataDir, name), join(replaced, name));
-    }
-  }
-  if (!existsSync(replaced)) return;
-  // A restore removes no image, so the old records can share the media folder. Not every disk can link.
-  await symlink(join('..', MEDIA_FOLDER), join(replaced, MEDIA_FOLDER), 'junction').catch(() => undefined);
-  await syncNames(replaced, []);
-}
-
-function lastJobNumbersIn(file: string): LostTime['lastJobNumbers'] {
-  let database: Sqlite.Database | undefined;
-  try {
-    database = new Sqlite(file, { readonly: true });
-    return database.prepare('select id, "lastJobNumber" from companies').all() as LostTime['lastJobNumbers'];
-  } catch {
-    // There was no database, or it is past reading. The gap then goes by the backup's age alone.
-    return undefined;
-  } finally {
-    database?.close();
-  }
-}
-
-async function restoreImages({ backup, manifest, dataDir, replaced }: Restore): Promise<void> {
+async function restoreImages({ backup, manifest, dataDir, kept }: Restore): Promise<void> {
   const images = Object.keys(manifest.files).filter((path) => path !== DATABASE_FILE);
   await eachFile(images, async (path) => {
     const present = join(dataDir, path);
     if (existsSync(present)) {
       if ((await sha256(present)) === manifest.files[path]) return;
-      await copyWhole(present, join(replaced, 'overwritten', path));
+      await copyWhole(present, join(kept.files, 'overwritten', path));
     }
     await copyWhole(join(backup, path), present);
   });
@@ -90,52 +54,67 @@ async function restoreImages({ backup, manifest, dataDir, replaced }: Restore): 
 }
 
 async function swapDatabase(job: Restore): Promise<void> {
-  if (job.databaseUrl) {
-    return closing(await openStaged(job), async (staged) =>
-      closing(await connect(job), (postgres) => loadIntoPostgres(staged, postgres)),
+  const { dataDir, databaseUrl, staged } = job;
+  const live = join(dataDir, DATABASE_FILE);
+  if (databaseUrl) {
+    await using(openStaged(staged), (rows) =>
+      using(connect(job), (postgres) => loadIntoPostgres(rows, postgres)),
     );
+    // Left in place, it would be served or backed up whenever DATABASE_URL is forgotten.
+    await rm(live, { force: true });
   }
-  await syncFile(job.staged);
   // SQLite would replay the old database's journal into the new one.
-  for (const ending of ['-wal', '-shm']) await rm(join(job.dataDir, DATABASE_FILE + ending), { force: true });
-  await syncNames(job.dataDir, []);
-  await rename(job.staged, join(job.dataDir, DATABASE_FILE));
-  await syncNames(job.dataDir, []);
+  for (const ending of ['-wal', '-shm']) await rm(live + ending, { force: true });
+  await syncNames(dataDir, []);
+  if (databaseUrl) return;
+  await syncFile(staged);
+  await rename(staged, live);
+  await syncNames(dataDir, []);
 }
 
 /** Until the last step the old data still stands, so a failure before it changes no record. */
 async function replaceData(job: Restore): Promise<void> {
-  await copyWhole(join(job.backup, DATABASE_FILE), job.staged);
+  const { backup, manifest, dataDir, databaseUrl, staged, kept } = job;
+  await copyWhole(join(backup, DATABASE_FILE), staged);
   // Backups are often kept read-only, and a copy inherits that.
-  await chmod(job.staged, 0o600);
-  await closing(await openStaged(job), async (staged) => {
-    await keepReplaced(job);
-    await afterRestore(staged, randomUUID, {
-      milliseconds: Date.now() - Date.parse(job.manifest.takenAt),
-      lastJobNumbers: lastJobNumbersIn(join(job.replaced, DATABASE_FILE)),
+  await chmod(staged, 0o600);
+  await using(openStaged(staged), async (db) => {
+    if (databaseUrl) await using(connect(job), (postgres) => keepPostgres(postgres, kept.postgres));
+    await keepSqlite(dataDir, kept.files);
+    await afterRestore(db, randomUUID, {
+      milliseconds: Date.now() - Date.parse(manifest.takenAt),
+      lastJobNumbers: Object.values(kept).flatMap(lastJobNumbersIn),
     });
   });
   await restoreImages(job);
   await swapDatabase(job);
 }
 
+/** A restore into PostgreSQL also puts aside a SQLite database in the same folder, so it needs both locks. */
+async function alone(settings: DataSettings, work: () => Promise<void>): Promise<void> {
+  const { dataDir, databaseUrl } = settings;
+  const release = await lockData(settings, 'alone');
+  const alsoSqlite = databaseUrl && existsSync(join(dataDir, DATABASE_FILE));
+  await (alsoSqlite ? alone({ dataDir, databaseUrl: undefined }, work) : work()).finally(release);
+}
+
 export async function restore(settings: DataSettings, backup: string): Promise<Restored> {
   const { dataDir } = settings;
   const manifest = await verifyBackup(backup);
-  return inFolder(dataDir, async () => {
+  const files = join(dataDir, `replaced-${toTimestamp(Date.now()).replace(/[:.]/g, '-')}`);
+  const kept = { files, postgres: `${files}-postgres` };
+  const staging = join(dataDir, `restore${UNFINISHED}`);
+  const clearStaging = (): Promise<void> => rm(staging, { recursive: true, force: true });
+
+  await inFolder(dataDir, async () => {
     await makePrivateFolder(dataDir);
     if (realpathSync(dataDir) === realpathSync(backup))
       throw refusal('DATA_DIR cannot be the backup itself.');
-    const release = await lockData(settings, 'alone');
-    const replaced = join(dataDir, `replaced-${toTimestamp(Date.now()).replace(/[:.]/g, '-')}`);
-    const staging = join(dataDir, 'restoring');
-    const clearStaging = (): Promise<void> => rm(staging, { recursive: true, force: true });
-    try {
+    await alone(settings, async () => {
       await clearStaging();
-      await replaceData({ ...settings, backup, manifest, replaced, staged: join(staging, DATABASE_FILE) });
-      return { takenAt: manifest.takenAt, replaced: existsSync(replaced) ? replaced : undefined };
-    } finally {
-      await clearStaging().finally(release);
-    }
+      const staged = join(staging, DATABASE_FILE);
+      await replaceData({ ...settings, backup, manifest, kept, staged }).finally(clearStaging);
+    });
   });
+  return { takenAt: manifest.takenAt, replaced: Object.values(kept).filter((folder) => existsSync(folder)) };
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { insertAll } from '../db/chunks';
 import { openDatabase } from '../db/open';
+import { DERIVED_TABLES } from '../db/schema/jobLists';
 import type { Database, Tables } from '../db/tables';
 import { readTogether } from '../db/write';
 
@@ -12,13 +13,16 @@ type Row = Parameters<typeof insertAll>[2][number];
 /** Few enough that a batch of the largest cards or exports still fits in memory. */
 const BATCH = 200;
 
+/** Triggers fill these as the other tables' rows arrive. SQLite keeps a text index in tables named after it. */
+const isDerived = (name: string): boolean => DERIVED_TABLES.some((table) => name.split('_')[0] === table);
+
 /** In the order of their making, which puts a table after those that it refers to. */
 async function tablesOf(sqlite: Database): Promise<Table[]> {
   const { rows } = await sql<{ name: Table }>`
     select name from sqlite_master
     where type = 'table' and name not like 'sqlite%' and name not like 'kysely%'
     order by rowid`.execute(sqlite);
-  return rows.map(({ name }) => name);
+  return rows.map(({ name }) => name).filter((name) => !isDerived(name));
 }
 
 async function copyOutOfPostgres(snapshot: Database, sqlite: Database): Promise<void> {
@@ -49,7 +53,7 @@ export async function writeSnapshot(db: Database, isPostgres: boolean, file: str
 /** Replaces every row in PostgreSQL, in one transaction. */
 export async function loadIntoPostgres(sqlite: Database, postgres: Database): Promise<void> {
   const tables = await tablesOf(sqlite);
-  const names = sql.join(tables.map((table) => sql.table(table)));
+  const names = sql.join([...tables, ...DERIVED_TABLES].map((table) => sql.table(table)));
   await postgres.transaction().execute(async (target) => {
     await sql`truncate ${names}`.execute(target);
     for (const table of tables) {

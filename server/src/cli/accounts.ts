@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { newTrial, type SubscriptionStatus } from '@jobcard/domain';
+import type { SubscriptionStatus } from '@jobcard/domain';
 import { loadCompany } from '../accounts/company';
 import { issueLinkToken } from '../accounts/links';
+import { setSubscriptionStatus } from '../billing/service';
 import type { UserRow } from '../db/schema/accounts';
 import type { Database } from '../db/tables';
-import { writeCompany } from '../db/write';
 import { OperatorError } from './operatorError';
 
 async function userByEmail(db: Database, typed: string): Promise<UserRow> {
@@ -29,13 +29,6 @@ export async function setSubscription(
   status: SubscriptionStatus,
 ): Promise<string> {
   const { companyId } = await userByEmail(db, email);
-  return writeCompany({ db, now: Date.now, newId: randomUUID }, companyId, async (write) => {
-    const dates = status === 'trial' ? newTrial(write.now) : { paidUntil: null };
-    await write.db
-      .updateTable('companies')
-      .set({ ...dates, subscriptionStatus: status })
-      .where('id', '=', companyId)
-      .execute();
-    return (await loadCompany(write.db, companyId, write.now)).name;
-  });
+  await setSubscriptionStatus({ db, now: Date.now, newId: randomUUID }, companyId, status);
+  return (await loadCompany(db, companyId, Date.now())).name;
 }

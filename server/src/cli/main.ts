@@ -63,7 +63,7 @@ program
     console.log(
       `Restored the backup of ${takenAt}. Once the server runs, phones send their recent work again.`,
     );
-    if (replaced) console.log(`What it replaced is kept in ${replaced}`);
+    for (const kept of replaced) console.log(`What it replaced is kept in ${kept}`);
   });
 
 program

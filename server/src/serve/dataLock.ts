@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
-import { codeOf } from '../cli/operatorError';
+import { codeOf } from '../db/faults';
 import type { DataSettings } from '../settings';
 
 /** Servers and backups share the data. A restore must have it alone. */

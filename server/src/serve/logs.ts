@@ -1,5 +1,5 @@
 import { LogController, type FastifyReply, type FastifyRequest, type FastifyServerOptions } from 'fastify';
-import { codeOf } from '../cli/operatorError';
+import { codeOf } from '../db/faults';
 import type { LogLevel } from '../settings';
 
 /** Databases and parsers quote the value that they choke on, and that value is a user's. */

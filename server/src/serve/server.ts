@@ -4,8 +4,9 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { createApp } from '../app';
-import { codeOf, inFolder, OperatorError, reasonOf } from '../cli/operatorError';
-import { diskMedia } from '../media/store';
+import { inFolder, OperatorError, reasonOf } from '../cli/operatorError';
+import { codeOf } from '../db/faults';
+import { diskMedia, UNFINISHED } from '../media/store';
 import { servePages } from '../pages';
 import type { DataSettings, ServerSettings } from '../settings';
 import { publicAddress } from './addresses';
@@ -25,7 +26,7 @@ const GRACE_MS = 5_000;
 /** Finds a folder that cannot be written now, not at a technician's first photo. */
 async function prepareFolder(folder: string): Promise<void> {
   await makePrivateFolder(folder);
-  const probe = join(folder, `${randomUUID()}.part`);
+  const probe = join(folder, randomUUID() + UNFINISHED);
   await writeFile(probe, '');
   await rm(probe);
 }
