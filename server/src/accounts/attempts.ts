@@ -1,4 +1,5 @@
 import { countOf, MINUTE, toTimestamp } from '@jobcard/domain';
+import type { Tables } from '../db/tables';
 import type { Context } from '../http/context';
 import { errors } from '../http/errors';
 import { hashOf } from './tokens';
@@ -12,25 +13,32 @@ export interface AttemptLimit {
 
 type Attempts = Pick<Context, 'db' | 'now'>;
 
-export async function refusePastLimits({ db, now }: Attempts, limits: AttemptLimit[]): Promise<void> {
-  const spent = await db
-    .selectFrom('attempts')
-    .select('resetsAt')
-    .where('resetsAt', '>', toTimestamp(now()))
-    .where((row) =>
-      row.or(
-        limits.map(({ subject, most }) => row('subject', '=', hashOf(subject)).and('count', '>=', most)),
-      ),
+/** Refuses if the counted attempts, with `uncounted` more, are past a limit. */
+function holdTo(limits: AttemptLimit[], counts: Tables['attempts'][], uncounted: number, now: number): void {
+  const waits = counts
+    .filter(({ subject, count }) =>
+      limits.some((limit) => hashOf(limit.subject) === subject && count + uncounted > limit.most),
     )
-    .orderBy('resetsAt', 'desc')
-    .executeTakeFirst();
-  if (!spent) return;
-  throw errors.tooManyAttempts(countOf(Math.ceil((Date.parse(spent.resetsAt) - now()) / MINUTE), 'minute'));
+    .map(({ resetsAt }) => Date.parse(resetsAt) - now);
+  const wait = Math.max(...waits);
+  if (wait > 0) throw errors.tooManyAttempts(countOf(Math.ceil(wait / MINUTE), 'minute'));
 }
 
+/** Refuses when no attempt is left, and counts nothing. */
+export async function checkAttempts({ db, now }: Attempts, limits: AttemptLimit[]): Promise<void> {
+  const subjects = limits.map(({ subject }) => hashOf(subject));
+  holdTo(
+    limits,
+    await db.selectFrom('attempts').selectAll().where('subject', 'in', subjects).execute(),
+    1,
+    now(),
+  );
+}
+
+/** Counts an attempt, and refuses it if it was one too many. */
 export async function countAttempt({ db, now }: Attempts, limits: AttemptLimit[]): Promise<void> {
   await db.deleteFrom('attempts').where('resetsAt', '<=', toTimestamp(now())).execute();
-  await db
+  const counts = await db
     .insertInto('attempts')
     .values(
       limits.map(({ subject, period }) => ({
@@ -42,5 +50,7 @@ export async function countAttempt({ db, now }: Attempts, limits: AttemptLimit[]
     .onConflict((conflict) =>
       conflict.column('subject').doUpdateSet((row) => ({ count: row('attempts.count', '+', 1) })),
     )
+    .returningAll()
     .execute();
+  holdTo(limits, counts, 0, now());
 }

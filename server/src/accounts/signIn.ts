@@ -2,7 +2,7 @@ import { MINUTE, type LoginInput, type LoginReply } from '@jobcard/domain';
 import { userOf } from '../db/schema/accounts';
 import type { Context } from '../http/context';
 import { errors } from '../http/errors';
-import { countAttempt, refusePastLimits, type AttemptLimit } from './attempts';
+import { checkAttempts, countAttempt, type AttemptLimit } from './attempts';
 import { isRightPassword } from './passwords';
 import { startSession } from './sessions';
 
@@ -21,7 +21,7 @@ export async function signIn(
   address: string,
 ): Promise<LoginReply> {
   const limits = failureLimits(email, address);
-  await refusePastLimits(context, limits);
+  await checkAttempts(context, limits);
   const known = await context.db
     .selectFrom('users')
     .selectAll()
@@ -29,7 +29,7 @@ export async function signIn(
     .executeTakeFirst();
   const isRight = await isRightPassword(password, known?.passwordHash, context.passwordCost);
   // Guesses sent all at once pass the first check together.
-  await refusePastLimits(context, limits);
+  await checkAttempts(context, limits);
   if (!known || !isRight) {
     await countAttempt(context, limits);
     throw errors.wrongPassword();

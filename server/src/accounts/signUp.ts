@@ -4,7 +4,7 @@ import { productRow } from '../db/schema/catalogue';
 import type { Database } from '../db/tables';
 import type { Context } from '../http/context';
 import { errors } from '../http/errors';
-import { countAttempt, refusePastLimits } from './attempts';
+import { countAttempt } from './attempts';
 import { hashPassword } from './passwords';
 import { startSession } from './sessions';
 
@@ -42,7 +42,6 @@ async function createCompany(db: Database, name: string, now: number, newId: () 
 
 export async function signUp(context: Context, input: SignUpInput, address: string): Promise<LoginReply> {
   const limits = [{ subject: `sign-up from ${address}`, most: context.signUpsPerHour, period: HOUR }];
-  await refusePastLimits(context, limits);
   await countAttempt(context, limits);
   const passwordHash = await hashPassword(input.password, context.passwordCost);
   return context.db.transaction().execute(async (db) => {

@@ -14,7 +14,8 @@ const IMAGE_TYPES = [
   { contentType: 'image/png', extension: 'png', start: Buffer.from('89504e470d0a1a0a', 'hex') },
 ];
 
-async function readParts(request: FastifyRequest): Promise<{ id?: unknown; bytes?: Buffer }> {
+/** The `id` and `file` of a multipart form. */
+export async function readParts(request: FastifyRequest): Promise<{ id?: unknown; bytes?: Buffer }> {
   const found: { id?: unknown; bytes?: Buffer } = {};
   try {
     for await (const part of request.parts()) {

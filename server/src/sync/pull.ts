@@ -24,6 +24,8 @@ const CATALOGUE_PAGE = 12_000;
 /** A catalogue's changes go with the jobs only when they are too few to delay them. */
 const BESIDE_JOBS = 200;
 
+const NO_JOBS: JobsPage = { jobs: [], removedJobIds: [], clients: [], templates: [] };
+
 interface PullPage {
   jobs: JobsPage;
   catalogue: Catalogue;
@@ -31,14 +33,14 @@ interface PullPage {
 }
 
 async function readPage(scope: PullScope, position: Position): Promise<PullPage> {
+  if (scope.from === scope.to) return { jobs: NO_JOBS, catalogue: emptyCatalogue() };
   if (position.section !== JOBS) {
     const { page, next } = await pullCatalogue(scope, position, CATALOGUE_PAGE);
-    return { jobs: { jobs: [], removedJobIds: [], clients: [], templates: [] }, catalogue: page, next };
+    return { jobs: NO_JOBS, catalogue: page, next };
   }
   const jobs = await pullJobs(scope, position.after[1]);
   const onlyJobs = { jobs, catalogue: emptyCatalogue() };
   if (jobs.lastId !== undefined) return { ...onlyJobs, next: { section: JOBS, after: [0, jobs.lastId, ''] } };
-  if (scope.from.clock === scope.to.clock) return onlyJobs;
 
   const start = sectionStart(scope, 0);
   const hasJobs = jobs.jobs.length > 0;
@@ -59,7 +61,7 @@ export async function pull(db: Database, user: User, query: PullQuery, now: numb
     .where('id', '=', user.companyId)
     .executeTakeFirstOrThrow();
   const { from, paging } = readSince(query.since, epoch, changeClock);
-  const to = paging?.to ?? { clock: changeClock, time: now };
+  const to = paging?.to ?? changeClock;
   const { jobs, catalogue, next } = await readPage(
     { db, user, from, to },
     paging ?? { section: JOBS, after: [0, '', ''] },

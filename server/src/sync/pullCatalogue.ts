@@ -1,10 +1,10 @@
-import { fromThousandths, type Product, type PullReply, type StockOnHand } from '@jobcard/domain';
+import { fromThousandths, type PulledProduct, type PullReply, type StockOnHand } from '@jobcard/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { inChunks } from '../db/chunks';
 import { productOf } from '../db/schema/catalogue';
 import { templateOf } from '../db/schema/forms';
 import type { StockLevelRow } from '../db/schema/stock';
-import type { Position, RowKey } from './cursor';
+import { BEGINNING, type Position, type RowKey } from './cursor';
 import type { PullScope } from './pullJobs';
 
 export type Catalogue = Pick<PullReply, 'products' | 'stores' | 'stockLevels' | 'templates'>;
@@ -99,7 +99,7 @@ const products: Section = async (scope, [changedAt, id], limit) => {
     .orderBy('id')
     .limit(limit)
     .execute();
-  const levels = await levelsByProduct(scope, scope.from.clock === 0 ? rows.map((row) => row.id) : []);
+  const levels = await levelsByProduct(scope, scope.from === BEGINNING ? rows.map((row) => row.id) : []);
   return rows.map((row) => {
     const ownLevels = levels.get(row.id) ?? [];
     return {
@@ -114,7 +114,7 @@ const products: Section = async (scope, [changedAt, id], limit) => {
 };
 
 const changedLevels: Section = async ({ db, user, from }, after, limit) => {
-  if (from.clock === 0) return [];
+  if (from === BEGINNING) return [];
   const rows = await db
     .selectFrom('stockLevels')
     .select(['storeId', 'productId', 'quantityThousandths', 'changedAt'])
@@ -136,7 +136,7 @@ const SECTIONS = [stores, templates, products, changedLevels];
 
 export const sectionStart = ({ from }: PullScope, section: number): Position => ({
   section,
-  after: [from.clock + 1, '', ''],
+  after: [from + 1, '', ''],
 });
 
 /** Up to `room` of the catalogue's changes, and where the next page starts if there are more. */
@@ -163,12 +163,10 @@ export async function pullCatalogue(
   return { page };
 }
 
-type StockedProduct = Product & { onHand?: Record<string, number> };
-
 /** Moves the levels of a page's products inside them. Gzip cannot see far enough back to shorten a repeated id. */
 export function withStockInline(page: Catalogue): Catalogue {
   const stocked = new Map(
-    page.products.map((product): [string, StockedProduct] => [product.id, { ...product }]),
+    page.products.map((product): [string, PulledProduct] => [product.id, { ...product }]),
   );
   const stockLevels = page.stockLevels.filter(({ productId, storeId, quantity }) => {
     const product = stocked.get(productId);

@@ -9,22 +9,23 @@ import {
 } from '@jobcard/domain';
 import { sql } from 'kysely';
 import { clientOf } from '../db/schema/clients';
-import { cardOf } from '../db/schema/jobs';
+import { cardOf, OFF_PHONE } from '../db/schema/jobs';
+import type { ClockReading } from '../db/schema/parts';
 import type { Database } from '../db/tables';
 import { loadTemplates, templateIdsOn } from '../jobs/references';
 import { loadClients, loadJobRows } from '../jobs/workbench';
-import type { Mark } from './cursor';
+import { BEGINNING } from './cursor';
 
 /** Of JSON. A page takes about a sixth of this on the wire. */
 const PAGE_BYTES = 1_000_000;
 const REMOVAL_BYTES = 40;
 
-/** One user's pull, from one mark to another. */
+/** One user's pull, from one reading of the change clock to another. */
 export interface PullScope {
   db: Database;
   user: User;
-  from: Mark;
-  to: Mark;
+  from: ClockReading;
+  to: ClockReading;
 }
 
 export interface JobsPage extends Pick<PullReply, 'jobs' | 'removedJobIds' | 'clients' | 'templates'> {
@@ -38,24 +39,20 @@ interface Touched {
   bytes: number;
 }
 
-/** The jobs that the phone must add, replace or remove. Each query has an index of its own. */
-async function touchedJobs({ db, user, from, to }: PullScope): Promise<Touched[]> {
+/** The jobs that the phone must add, replace or remove. */
+async function touchedJobs({ db, user, from }: PullScope): Promise<Touched[]> {
   const assigned = db
     .selectFrom('jobs')
     .select(['id', 'onPhoneUntil', sql<number>`octet_length("card")`.as('bytes')])
     .where('companyId', '=', user.companyId)
     .where('assigneeId', '=', user.id);
-  // Time alone takes a finished job off the phone, and brings it back if the server's clock steps back.
-  const crossingWindow = assigned
-    .where('onPhoneUntil', '>', Math.min(from.time, to.time))
-    .where('onPhoneUntil', '<=', Math.max(from.time, to.time));
   const query =
-    from.clock === 0
-      ? assigned.where('onPhoneUntil', '>', to.time)
-      : crossingWindow.union(assigned.where('changedAt', '>', from.clock));
+    from === BEGINNING
+      ? assigned.where('onPhoneUntil', '>', OFF_PHONE)
+      : assigned.where('changedAt', '>', from);
   const rows = await query.execute();
   return rows.map(({ id, onPhoneUntil, bytes }) =>
-    onPhoneUntil > to.time ? { id, onPhone: true, bytes } : { id, onPhone: false, bytes: REMOVAL_BYTES },
+    onPhoneUntil > OFF_PHONE ? { id, onPhone: true, bytes } : { id, onPhone: false, bytes: REMOVAL_BYTES },
   );
 }
 
@@ -65,25 +62,25 @@ async function reassignedJobs({ db, user, from }: PullScope): Promise<Touched[]>
     .select('jobId')
     .where('companyId', '=', user.companyId)
     .where('userId', '=', user.id)
-    .where('changedAt', '>', from.clock)
+    .where('changedAt', '>', from)
     .execute();
   return rows.map(({ jobId }) => ({ id: jobId, onPhone: false, bytes: REMOVAL_BYTES }));
 }
 
 /** Of the jobs on the phone, whether or not those have changed. */
-async function changedClients({ db, user, from, to }: PullScope): Promise<Client[]> {
+async function changedClients({ db, user, from }: PullScope): Promise<Client[]> {
   const clientIds = db
     .selectFrom('jobs')
     .select('clientId')
     .where('companyId', '=', user.companyId)
     .where('assigneeId', '=', user.id)
-    .where('onPhoneUntil', '>', to.time);
+    .where('onPhoneUntil', '>', OFF_PHONE);
   const rows = await db
     .selectFrom('clients')
     .selectAll()
     .where('companyId', '=', user.companyId)
     .where('id', 'in', clientIds)
-    .where('changedAt', '>', from.clock)
+    .where('changedAt', '>', from)
     .execute();
   return rows.map(clientOf);
 }
@@ -97,10 +94,10 @@ async function templatesFor({ db, user }: PullScope, cards: JobCard[]): Promise<
 
 /** The jobs after `afterId`, each with its client and forms however old those are. */
 export async function pullJobs(scope: PullScope, afterId: string): Promise<JobsPage> {
-  const { db, user, from, to } = scope;
-  const hasChanges = from.clock !== 0 && from.clock < to.clock;
+  const { db, user, from } = scope;
+  const isUpdate = from !== BEGINNING;
   // In this order, so that a job that was taken away and given back counts as the user's.
-  const all = [...(hasChanges ? await reassignedJobs(scope) : []), ...(await touchedJobs(scope))];
+  const all = [...(isUpdate ? await reassignedJobs(scope) : []), ...(await touchedJobs(scope))];
   const waiting = [...new Map(all.map((job) => [job.id, job])).values()]
     .filter((job) => job.id > afterId)
     .sort((a, b) => (a.id < b.id ? -1 : 1));
@@ -117,7 +114,7 @@ export async function pullJobs(scope: PullScope, afterId: string): Promise<JobsP
       user.companyId,
       jobs.map((job) => job.clientId),
     )),
-    ...(hasChanges && afterId === '' ? await changedClients(scope) : []),
+    ...(isUpdate && afterId === '' ? await changedClients(scope) : []),
   ];
   return {
     jobs,

@@ -7,6 +7,7 @@ import { readTogether, writeCompany } from '../db/write';
 import { errors } from '../http/errors';
 import { LEAN_HEADERS } from '../http/headers';
 import { readBody, readQuery } from '../http/input';
+import { ageOutJobs } from './ageOut';
 import { noteSync } from './lastSync';
 import { pull } from './pull';
 import { push, readArrival } from './push';
@@ -51,11 +52,14 @@ export async function syncRoutes(app: FastifyInstance): Promise<void> {
   app.get('/sync', forPhones, async (request): Promise<PullReply> => {
     const query = readQuery(request, pullSchema);
     const now = Math.floor(context.now());
-    const reply = await readTogether(context.db, (db) => pull(db, request.user, query, now));
-    await noteSync(context.db, request.user.id, now).catch((error: unknown) => {
+    const { user } = request;
+    try {
+      await ageOutJobs(context, user, now);
+      await noteSync(context.db, user.id, now);
+    } catch (error) {
       // Phones go on getting their jobs while the disk is full.
       if (!isStorageUnavailable(error)) throw error;
-    });
-    return reply;
+    }
+    return readTogether(context.db, (db) => pull(db, user, query, now));
   });
 }

@@ -25,7 +25,7 @@ export interface JobRow {
   completedAt: Timestamp | null;
   needsReview: Bit;
   reviewVersion: number;
-  /** The moment, in milliseconds, at which the assignee's phone stops showing the job. */
+  /** The moment, in milliseconds, at which the job is due to leave its assignee's phone, or `OFF_PHONE`. */
   onPhoneUntil: number;
   changedAt: ClockReading;
   /** The number and the description. */
@@ -79,10 +79,12 @@ export const cardColumns = (
   card: JSON.stringify(card),
 });
 
+export const OFF_PHONE = 0;
+
 /** `onPhoneUntil` for a job that reaches this status now. */
 export function phoneWindowEnd(status: JobStatus, now: number): number {
   if (isOpen(status)) return Number.MAX_SAFE_INTEGER;
-  return isFinished(status) ? now + 7 * DAY : 0;
+  return isFinished(status) ? now + 7 * DAY : OFF_PHONE;
 }
 
 export async function createJobTables({ text, companyTable, index }: SchemaKit): Promise<void> {
