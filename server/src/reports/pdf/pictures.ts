@@ -28,7 +28,8 @@ export function preparePicture(read: ReadImage, format: 'jpeg' | 'png'): Promise
         .timeout({ seconds: 3 })
         .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
         .flatten({ background: PALETTE.surface });
-      return await image.toFormat(format).toBuffer();
+      // A JPEG's optimised coding takes a fifth more time, to save a twelfth of its size.
+      return await (format === 'jpeg' ? image.jpeg({ optimiseCoding: false }) : image.png()).toBuffer();
     } catch {
       return 'unreadable';
     }
