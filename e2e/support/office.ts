@@ -107,6 +107,12 @@ export class Office {
     await this.page.evaluate(() => window.dispatchEvent(new Event('focus')));
   }
 
+  /** Does something that opens another tab of the office, and gives that tab. */
+  async inNewTab(open: () => Promise<unknown>): Promise<Office> {
+    const [page] = await Promise.all([this.page.context().waitForEvent('page'), open()]);
+    return new Office(page, this.url);
+  }
+
   async signIn({ email, password }: Credentials): Promise<void> {
     await this.fill({ 'E-mail': email, Password: password });
     await this.press('Sign in');

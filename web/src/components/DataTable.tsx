@@ -22,7 +22,7 @@ export interface DataTableProps<Row> {
 function cellStyle<Row>({ align, tight, width }: Column<Row>): object {
   return align || tight
     ? { width: '1%', whiteSpace: 'nowrap' }
-    : { width, minWidth: 110, overflowWrap: 'anywhere' };
+    : { width, minWidth: 130, overflowWrap: 'anywhere' };
 }
 
 export function DataTable<Row extends { id: string }>({

@@ -36,7 +36,7 @@ export function FormDialog<Typed extends FieldValues>({
       <Form form={form} spacing={0} sx={{ minHeight: 0 }}>
         <DialogTitle sx={{ pb: 1 }}>{title}</DialogTitle>
         <DialogContent sx={{ pb: 1.5 }}>
-          <Stack spacing={2} sx={{ pt: 1 }}>
+          <Stack spacing={2.5} sx={{ pt: 1 }}>
             {children}
           </Stack>
         </DialogContent>

@@ -1,5 +1,5 @@
 import { Autocomplete, Box, TextField, Typography } from '@mui/material';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { LIMITS, searchable, searchWords } from '@jobcard/domain';
 import { problemOf } from '../store/requestError';
@@ -50,6 +50,7 @@ export function Picker<Item extends Option>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ name });
+  const [open, setOpen] = useState(false);
   return (
     <Autocomplete<Item, boolean>
       fullWidth
@@ -66,6 +67,10 @@ export function Picker<Item extends Option>({
         onSearch?.(reason === 'input' ? text.slice(0, LIMITS.nameLength) : '')
       }
       onBlur={onBlur}
+      onOpen={() => setOpen(true)}
+      onClose={() => setOpen(false)}
+      // Enter before there is a match would save the form with the old choice.
+      onKeyDown={(event) => open && event.key === 'Enter' && event.preventDefault()}
       onChange={(_event, chosen, _reason, details) => {
         onChange(chosen);
         if (details) onPicked?.(details.option);

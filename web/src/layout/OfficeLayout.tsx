@@ -1,5 +1,5 @@
 import { Box, Button, Link } from '@mui/material';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Navigate, Outlet, useLocation } from 'react-router';
 import { MINUTE } from '@jobcard/domain';
 import { EmptyState } from '../components/EmptyState';
@@ -78,9 +78,12 @@ function SignedIn(): ReactElement {
 
 /** Every page that needs a sign-in. Signing in leads back to the page that was asked for. */
 export function OfficeLayout(): ReactElement {
-  const userId = useAppSelector((state) => state.session.current?.userId);
+  const { current, endedBecause } = useAppSelector((state) => state.session);
+  const [cameSignedOut] = useState(current === null);
   const { pathname, search } = useLocation();
-  return userId ? <SignedIn key={userId} /> : <Navigate to="/sign-in" replace state={pathname + search} />;
+  if (current) return <SignedIn key={current.userId} />;
+  // After a chosen sign-out, the next person has no use for this page.
+  return <Navigate to="/sign-in" replace state={cameSignedOut || endedBecause ? pathname + search : null} />;
 }
 
 export function AdminOnly(): ReactElement {

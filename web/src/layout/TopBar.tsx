@@ -2,11 +2,11 @@ import ExpandMore from '@mui/icons-material/ExpandMore';
 import { Box, Button, Divider, Link, Menu, MenuItem, Stack, Typography } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
-import { countOf, trialDaysLeft } from '@jobcard/domain';
 import { useMe } from '../hooks/useMe';
 import { useNow } from '../hooks/useNow';
 import { useSignOut } from '../hooks/useSignOut';
 import { PHONE_APP_PATH } from '../pages/account/PhoneAppGuide';
+import { trialLeft } from '../pages/billing/subscriptionInWords';
 
 export function TopBar(): ReactElement {
   const { user, company } = useMe();
@@ -42,7 +42,7 @@ export function TopBar(): ReactElement {
           variant="body2"
           sx={{ display: { xs: 'none', sm: 'block' } }}
         >
-          Trial: {countOf(trialDaysLeft(company, now), 'day')} left
+          Trial: {trialLeft(company, now)}
         </Link>
       )}
       <Button

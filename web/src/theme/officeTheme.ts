@@ -36,6 +36,7 @@ export function officeTheme(primaryColor: string = PALETTE.brand): Theme {
     },
     components: {
       MuiCssBaseline: { styleOverrides: { body: { overflowWrap: 'break-word' } } },
+      MuiAutocomplete: { defaultProps: { slotProps: { paper: { elevation: 8 } } } },
       MuiButtonBase: {
         styleOverrides: { root: { '&.Mui-focusVisible': { outline: `2px solid ${ink}`, outlineOffset: 1 } } },
       },
@@ -78,12 +79,18 @@ export function officeTheme(primaryColor: string = PALETTE.brand): Theme {
         styleOverrides: { root: { fontWeight: 600, fontSize: rem(TYPE_SCALE.caption) } },
       },
       MuiLink: { defaultProps: { underline: 'hover' }, styleOverrides: { root: { fontWeight: 600 } } },
-      MuiOutlinedInput: { styleOverrides: { root: { backgroundColor: PALETTE.surface } } },
+      MuiOutlinedInput: {
+        styleOverrides: {
+          root: { backgroundColor: PALETTE.surface },
+          input: { '&::placeholder': { color: PALETTE.mutedText, opacity: 1 } },
+        },
+      },
       MuiStack: { defaultProps: { useFlexGap: true } },
       MuiTab: { styleOverrides: { root: { minWidth: 0, '&.Mui-focusVisible': { outlineOffset: -2 } } } },
       MuiTableCell: {
         styleOverrides: {
-          root: { borderColor: PALETTE.hairline, padding: '10px 16px', fontVariantNumeric: 'tabular-nums' },
+          root: { borderColor: PALETTE.hairline, padding: '10px 16px' },
+          alignRight: { fontVariantNumeric: 'tabular-nums' },
           head: { color: PALETTE.mutedText, fontSize: rem(TYPE_SCALE.caption), whiteSpace: 'nowrap' },
         },
       },

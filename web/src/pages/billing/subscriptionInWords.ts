@@ -5,6 +5,7 @@ import {
   GRACE_DAYS,
   localDate,
   toTimestamp,
+  TRIAL_DAYS,
   trialDaysLeft,
   type Subscription,
   type Timestamp,
@@ -12,11 +13,15 @@ import {
 
 export const dayOf = (at: Timestamp): string => formatDay(localDate(at));
 
+/** A browser whose clock is a little slow would otherwise start the trial at 31 days. */
+export const trialLeft = (subscription: Subscription, now: number): string =>
+  `${countOf(Math.min(TRIAL_DAYS, trialDaysLeft(subscription, now)), 'day')} left`;
+
 export function subscriptionInWords(subscription: Subscription, now: number): string {
   const { subscriptionStatus, trialEndsAt, paidUntil } = subscription;
   switch (subscriptionStatus) {
     case 'trial':
-      return `Your free trial has ${countOf(trialDaysLeft(subscription, now), 'day')} left, and ends on ${dayOf(trialEndsAt)}.`;
+      return `Your free trial has ${trialLeft(subscription, now)}, and ends on ${dayOf(trialEndsAt)}.`;
     case 'active':
       return paidUntil
         ? `Your subscription is paid until ${dayOf(paidUntil)}.`

@@ -1,6 +1,7 @@
 import { Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { CONTACT_FIELDS, type Client } from '@jobcard/domain';
+import { localPhone } from './localPhone';
 
 export function ClientContact({ client }: { client: Client }): ReactElement {
   const given = CONTACT_FIELDS.filter((field) => client[field]);
@@ -18,7 +19,7 @@ export function ClientContact({ client }: { client: Client }): ReactElement {
           variant="body2"
           color={field === 'contactName' ? 'textPrimary' : 'textSecondary'}
         >
-          {client[field]}
+          {field === 'phone' ? localPhone(client.phone) : client[field]}
         </Typography>
       ))}
     </>

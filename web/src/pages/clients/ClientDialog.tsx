@@ -7,6 +7,7 @@ import { saveRecord } from '../../forms/saveRecord';
 import { useOfficeForm } from '../../forms/useOfficeForm';
 import { useToast } from '../../hooks/useToast';
 import { useCreateClientMutation, useUpdateClientMutation } from '../../store/clientsApi';
+import { localPhone } from './localPhone';
 
 interface Props {
   client?: Client;
@@ -24,7 +25,7 @@ export function ClientDialog({ client, nested, onSaved, onClose }: Props): React
       name: client?.name ?? '',
       address: client?.address ?? '',
       contactName: client?.contactName ?? '',
-      phone: client?.phone ?? '',
+      phone: localPhone(client?.phone),
       email: client?.email ?? '',
       accountCode: client?.accountCode ?? '',
     },

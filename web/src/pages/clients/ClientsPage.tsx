@@ -33,12 +33,11 @@ export function ClientsPage(): ReactElement {
   const columns: Column<Client>[] = [
     {
       heading: 'Client',
-      width: '34%',
       cell: ({ name, accountCode }) => (
         <TwoLines first={name} second={accountCode && `Account ${accountCode}`} />
       ),
     },
-    { heading: 'Address', width: '34%', cell: (client) => client.address },
+    { heading: 'Address', cell: (client) => client.address },
     { heading: 'Contact', cell: (client) => <ClientContact client={client} /> },
     {
       heading: 'Actions',

@@ -51,7 +51,7 @@ export function CompanyPage(): ReactElement {
     <Page title="Company" lead={subscriptionInWords(company, now)}>
       <Form form={form} sx={{ maxWidth: 760 }}>
         <Section title="Details and rates">
-          <Stack spacing={2} sx={{ pt: 0.5 }}>
+          <Stack spacing={2.5} sx={{ pt: 0.5 }}>
             <FieldRow>
               <TextInput name="name" label="Company name" />
               <TextInput name="vatNumber" label="VAT number (optional)" inputMode="numeric" />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { formatMoment, PALETTE, type HistoryKind, type JobDetail } from '@jobcard/domain';
 import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
-import { EventDetail } from './EventDetail';
+import { EventImage, EventText } from './eventParts';
 
 /** The kinds of entry whose summary does not say what became of it. */
 const OUTCOMES: Partial<Record<HistoryKind, ReactElement>> = {
@@ -26,13 +26,15 @@ export function HistorySection({ job }: { job: JobDetail }): ReactElement {
               {formatMoment(entry.at)}
             </Typography>
             <div>
-              <Typography variant="body2">
-                {entry.summary} {OUTCOMES[entry.kind]}
-              </Typography>
+              <EventText event={entry} outcome={OUTCOMES[entry.kind]} />
+              {entry.imageKey && (
+                <Box sx={{ width: 150, my: 0.5 }}>
+                  <EventImage event={entry} op={entry.op} />
+                </Box>
+              )}
               <Typography variant="caption" component="p" color="textSecondary">
                 {entry.userName}
               </Typography>
-              <EventDetail event={entry} op={entry.op} />
             </div>
           </Box>
         ))}

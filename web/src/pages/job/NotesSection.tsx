@@ -1,4 +1,4 @@
-import { Button } from '@mui/material';
+import { Alert, Button } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { isOpen, jobPatchSchema, type JobDetail } from '@jobcard/domain';
 import { Section } from '../../components/Section';
@@ -12,6 +12,7 @@ import { Quiet, TypedText } from './parts';
 
 function NotesDialog({ job, onClose }: { job: JobDetail; onClose: () => void }): ReactElement {
   const [update] = useUpdateJobMutation();
+  const [opened] = useState(job.notes);
   const toast = useToast();
   const form = useOfficeForm({
     initial: { notes: job.notes },
@@ -25,6 +26,12 @@ function NotesDialog({ job, onClose }: { job: JobDetail; onClose: () => void }):
   return (
     <FormDialog title="Edit notes" form={form} onClose={onClose}>
       <TextInput name="notes" label="Notes" autoFocus multiline minRows={5} maxRows={16} />
+      {job.notes !== opened && (
+        <Alert severity="warning">
+          The notes changed while you were editing. Saving yours moves these to the history:
+          <TypedText>{job.notes}</TypedText>
+        </Alert>
+      )}
     </FormDialog>
   );
 }

@@ -80,7 +80,15 @@ const COLUMNS: Column<Line>[] = [
     heading: 'Product',
     cell: (line) => <TwoLines first={line.name} second={`${line.sku} · ${line.storeName}`} />,
   },
-  { heading: 'Quantity', align: 'right', cell: (line) => `${line.quantity} ${line.unit}` },
+  {
+    heading: 'Quantity',
+    align: 'right',
+    cell: (line) => (
+      <>
+        {line.quantity} <span style={{ whiteSpace: 'normal' }}>{line.unit}</span>
+      </>
+    ),
+  },
   { heading: 'Price', align: 'right', cell: (line) => formatRand(line.unitPriceCents) },
   {
     heading: 'Amount',

@@ -4,26 +4,46 @@ import { formatMoment, isCompletion, type HeldOp, type JobDetail, type ReviewInp
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useToast } from '../../hooks/useToast';
 import { useReviewJobMutation } from '../../store/jobsApi';
-import { EventDetail } from './EventDetail';
+import { EventImage, EventText } from './eventParts';
 
 type Decision = ReviewInput['decision'];
 
-const hasImage = ({ entity, op }: HeldOp): boolean =>
-  op === 'upsert' && (entity === 'photo' || entity === 'signature');
+const hasImage = ({ entity, op, imageKey }: HeldOp): boolean =>
+  imageKey !== null || (op === 'upsert' && (entity === 'photo' || entity === 'signature'));
 
 function SentBy({ ops }: { ops: HeldOp[] }): ReactElement {
   const last = ops.at(-1);
   return (
     <div>
       <Typography variant="h3">{last && `${last.userName} sent this on ${formatMoment(last.at)}`}</Typography>
-      <Stack component="ul" spacing={0.75} sx={{ m: 0, mt: 1, pl: 2.5, typography: 'body2' }}>
-        {ops.map((held) => (
-          <li key={held.id}>
-            {held.summary}
-            <EventDetail event={held} op={held} awaitsImage={hasImage(held)} />
-          </li>
-        ))}
-      </Stack>
+      <Box
+        sx={{
+          display: 'grid',
+          gap: 2,
+          mt: 1,
+          gridTemplateColumns: { xs: 'minmax(0, 1fr)', sm: 'repeat(2, minmax(0, 1fr))' },
+        }}
+      >
+        <Stack component="ul" spacing={0.75} sx={{ m: 0, pl: 2.5, typography: 'body2' }}>
+          {ops.map((held) => (
+            <li key={held.id}>
+              <EventText event={held} />
+            </li>
+          ))}
+        </Stack>
+        <Box
+          sx={{
+            display: 'grid',
+            gap: 1.5,
+            alignContent: 'start',
+            gridTemplateColumns: 'repeat(auto-fill, minmax(150px, 1fr))',
+          }}
+        >
+          {ops.filter(hasImage).map((held) => (
+            <EventImage key={held.id} event={held} op={held} />
+          ))}
+        </Box>
+      </Box>
     </div>
   );
 }
@@ -59,8 +79,12 @@ export function ReviewPanel({ job }: { job: JobDetail }): ReactElement {
   const dismissLabel = heldOps.length > 0 ? 'Dismiss' : 'Mark as reviewed';
 
   async function decide(decision: Decision): Promise<void> {
-    await review({ id: job.id, decision, seen: heldOps.length, reviewVersion }).unwrap();
-    toast.show(decision === 'accept' ? 'Work accepted' : 'Review closed');
+    const { history } = await review({ id: job.id, decision, seen: heldOps.length, reviewVersion }).unwrap();
+    const leftOut = history.slice(shown.history.length).some((entry) => entry.kind === 'dismissed');
+    if (decision === 'dismiss') toast.show('Review closed');
+    else if (leftOut)
+      toast.show("Some of the work could not be applied. The job's history says why.", 'warning');
+    else toast.show('Work accepted');
   }
 
   return (

@@ -1,6 +1,6 @@
 import CheckCircle from '@mui/icons-material/CheckCircle';
 import RadioButtonUnchecked from '@mui/icons-material/RadioButtonUnchecked';
-import { Box, Button, List, ListItem, Stack } from '@mui/material';
+import { Button, List, ListItem, Stack } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 import { Section } from '../../components/Section';
@@ -64,8 +64,8 @@ export function FirstSteps({ onNewJob }: { onNewJob: () => void }): ReactElement
   ].filter(({ adminOnly }) => !adminOnly || user.role === 'admin');
 
   return (
-    <Box sx={{ maxWidth: 860 }}>
-      <Section title="No jobs yet. Here is how to get to your first" flush>
+    <>
+      <Section title="Get ready for your first job" flush>
         <List component="ol" disablePadding>
           {steps.map(({ title, why, action, done, begin }) => (
             <ListItem key={title} sx={{ gap: 2, py: 2, borderTop: 1, borderColor: 'divider' }}>
@@ -86,6 +86,6 @@ export function FirstSteps({ onNewJob }: { onNewJob: () => void }): ReactElement
       </Section>
       {adding === 'user' && <InviteDialog onClose={() => setAdding(undefined)} />}
       {adding === 'client' && <ClientDialog onClose={() => setAdding(undefined)} />}
-    </Box>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Stack } from '@mui/material';
+import { Alert, Button, Stack } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import {
   formatDayNumeric,
@@ -19,6 +19,7 @@ import { momentOf } from '../../forms/readForm';
 import { ClientPicker, namedOption } from '../../forms/recordPickers';
 import { saveRecord } from '../../forms/saveRecord';
 import { useOfficeForm } from '../../forms/useOfficeForm';
+import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { useToast } from '../../hooks/useToast';
 import { useCreateJobMutation, useUpdateJobMutation } from '../../store/jobsApi';
@@ -56,6 +57,7 @@ export function JobDialog({ job, onClose }: { job?: JobDetail; onClose: () => vo
   const users = useAllUsersQuery();
   const templates = useAllTemplatesQuery();
   const [addingClient, setAddingClient] = useState(false);
+  const { hourlyRateCents } = useMe().company;
   const now = useNow();
   const toast = useToast();
   const form = useOfficeForm({
@@ -112,6 +114,12 @@ export function JobDialog({ job, onClose }: { job?: JobDetail; onClose: () => vo
         options={templates.data?.map(namedOption)}
         error={templates.error}
       />
+      {!job && hourlyRateCents === 0 && (
+        <Alert severity="warning" role="note">
+          The hourly rate is R0.00. To bill for labour, an admin must set it under Company before this job is
+          completed.
+        </Alert>
+      )}
       {addingClient && (
         <ClientDialog
           nested

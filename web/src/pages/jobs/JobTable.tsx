@@ -22,7 +22,6 @@ const COLUMNS: Column<JobListItem>[] = [
   },
   {
     heading: 'Client and work',
-    width: '50%',
     cell: (job) => <TwoLines first={job.clientName} second={excerpt(job.description, 90)} />,
   },
   { heading: 'Assigned to', cell: (job) => job.assigneeName },

@@ -42,7 +42,6 @@ export function ProductsPage(): ReactElement {
   const columns: Column<ProductListItem>[] = [
     {
       heading: 'Product',
-      width: '36%',
       cell: ({ name, sku, active }) => (
         <TwoLines
           first={

@@ -41,7 +41,7 @@ export function LinkDialog({ user, token, onClose }: PasswordLink & { onClose: (
       <DialogContent>
         <DialogContentText sx={{ mb: 3 }}>
           No e-mail is sent, so pass the link on yourself, by WhatsApp for example. It lets them choose a
-          password for {user.email}. It works once, and expires if it is not used.
+          password for {user.email}. It works once, within 7 days.
         </DialogContentText>
         <TextField
           label="Link"
