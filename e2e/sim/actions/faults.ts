@@ -26,6 +26,7 @@ export function backUp(world: World): void {
     snapshot: world.stage.server.snapshot(),
     order: world.record.next(),
     jobIds: world.jobIds,
+    deactivated: [...world.reactivateAt.keys()],
   };
   world.journal.count('action', 'back up');
   world.journal.note('the server is backed up');

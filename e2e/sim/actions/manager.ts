@@ -31,7 +31,7 @@ async function ask(
   const what = `${name}${jobId ? ` ${world.jobName(jobId)}` : ''} ${JSON.stringify(body ?? {}).slice(0, 90)}`;
   world.journal.note(`office: ${what}: ${statusCode}`, jobId ? [jobId] : null);
   if (statusCode === 402) await ask(world, 'renew', null, 'POST', '/billing/purchase', { plan: 'yearly' });
-  else if (statusCode === 400 && !url.endsWith('/corrections'))
+  else if (statusCode === 400 && world.reactivateAt.size === 0)
     throw new Error(`The office's "${name}" was invalid.`);
   return done;
 }

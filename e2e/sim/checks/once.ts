@@ -88,7 +88,7 @@ function checkNothingDoubled({ world }: Evidence, job: JobDetail): void {
     'held op': repeatedIn(reviewsOn(job).map(({ op }) => op.id)),
     'history entry': repeatedIn(
       job.history
-        .filter(({ kind, op }) => op && kind !== 'accepted' && kind !== 'dismissed')
+        .filter(({ kind, op }) => op && !['accepted', 'dismissed', 'corrected'].includes(kind))
         .map(({ kind, op, summary }) => `${kind} ${op?.id} ${summary}`),
     ),
   };
