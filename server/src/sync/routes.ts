@@ -28,7 +28,12 @@ const pullSchema = object({
 
 export async function syncRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
-  const forPhones = { config: { access: 'signed-in', worksWhenExpired: true }, ...LEAN_HEADERS } as const;
+  const forPhones = {
+    config: { access: 'signed-in', worksWhenExpired: true },
+    ...LEAN_HEADERS,
+    // Zipped on the spot. Left to the thread pool, a fleet's replies would all wait in memory unzipped.
+    compress: { syncThreshold: Infinity },
+  } as const;
 
   app.post(
     '/sync/outbox',
