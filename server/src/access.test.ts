@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { sampleTemplate } from '@jobcard/domain/samples';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -229,3 +230,12 @@ test(
     }
   },
 );
+
+test('docs/api.md lists every route, with who may call it', async () => {
+  const manual = await readFile(new URL('../../docs/api.md', import.meta.url), 'utf8');
+  const rows = manual.replace(/\{(\w+)\}/g, ':$1').matchAll(/^\| `([A-Z]+ \S+)` +\| (\w+)/gm);
+  const roles = Object.entries(EXPECTED).map(
+    ([route, [who]]) => `${route} ${who === 'assignee' ? 'employee' : who}`,
+  );
+  expect([...rows].map(([, route, who]) => `${route} ${who}`).sort()).toEqual(roles.sort());
+});

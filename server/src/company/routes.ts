@@ -4,6 +4,7 @@ import { loadCompany } from '../accounts/company';
 import { writeCompany, type CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import { readBody, readId } from '../http/input';
+import { readParts } from '../media/readUpload';
 import { readLogo, removeLogo, replaceLogo } from './logo';
 
 async function editCompany(write: CompanyWrite, patch: CompanyPatch): Promise<Company> {
@@ -37,9 +38,10 @@ export async function companyRoutes(app: FastifyInstance): Promise<void> {
   });
 
   app.put('/company/logo', admin, async (request) => {
-    const part = request.isMultipart() ? await request.file() : undefined;
-    if (!part) throw errors.invalidField('file', 'Send the logo as the file of a multipart form.');
-    return replaceLogo(context, request.user.companyId, await part.toBuffer());
+    const bytes = request.isMultipart() && (await readParts(request)).bytes;
+    if (!bytes)
+      throw errors.invalidField('file', 'Send the logo in a multipart form, as the field named file.');
+    return replaceLogo(context, request.user.companyId, bytes);
   });
 
   app.delete('/company/logo', admin, async ({ user }) => removeLogo(context, user.companyId));

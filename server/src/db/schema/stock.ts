@@ -66,7 +66,7 @@ export async function createStockTables({
   await db.schema
     .createIndex('stockLevelsLow')
     .on('stockLevels')
-    .columns(['companyId', 'productId'])
+    .columns(['companyId', 'productId', 'alertOpen', 'quantityThousandths'])
     .where(LOW_OR_NEGATIVE)
     .execute();
 
