@@ -6,12 +6,13 @@ import { RevealContext } from './Page';
 const SETTLE_MS = 150;
 
 interface Props {
-  when: boolean;
+  /** It scrolls each time this changes to something truthy. */
+  when: boolean | string | undefined;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Scrolls itself into view each time `when` turns true. */
+/** A part of a page that scrolls itself into view. */
 export function Revealed({ when, children, style }: Props): ReactElement {
   const reveal = useContext(RevealContext);
   const view = useRef<View>(null);

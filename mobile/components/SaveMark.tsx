@@ -12,7 +12,7 @@ export function SaveMark({ input }: { input: SelfSaving }): ReactElement {
   const { status, text, commit } = input;
   if (status.state === 'failed') {
     return (
-      <Notice tone="danger" message={`Not saved. ${status.message}`}>
+      <Notice tone="danger" message={status.message}>
         <ActionButton label="Save again" mode="outlined" onPress={() => commit(text)} />
       </Notice>
     );

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 import { messageOf } from '../utils/failures';
+import { toast } from '../utils/toast';
+import { useIsMounted } from './useIsMounted';
 
 export interface Attempt {
   busy: boolean;
@@ -12,6 +14,7 @@ export interface Attempt {
 export function useAttempt(): Attempt {
   const [state, setState] = useState({ busy: false, error: null as string | null });
   const running = useRef(false);
+  const isMounted = useIsMounted();
 
   async function run(action: () => Promise<unknown>): Promise<void> {
     if (running.current) return;
@@ -20,6 +23,7 @@ export function useAttempt(): Attempt {
     const error = await action().then(() => null, messageOf);
     running.current = false;
     setState({ busy: false, error });
+    if (error && !isMounted()) toast('danger', error);
   }
   return { ...state, run };
 }

@@ -28,6 +28,8 @@ export interface KeptForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** The values that the form began with, before any draft. */
   initial: Values;
+  /** Present when the form was opened on a draft. */
+  discardDraft: (() => void) | undefined;
   busy: boolean;
   /** A failure that belongs to no one field. */
   error: string | null;
@@ -42,10 +44,11 @@ export function useKeptForm<Values extends FieldValues>(options: Options<Values>
   const writer = useSteadyWriter();
   const { busy, error, run } = useAttempt();
   const [initial] = useState(options.initial);
-  const [defaultValues] = useState(() => {
-    const draft = JSON.parse(dispatch(readDraft(draftKey)) ?? '{}') as Partial<Values>;
-    return { ...initial, ...(isSpent?.(draft) ? {} : draft) } as DefaultValues<Values>;
+  const [draft, setDraft] = useState(() => {
+    const kept = JSON.parse(dispatch(readDraft(draftKey)) ?? '{}') as Partial<Values>;
+    return Object.keys(kept).some((name) => name !== 'id') && !isSpent?.(kept) ? kept : undefined;
   });
+  const defaultValues = { ...initial, ...draft } as DefaultValues<Values>;
   const form = useForm<Values>({ defaultValues, context, resolver: yupResolver(schema) as Resolver<Values> });
 
   useEffect(() => {
@@ -59,6 +62,17 @@ export function useKeptForm<Values extends FieldValues>(options: Options<Values>
     return form.subscribe({ formState: { values: true }, callback: keep });
   }, [dispatch, draftKey, form, initial, writer]);
 
+  function forgetDraft(): void {
+    writer.schedule(() => dispatch(offerDraft(draftKey, null)));
+    void writer.flush();
+  }
+
+  function startAgain(): void {
+    form.reset(initial);
+    setDraft(undefined);
+    forgetDraft();
+  }
+
   function submit(save: (values: Values) => Promise<void>, onSaved: () => void): Promise<void> {
     return run(
       form.handleSubmit(async (values) => {
@@ -69,11 +83,10 @@ export function useKeptForm<Values extends FieldValues>(options: Options<Values>
           if (!field) throw failure;
           return form.setError(field, { message: messageOf(failure) });
         }
-        writer.schedule(() => dispatch(offerDraft(draftKey, null)));
-        void writer.flush();
+        forgetDraft();
         onSaved();
       }),
     );
   }
-  return { form, initial, busy, error, submit };
+  return { form, initial, busy, error, submit, discardDraft: draft && startAgain };
 }

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { offerDraft, readDraft, writeDraft } from '../store/draftThunks';
 import { useAppDispatch } from '../store/hooks';
-import { messageOf } from '../utils/failures';
+import { notSaved } from '../utils/failures';
 import { toast } from '../utils/toast';
+import { useIsMounted } from './useIsMounted';
 import { useSteadyWriter } from './useSteadyWriter';
 
 export type SaveStatus =
@@ -30,7 +31,7 @@ export interface SelfSaving {
   blur(): void;
 }
 
-const LEFT_UNSAVED: SaveStatus = { state: 'failed', message: 'This was typed but not saved.' };
+const LEFT_UNSAVED: SaveStatus = { state: 'failed', message: 'Not saved yet.' };
 
 /** An input that saves itself. It follows the card, except while it is being typed in or is unsaved. */
 export function useSelfSaving({ stored, draftKey, save, isFinished = () => true }: Options): SelfSaving {
@@ -43,11 +44,7 @@ export function useSelfSaving({ stored, draftKey, save, isFinished = () => true 
     return isFinished(typed) ? LEFT_UNSAVED : { state: 'unfinished' };
   });
   const edits = useRef(0);
-  const onScreen = useRef(true);
-  useEffect(() => {
-    onScreen.current = true;
-    return () => void (onScreen.current = false);
-  }, []);
+  const isMounted = useIsMounted();
 
   async function write(text: string): Promise<SaveStatus> {
     const finished = isFinished(text);
@@ -56,8 +53,9 @@ export function useSelfSaving({ stored, draftKey, save, isFinished = () => true 
       await save(text);
     } catch (error) {
       await dispatch(offerDraft(draftKey, text));
-      if (!onScreen.current) toast('danger', `Not saved. ${messageOf(error)}`);
-      return { state: 'failed', message: messageOf(error) };
+      const message = notSaved(error);
+      if (!isMounted()) toast('danger', message);
+      return { state: 'failed', message };
     }
     if (finished) await dispatch(offerDraft(draftKey, null));
     return { state: finished ? 'saved' : 'unfinished' };

@@ -2,6 +2,7 @@ import { CONTACT_FIELDS, CONTACT_LABELS, parseContactField, type ContactField } 
 import type { ReactElement } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { object } from 'yup';
+import { DraftNotice } from '../components/DraftNotice';
 import { Heading } from '../components/Heading';
 import { Page } from '../components/Page';
 import { SaveFooter } from '../components/SaveFooter';
@@ -35,7 +36,7 @@ function ContactForm({ job }: { job: JobView }): ReactElement {
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
   const { contactName, phone, email, name } = job.client;
-  const { form, initial, busy, error, submit } = useKeptForm<Contact>({
+  const { form, initial, busy, error, submit, discardDraft } = useKeptForm<Contact>({
     draftKey: DRAFT_KEYS.contact(job.id),
     schema,
     initial: () => ({ contactName: contactName ?? '', phone: phone ?? '', email: email ?? '' }),
@@ -61,6 +62,7 @@ function ContactForm({ job }: { job: JobView }): ReactElement {
       }
     >
       <Heading title="Contact" detail={name} />
+      <DraftNotice onDiscard={discardDraft} />
       <View style={[shared.card, shared.padded, shared.stack]}>
         {CONTACT_FIELDS.map((field) => (
           <FormText

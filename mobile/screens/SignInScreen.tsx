@@ -3,16 +3,16 @@ import { countOf, loginSchema, RADII, type LoginInput } from '@jobcard/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Image, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, TextInput } from 'react-native-paper';
 import { string } from 'yup';
 import appIcon from '../assets/icon.png';
 import { ActionButton } from '../components/ActionButton';
 import { CompanyLogo } from '../components/CompanyLogo';
-import { IconAction } from '../components/IconAction';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { FormText } from '../components/TextField';
 import { shared } from '../constants/sharedStyles';
+import { TOUCH_TARGET } from '../constants/theme';
 import { useAttempt } from '../hooks/useAttempt';
 import { builtInServerUrl, checkedServerUrl } from '../services/serverAddress';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -112,10 +112,11 @@ export function SignInScreen(): ReactElement {
           enterKeyHint="go"
           secureTextEntry={!passwordShown}
           onSubmitEditing={submit}
-          beside={
-            <IconAction
+          right={
+            <TextInput.Icon
               icon={passwordShown ? 'eye-off-outline' : 'eye-outline'}
-              label={passwordShown ? 'Hide the password' : 'Show the password'}
+              style={styles.eye}
+              accessibilityLabel={passwordShown ? 'Hide the password' : 'Show the password'}
               onPress={() => setPasswordShown(!passwordShown)}
             />
           }
@@ -134,5 +135,6 @@ export function SignInScreen(): ReactElement {
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: 8, paddingTop: 32, paddingBottom: 8 },
   icon: { width: LOGO_SIZE, height: LOGO_SIZE, borderRadius: RADII.dialog },
+  eye: { width: TOUCH_TARGET, height: TOUCH_TARGET },
   form: { padding: 16, gap: 16 },
 });

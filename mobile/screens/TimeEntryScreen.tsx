@@ -4,6 +4,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
 import { DayField } from '../components/DayField';
+import { DraftNotice } from '../components/DraftNotice';
 import { Heading } from '../components/Heading';
 import { Notice } from '../components/Notice';
 import { OptionRow } from '../components/OptionRow';
@@ -44,7 +45,7 @@ function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'time
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
   const now = (): number => dispatch(readNow());
-  const { form, busy, error, submit } = useKeptForm<Values>({
+  const { form, busy, error, submit, discardDraft } = useKeptForm<Values>({
     draftKey: DRAFT_KEYS.time(job.id, corrects?.id),
     schema: timeSchema,
     context: { original: corrects },
@@ -94,6 +95,7 @@ function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'time
         title={corrects ? 'Correct time' : 'Add time'}
         detail={`${job.card.number} · ${job.client.name}`}
       />
+      <DraftNotice onDiscard={discardDraft} />
       <View style={[shared.card, shared.padded, shared.stack]}>
         <DayField
           label="Day"

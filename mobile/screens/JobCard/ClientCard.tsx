@@ -19,11 +19,18 @@ function Stamp(props: {
   const { label, at, lat, lng } = props;
   if (!at) return null;
   return (
-    <Text variant="bodySmall" style={shared.muted}>
-      {`${label} ${formatMoment(at)} · ${formatLocation(lat, lng)}`}
-    </Text>
+    <View accessible style={styles.stamp}>
+      {[`${label} ${formatMoment(at)}`, formatLocation(lat, lng)].map((part) => (
+        <Text key={part} variant="bodySmall" style={shared.muted}>
+          {part}
+        </Text>
+      ))}
+    </View>
   );
 }
+
+/** A South African number as it is written there: `082 123 4567`. */
+const dialled = (phone: string): string => phone.replace(/^\+27(\d\d)(\d{3})(\d{4})$/, '0$1 $2 $3');
 
 const call = (phone: string): void =>
   void Linking.openURL(`tel:${phone}`).catch(() => toast('danger', 'This device cannot make calls.'));
@@ -34,7 +41,7 @@ export function ClientCard({ job }: { job: JobView }): ReactElement {
   const { primary } = useBrand();
   const { card, client } = job;
   const { contactName, phone, email } = client;
-  const contact = [contactName, phone, email].filter(Boolean);
+  const contact = [contactName, phone && dialled(phone), email].filter(Boolean);
   return (
     <View style={shared.card}>
       <View style={[styles.part, styles.first]}>
@@ -50,7 +57,7 @@ export function ClientCard({ job }: { job: JobView }): ReactElement {
         {phone && (
           <IconAction
             icon="phone-outline"
-            label={`Call ${phone}`}
+            label={`Call ${dialled(phone)}`}
             colour={primary}
             onPress={() => call(phone)}
           />
@@ -77,6 +84,7 @@ export function ClientCard({ job }: { job: JobView }): ReactElement {
 
 const styles = StyleSheet.create({
   part: { paddingHorizontal: 14, paddingVertical: 12, gap: 4 },
+  stamp: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 6 },
   first: { paddingBottom: 0, gap: 2 },
   contact: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { countOf, formatMoment, isFinished } from '@jobcard/domain';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -94,6 +94,8 @@ export function JobCardScreen({ navigation, route }: ScreenProps<'JobCard'>): Re
   const { jobId, tab, showMissing = false } = route.params;
   const shown = tab ?? 'time';
   const Panel = PANELS[shown];
+  // Coming back from a save brings the tab, and so the new line, into view.
+  const focused = useIsFocused();
 
   function mainAction(job: JobView): ReactElement | undefined {
     if (!job.editable) return undefined;
@@ -120,14 +122,14 @@ export function JobCardScreen({ navigation, route }: ScreenProps<'JobCard'>): Re
           </Heading>
           <Troubles job={job} />
           <ClientCard job={job} />
-          <CardTabs
-            job={job}
-            shown={shown}
-            onShow={(next) => navigation.setParams({ tab: next, showMissing: false })}
-          />
-          <Revealed key={shown} when={tab !== undefined} style={shared.stack}>
+          <Revealed when={focused && tab} style={shared.stack}>
+            <CardTabs
+              job={job}
+              shown={shown}
+              onShow={(next) => navigation.setParams({ tab: next, showMissing: false })}
+            />
             {job.editable && job.card.status === 'scheduled' && (
-              <Notice tone="neutral" message={`Tap Start first. You can then record ${shown} here.`} />
+              <Notice tone="neutral" message="Tap Start to begin. You can then fill in this card." />
             )}
             <Panel job={job} showMissing={showMissing} />
           </Revealed>

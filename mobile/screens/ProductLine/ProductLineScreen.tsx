@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { object, string } from 'yup';
 import { ActionButton } from '../../components/ActionButton';
+import { DraftNotice } from '../../components/DraftNotice';
 import { Heading } from '../../components/Heading';
 import { IconAction } from '../../components/IconAction';
 import { OptionRow } from '../../components/OptionRow';
@@ -41,7 +42,7 @@ function LineForm({ job, corrects }: { job: JobView; corrects?: Correction<'jobP
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
   const { products, stores, onHand } = useAppSelector((state) => state.catalogue);
-  const { form, busy, error, submit } = useKeptForm<Values>({
+  const { form, busy, error, submit, discardDraft } = useKeptForm<Values>({
     draftKey: DRAFT_KEYS.product(job.id, corrects?.id),
     schema,
     isSpent: ({ id }) => hasRow(job.card, id ?? ''),
@@ -89,6 +90,7 @@ function LineForm({ job, corrects }: { job: JobView; corrects?: Correction<'jobP
         title={corrects ? 'Correct product' : 'Add product'}
         detail={`${job.card.number} · ${job.client.name}`}
       />
+      <DraftNotice onDiscard={discardDraft} />
       <View style={[shared.card, shared.padded, shared.row]}>
         <View style={shared.fill}>
           <Text variant="titleMedium">{product.name}</Text>

@@ -18,7 +18,7 @@ export function Summary({ card, timing }: { card: JobCard; timing: boolean }): R
       <View style={styles.section}>
         <SectionTitle>Hours</SectionTitle>
         <Fact
-          label={timing ? 'Worked (Confirm stops the timer)' : 'Worked'}
+          label={timing ? 'Worked, timer included' : 'Worked'}
           value={formatDuration(workedMilliseconds(card.timeEntries))}
         />
         <Fact label="Billable" value={`${billableHours(card.timeEntries)} h`} />

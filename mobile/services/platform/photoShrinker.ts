@@ -2,8 +2,8 @@ import { LIMITS } from '@jobcard/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { keptSize } from '../../utils/photoSize';
 
-/** Hands `use` an upright JPEG of the size that is kept. The JPEG is temporary. */
-export async function withShrunkPhoto(uri: string, use: (jpegUri: string) => Promise<void>): Promise<void> {
+/** Hands `keep` an upright JPEG of the size that is kept. The JPEG is temporary. */
+export async function withShrunkPhoto(uri: string, keep: (jpegUri: string) => Promise<void>): Promise<void> {
   const context = ImageManipulator.manipulate(uri);
   const held: { release(): void }[] = [context];
   try {
@@ -13,7 +13,7 @@ export async function withShrunkPhoto(uri: string, use: (jpegUri: string) => Pro
     const shrunk = await context.resize(keptSize(upright)).renderAsync();
     held.push(shrunk);
     const jpeg = await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: LIMITS.photoJpegQuality });
-    await use(jpeg.uri);
+    await keep(jpeg.uri);
   } finally {
     for (const bitmap of held) bitmap.release();
   }

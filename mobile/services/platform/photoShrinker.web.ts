@@ -2,7 +2,7 @@ import { LIMITS, PALETTE } from '@jobcard/domain';
 import { keptSize } from '../../utils/photoSize';
 
 /** The manipulator's browser version resizes in JavaScript, which freezes the page on a camera's photo. */
-export async function withShrunkPhoto(uri: string, use: (jpegUri: string) => Promise<void>): Promise<void> {
+export async function withShrunkPhoto(uri: string, keep: (jpegUri: string) => Promise<void>): Promise<void> {
   const upright = await createImageBitmap(await (await fetch(uri)).blob());
   const { width, height } = keptSize(upright);
   const canvas = new OffscreenCanvas(width, height);
@@ -17,5 +17,5 @@ export async function withShrunkPhoto(uri: string, use: (jpegUri: string) => Pro
 
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: LIMITS.photoJpegQuality });
   const jpegUri = URL.createObjectURL(jpeg);
-  await use(jpegUri).finally(() => URL.revokeObjectURL(jpegUri));
+  await keep(jpegUri).finally(() => URL.revokeObjectURL(jpegUri));
 }

@@ -3,6 +3,7 @@ import { files } from './files';
 import { newId } from './ids';
 import { secrets } from './secrets';
 import { storage } from './storage';
+import { transport } from './transport';
 
 export const platformPorts: Ports = {
   storage,
@@ -16,8 +17,7 @@ export const platformPorts: Ports = {
       return () => clearTimeout(timer);
     },
   },
-  // Expo's fetch can neither send a file from disk nor report an upload's progress.
-  transport: 'xhr',
+  transport,
   newId,
   random: Math.random,
 };

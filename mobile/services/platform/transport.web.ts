@@ -1,0 +1,2 @@
+/** Unlike `fetch`, it reports an upload's progress. */
+export const transport = 'xhr';

@@ -1,0 +1,27 @@
+import { describe, expect, it } from 'vitest';
+import { searchProducts } from './productSearch';
+
+const products = new Map(
+  [
+    ['Valve, ball, 15 mm', 'V-150', true],
+    ['Washer', 'V-15', true],
+    ['Crème sealant', 'S-1', true],
+    ['Valve, gate', 'V-9', false],
+  ].map(([name, sku, active]) => [sku, { id: sku, name, sku, active, unit: 'each', unitPriceCents: 100 }]),
+);
+const names = (query: string) => searchProducts(products, query).map(({ name }) => name);
+
+describe('the product search', () => {
+  it('lists every active product by name when nothing is typed', () => {
+    expect(names(' ')).toEqual(['Crème sealant', 'Valve, ball, 15 mm', 'Washer']);
+  });
+
+  it('takes words in any order, whatever their case or accents', () => {
+    expect(names('BALL valve')).toEqual(['Valve, ball, 15 mm']);
+    expect(names('creme')).toEqual(['Crème sealant']);
+  });
+
+  it('puts a whole SKU first', () => {
+    expect(names('v-15')).toEqual(['Washer', 'Valve, ball, 15 mm']);
+  });
+});
