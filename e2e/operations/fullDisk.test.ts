@@ -7,6 +7,7 @@ import { sendWork } from '../support/fieldWork';
 import { imageForm } from '../support/images';
 import { expectWholeCard, waitingCard } from './support/cards';
 import { newInstallation, serve } from './support/jobcard';
+import { signedInPhone } from './support/phone';
 
 /** Runs a command with a small disk of its own at the folder, which no other process has mounted. */
 const onSmallDisk = (folder, options, redirect = '') => [
@@ -29,15 +30,18 @@ async function serveOnSmallDisk(options, redirect) {
   return { url: server.url, disk: `/proc/${server.pid}/root${settings.DATA_DIR}` };
 }
 
+const fill = (disk) =>
+  expect(() => writeFileSync(`${disk}/filler`, Buffer.alloc(16 * 1024 * 1024))).toThrow('ENOSPC');
+
 describe.runIf(canMount)('a full disk', () => {
-  it('makes phones retry, confirms nothing, and takes the work once there is room', async () => {
+  it('confirms nothing, still answers reads, and takes the work once there is room', async () => {
     // The log is on the same disk, as it often is.
     const { url, disk } = await serveOnSmallDisk('size=16m', '2>"$0/log"');
     const company = await setUpCompany(url);
     const { api } = company.technician;
     const product = await company.addProduct({ stock: 10 });
     const card = await waitingCard(company, product);
-    expect(() => writeFileSync(`${disk}/filler`, Buffer.alloc(16 * 1024 * 1024))).toThrow('ENOSPC');
+    fill(disk);
 
     // Enough tries to use up the last page of the log's file too.
     for (let attempt = 0; attempt < 20; attempt++) {
@@ -61,6 +65,25 @@ describe.runIf(canMount)('a full disk', () => {
 
     rmSync(`${disk}/filler`);
     await sendWork(api, card);
+    await expectWholeCard(company.admin.api, card);
+    expect(await company.stockOf(product.id)).toBe(8);
+  });
+
+  it('leaves a card waiting on the phone, which retries by itself', async () => {
+    const { url, disk } = await serveOnSmallDisk('size=16m');
+    const company = await setUpCompany(url);
+    const product = await company.addProduct({ stock: 10 });
+    const job = await company.addJob();
+    const phone = await signedInPhone(company.technician);
+    fill(disk);
+
+    const card = await phone.doJob(job.id);
+    const { waiting } = phone.view().sync;
+    await phone.syncNow();
+    expect(phone.view().sync).toMatchObject({ waiting, failed: 0, problem: expect.anything() });
+
+    rmSync(`${disk}/filler`);
+    await expect.poll(() => phone.view().sync, { timeout: 60_000 }).toMatchObject({ waiting: 0 });
     await expectWholeCard(company.admin.api, card);
     expect(await company.stockOf(product.id)).toBe(8);
   });

@@ -1,12 +1,4 @@
-import {
-  addDays,
-  fromLocal,
-  HOUR,
-  localDate,
-  toTimestamp,
-  type JobInput,
-  type Timestamp,
-} from '@jobcard/domain';
+import { addDays, fromLocal, localDate, toTimestamp, type JobInput, type Timestamp } from '@jobcard/domain';
 import { SAMPLE_PASSWORD, setUpCompany } from '../../e2e/support/company';
 import { doJob } from '../../e2e/support/fieldWork';
 import { imageForm, sampleLogo } from '../../e2e/support/images';
@@ -127,12 +119,17 @@ export async function enterSampleCompany(url: string): Promise<void> {
     captions: ['Before', 'After'],
   });
 
+  // Begun yesterday, so that any time entered for today overlaps nothing.
   const started = await addJob({
     clientId: school.id,
     description: 'Fix the dripping taps in the staff room',
-    scheduledAt: toTimestamp(Date.now() - 4 * HOUR),
+    scheduledAt: on(-1, '15:00'),
   });
-  await doJob(technician.api, started.id, { hours: 0.5, endedAt: Date.now() - 3.5 * HOUR, complete: false });
+  await doJob(technician.api, started.id, {
+    hours: 1,
+    endedAt: Date.parse(on(-1, '16:00')),
+    complete: false,
+  });
 
   await addJob({ clientId: bakery.id, description: 'Replace the leaking valve under the sink' });
   await addJob({

@@ -25,8 +25,11 @@ export async function waitingCard(
   });
 }
 
+/** A card's job, with its signature and then its photo. */
+export type CardProof = Pick<Captured, 'jobId' | 'files'>;
+
 /** The office has each part of a `waitingCard` once, and its images byte for byte. */
-export async function expectWholeCard(office: Api, { jobId, files }: Captured): Promise<void> {
+export async function expectWholeCard(office: Api, { jobId, files }: CardProof): Promise<void> {
   const card = await office.get<JobDetail>(`/jobs/${jobId}`);
   expect(card).toMatchObject({
     status: 'completed',
