@@ -5,6 +5,8 @@ import { SimServer, type Snapshot } from './server';
 
 export const OPENING_THOUSANDTHS = 50_000;
 
+const LARGE_CATALOGUE = 200;
+
 export const FIRST_FIELDS: FormField[] = [
   { key: 'serial', label: 'Serial number', type: 'text', required: true },
   { key: 'pressure', label: 'Pressure in kPa', type: 'number', required: false },
@@ -13,7 +15,8 @@ export const FIRST_FIELDS: FormField[] = [
 /** A sample company with its people and catalogue, and no jobs. Every run starts from it. */
 export interface Stage {
   server: SimServer;
-  snapshot: Snapshot;
+  /** With the large catalogue, a full pull takes more than one page. */
+  snapshots: { small: Snapshot; large: Snapshot };
   admin: LoginReply;
   technicians: [LoginReply, ...LoginReply[]];
   clientIds: [string, ...string[]];
@@ -74,9 +77,13 @@ export async function setStage(): Promise<Stage> {
     return productId;
   });
   const templateId = await create('/templates', { name: 'Geyser check', fields: FIRST_FIELDS });
+  const small = server.snapshot();
+  await inTurn(LARGE_CATALOGUE, (number) =>
+    create('/products', { sku: `S${number}`, name: `Spare ${number}`, unit: 'each', unitPriceCents: 100 }),
+  );
   return {
     server,
-    snapshot: server.snapshot(),
+    snapshots: { small, large: server.snapshot() },
     admin,
     technicians,
     clientIds,

@@ -1,4 +1,12 @@
-import { jobIdOf, MINUTE, SECOND, type PushReply, type PushRequest, type UploadReply } from '@jobcard/domain';
+import {
+  isCompletion,
+  jobIdOf,
+  MINUTE,
+  SECOND,
+  type PushReply,
+  type PushRequest,
+  type UploadReply,
+} from '@jobcard/domain';
 import type { Author } from './record';
 import {
   blackHole,
@@ -112,8 +120,9 @@ export class Line {
   };
 
   #drawMishap({ ops }: PushRequest): Mishap | undefined {
-    // Pushes are the rarer requests and the ones that matter most.
+    // Pushes are the rarer requests and matter most, above all those that finish a card.
     if (this.down || !this.random.chance(this.mishapRate * (ops.length > 0 ? 1.5 : 1))) return undefined;
+    if (ops.some(isCompletion) && this.random.chance(0.4)) return this.random.pick(PUSH_ONLY);
     return this.random.pick(this.mishaps.filter((mishap) => ops.length > 0 || !PUSH_ONLY.includes(mishap)));
   }
 

@@ -2,7 +2,7 @@ import { DAY, HOUR, SECOND } from '@jobcard/domain';
 import { backUp, FAULT_WEIGHTS, faultStrikes, setActive } from './actions/faults';
 import { createJob, MANAGER_WEIGHTS, managerActs } from './actions/manager';
 import { technicianActs } from './actions/technician';
-import { checkPrivacy } from './checks/views';
+import { checkPrivacy, checkWorkStaysInView } from './checks/views';
 import type { Stage } from './company';
 import { liftFaultsAndCheck } from './ending';
 import { Handset } from './handset';
@@ -13,7 +13,7 @@ import { World } from './world';
 
 /** Each run leaves out a different part of the repertoire, so that the rest happens often enough to combine. */
 function someOf<K extends string>(random: Random, weights: Record<K, number>, always: K): Record<K, number> {
-  const share = random.pick([0.25, 0.5, 1]);
+  const share = random.pick([0.2, 0.4, 1]);
   const entries = Object.entries(weights).filter(([name]) => name === always || random.chance(share));
   return Object.fromEntries(entries) as Record<K, number>;
 }
@@ -54,31 +54,45 @@ async function reactivateUsers(world: World): Promise<void> {
 
 async function liveThroughADay(world: World): Promise<void> {
   const { random, clock, handsets, journal } = world;
-  const faults = someOf(random, FAULT_WEIGHTS, 'offline');
+  const faults = someOf(random, FAULT_WEIGHTS, random.weighted(FAULT_WEIGHTS));
+  const actors = { technician: 6, manager: 2, fault: random.pick([1, 2, 5]), operator: 0.2 };
   const officeActs = someOf(random, MANAGER_WEIGHTS, 'review');
   for (let steps = random.int(15, 55); steps > 0 && journal.breaches.length === 0; steps--) {
     const handset = random.pick(handsets as [Handset, ...Handset[]]);
-    const actor = random.weighted({ technician: 6, manager: 2, fault: 2, operator: 0.2 });
+    const actor = random.weighted(actors);
     if (actor === 'technician') await technicianActs(world, handset);
     else if (actor === 'manager') await managerActs(world, random.weighted(officeActs));
     else if (actor === 'fault') await faultStrikes(world, random.weighted(faults), handset);
     else backUp(world);
     await clock.advance(random.int(0, random.pick([0, SECOND, 3 * SECOND, 5 * SECOND, 30 * SECOND])));
     await reactivateUsers(world);
-    for (const each of handsets) checkPrivacy(world, each);
+    for (const each of handsets) {
+      checkPrivacy(world, each);
+      checkWorkStaysInView(world, each);
+    }
   }
+}
+
+/** What has built up offline goes out while the line is still bad. */
+async function driveBackToTown({ handsets, clock }: World): Promise<void> {
+  for (const { line, app } of handsets.filter(({ line }) => line.down)) {
+    line.down = false;
+    void app.syncNow();
+  }
+  await clock.advance(8 * SECOND);
 }
 
 /** One whole run. The same seed always writes the same journal. */
 export async function runSeed(stage: Stage, seed: number): Promise<Journal> {
-  await stage.server.load(stage.snapshot);
   const world = new World(stage, seed);
+  await stage.server.load(stage.snapshots[world.random.weighted({ small: 12, large: 1 })]);
   const crash = (error: unknown): void =>
     world.journal.breach('crash', error instanceof Error ? (error.stack ?? error.message) : String(error));
   process.on('unhandledRejection', crash);
   try {
     await handOutPhones(world);
     await liveThroughADay(world);
+    await driveBackToTown(world);
     if (world.journal.breaches.length === 0) await liftFaultsAndCheck(world);
   } catch (error) {
     crash(error);

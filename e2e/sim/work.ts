@@ -35,7 +35,8 @@ export type Work =
   | { kind: 'void'; id: string }
   | { kind: 'signature'; id: string; signerName: string }
   | { kind: 'file'; id: string; bytes: Buffer }
-  | { kind: 'completion' };
+  /** Its op's id is read from the outbox screen, unless the app died first. */
+  | { kind: 'completion'; opId?: string };
 
 export const isRow = (work: Work): work is Row => 'values' in work;
 

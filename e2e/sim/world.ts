@@ -16,7 +16,8 @@ export class World {
   readonly handsets: Handset[] = [];
   /** The jobs that the server has. */
   jobIds: string[] = [];
-  backup: { snapshot: Snapshot; order: number; jobIds: string[]; deactivated: string[] } | undefined;
+  backup:
+    { snapshot: Snapshot; at: number; order: number; jobIds: string[]; deactivated: string[] } | undefined;
   serverDown = false;
   /** When the faults were lifted for good. */
   liftedAt = Infinity;

@@ -1,4 +1,12 @@
-import { DAY, formsOn, MINUTE, templateFinder, toTimestamp, type FormField } from '@jobcard/domain';
+import {
+  DAY,
+  formsOn,
+  isCompletion,
+  MINUTE,
+  templateFinder,
+  toTimestamp,
+  type FormField,
+} from '@jobcard/domain';
 import type { JobView } from '../../../mobile/types/phone';
 import type { Answer } from '../handset';
 import { sampleJpeg, samplePng } from '../ports';
@@ -188,17 +196,22 @@ async function confirm(visit: Visit): Promise<void> {
   const [id, signerName] = [world.random.uuid(), `Signer ${world.serial()}.`];
   const bytes = samplePng(id);
   const sourceUri = handset.device.files.capture(bytes);
+  const completion: Work = { kind: 'completion' };
   const works: Work[] = [
     ...timerStops(visit),
     { kind: 'signature', id, signerName },
     { kind: 'file', id, bytes },
-    { kind: 'completion' },
+    completion,
   ];
   const answer = await edit(visit, 'sign off', works, () =>
     handset.app.capture.completeJob(job.id, { signatureId: id, signerName, sourceUri }),
   );
   handset.device.files.cache.clear();
-  if (answer === 'done') await stamp(visit, 'complete');
+  if (answer !== 'done') return;
+  completion.opId = handset
+    .job(job.id)
+    ?.outbox.findLast((item) => item.kind === 'op' && isCompletion(item.op))?.id;
+  await stamp(visit, 'complete');
 }
 
 /** Fills in whatever the card still lacks, often changes a line at the last moment, and has it signed. */

@@ -24,6 +24,7 @@ function takeServerDown(world: World): void {
 export function backUp(world: World): void {
   world.backup = {
     snapshot: world.stage.server.snapshot(),
+    at: world.clock.now(),
     order: world.record.next(),
     jobIds: world.jobIds,
     deactivated: [...world.reactivateAt.keys()],
@@ -72,6 +73,14 @@ export const FAULTS = {
     device.storage.failsRead = () => random.chance(rate);
     world.liftAfter(aWhile(world), `${name} reads fail`, () => (device.storage.failsRead = () => false));
   },
+  'cached value damaged'({ random }, { device }) {
+    device.kill();
+    const keys = [...device.storage.values.keys()].filter((key) =>
+      key.includes(random.pick(['/cache/', '/cache/jobs/', '/cache/cursor'])),
+    );
+    const key = random.pick(keys);
+    if (key) device.storage.values.set(key, '{"format":1,"val');
+  },
   'waiting file lost'({ random, record }, { app, device }) {
     const waiting = app.view().jobs.flatMap(({ outbox }) => outbox.filter((item) => item.kind === 'file'));
     const file = random.pick(waiting);
@@ -93,10 +102,9 @@ export const FAULTS = {
     if (random.chance(0.3)) device.kill();
   },
   'access tokens expire': ({ clock }) => clock.skip(2 * HOUR),
+  'days pass': ({ clock, random }) => clock.skip(random.pick([3, 8]) * DAY),
   'refresh tokens and the trial expire'(world) {
     world.clock.skip(91 * DAY);
-    // Work is kept for a week, so only a recent backup is covered by the promise.
-    world.backup = undefined;
     mayAllBeSignedOut(world);
   },
   'secure storage locked'(world, { name, device }) {
@@ -149,6 +157,8 @@ export const FAULT_WEIGHTS: Record<FaultName, number> = {
   'waiting file lost': 1,
   'clock jumps': 2,
   'access tokens expire': 1,
+  'days pass': 0.7,
+  'cached value damaged': 1,
   'refresh tokens and the trial expire': 0.5,
   'secure storage locked': 1,
   'secure storage emptied': 0.5,
@@ -159,7 +169,9 @@ export const FAULT_WEIGHTS: Record<FaultName, number> = {
 };
 
 export async function faultStrikes(world: World, name: FaultName, handset: Handset): Promise<void> {
-  if (name === 'server restored' && !world.backup) return backUp(world);
-  world.journal.fault(name, /^server|expire$/.test(name) ? 'all' : handset.name);
+  // Confirmed work is kept for a week, so only a recent backup is covered by the promise.
+  const backupAge = world.clock.now() - (world.backup?.at ?? 0);
+  if (name === 'server restored' && backupAge >= 7 * DAY) return backUp(world);
+  world.journal.fault(name, /^server|(expire|pass)$/.test(name) ? 'all' : handset.name);
   await FAULTS[name](world, handset);
 }

@@ -16,7 +16,7 @@ const ON_A_CARD = {
   addPhoto: 1.5,
   captionPhoto: 1,
   removeRow: 1,
-  signOff: 2.5,
+  signOff: 4,
 };
 
 async function discard(visit: Visit, item: OutboxItem): Promise<void> {

@@ -19,12 +19,12 @@ export interface Evidence {
 export const describeEntry = ({ world }: Evidence, entry: Entry): string =>
   `${describeWork(entry.work)} from ${entry.phone} on ${world.jobName(entry.jobId)}`;
 
-/** A completion may wait, in view, behind a failure on its job. */
+/** A completion may wait, in view, behind a failure on its job, and so may what was saved after it. */
 export const waitsBehindFailure = (item: OutboxItem, items: OutboxItem[]): boolean => {
   const ops = items.filter((other) => other.kind === 'op').filter(({ jobId }) => jobId === item.jobId);
   const failure = ops.findIndex(({ state }) => state === 'failed');
   const completion = ops.findIndex(
-    ({ op, state }, at) => at > failure && state === 'waiting' && isCompletion(op),
+    ({ op, state }, at) => at > failure && state !== 'held' && isCompletion(op),
   );
   return failure >= 0 && completion >= 0 && ops.findIndex(({ id }) => id === item.id) >= completion;
 };

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isFinished, type JobDetail } from '@jobcard/domain';
 import { OFFICE, sameAuthor, type Entry } from '../record';
-import { isRow, type Row } from '../work';
+import { carries, isRow, type Row } from '../work';
 import { fateOfEdit, isReplaced } from './edits';
 import {
   describeEntry,
@@ -76,8 +76,38 @@ function checkEntry(evidence: Evidence, entry: Entry): void {
     reviews.find(({ state }) => state !== 'accepted')?.state ??
     (isShownAsFailed(evidence, entry) ? 'shown as failed' : fateOnServer(evidence, entry)) ??
     (wasEvictedThenUndone(evidence, entry) ? 'evicted before a restore' : undefined);
-  if (!fate) breach('was shown as saved, and is not on the server as it should be');
+  if (!fate)
+    breach(
+      `was shown as saved, and is ${entry.work.kind === 'edit' ? 'missing, or wrongly overwritten' : 'missing'}`,
+    );
   else if (entry.phone !== OFFICE) journal.count('outcome', `change ${fate}`);
+}
+
+/** A completion never goes ahead of an earlier change to its job, nor past one that has failed. */
+function checkNothingOvertaken(evidence: Evidence, completion: Entry, opId: string): void {
+  const { record, journal } = evidence.world;
+  const standing = record.arrivals.filter(
+    ({ undone, damaged, status }) => !undone && !damaged && status !== 'retry',
+  );
+  // After a restore, all that names a job which the backup lacks is rejected together.
+  const judged = standing.find(
+    ({ op, status }) => op.id === opId && (status !== 'rejected' || record.restores === 0),
+  );
+  if (!judged) return;
+  const before = standing.filter(({ order, status }) => order < judged.order && status !== 'rejected');
+  const overtaken = record.entries.find(
+    (entry) =>
+      entry.jobId === completion.jobId &&
+      entry.order < completion.order &&
+      entry.state === 'shown' &&
+      sameAuthor(entry, completion) &&
+      entry.work.kind !== 'file' &&
+      !before.some(({ op }) => carries(op, entry.jobId, entry.work)) &&
+      !isReplaced(evidence, entry) &&
+      !wasEvictedThenUndone(evidence, entry),
+  );
+  if (overtaken)
+    journal.breach('once', `A completion overtook ${describeEntry(evidence, overtaken)}.`, completion.jobId);
 }
 
 const repeatedIn = (keys: string[]): string | undefined => keys.find((key, at) => keys.indexOf(key) < at);
@@ -132,6 +162,8 @@ function checkPlanStands({ world: { record, journal } }: Evidence, job: JobDetai
 export function checkSavedOnce(evidence: Evidence): void {
   for (const entry of evidence.world.record.entries) {
     if (entry.work.kind === 'file') continue;
+    if (entry.work.kind === 'completion' && entry.work.opId)
+      checkNothingOvertaken(evidence, entry, entry.work.opId);
     if (entry.state === 'shown') checkEntry(evidence, entry);
     else evidence.world.journal.count('outcome', `change ${entry.state}`);
   }

@@ -5,8 +5,9 @@ import { itemCarries } from '../actions/save';
 import { Caller } from '../caller';
 import type { Handset } from '../handset';
 import { sameAuthor } from '../record';
-import type { Work } from '../work';
+import { describeWork, isRow, type Work } from '../work';
 import type { World } from '../world';
+import { arrivalsOf } from './evidence';
 
 // Check 4: every phone's view equals a fresh pull, and holds nothing of another user's.
 
@@ -31,10 +32,44 @@ export function checkPrivacy({ record, journal }: World, handset: Handset): void
   }
 }
 
+/** A saved row or note stays on its card at every moment, unless the office has held it. */
+export function checkWorkStaysInView({ record, journal }: World, handset: Handset): void {
+  // A full phone gives up confirmed work, which then shows again only with the next pull.
+  if (!handset.signedIn || record.ranShortAt.has(handset.name)) return;
+  const own = record.entries.filter((entry) => entry.state === 'shown' && sameAuthor(entry, handset.author));
+  const lastNoteOn = (jobId: string): unknown =>
+    record.entries.findLast(
+      (entry) =>
+        entry.jobId === jobId &&
+        sameAuthor(entry, handset.author) &&
+        entry.work.kind === 'edit' &&
+        entry.work.field.of === 'notes',
+    );
+  for (const entry of own) {
+    const { work, jobId } = entry;
+    const job = handset.job(jobId);
+    if (!job || job.unreadable || handset.app.view().sync.cacheDamaged) continue;
+    const { timeEntries, jobProducts, photos, voidedIds, notes } = job.card;
+    const hidden = isRow(work)
+      ? !voidedIds.includes(work.id) &&
+        ![...timeEntries, ...jobProducts, ...photos].some(({ id }) => id === work.id)
+      : entry === lastNoteOn(jobId) && notes === '';
+    if (hidden && !arrivalsOf(record, entry).some(({ status }) => status === 'held'))
+      journal.breach('views', `${handset.label} no longer shows ${describeWork(work)}.`, jobId);
+  }
+}
+
 async function freshPull({ stage }: World, { user }: Handset): Promise<PullReply> {
   const token = stage.technicians.find((technician) => technician.user === user)?.accessToken;
-  const pull = await new Caller(stage.server, user.email, token).must<PullReply>('GET', '/sync');
-  if (pull.more) throw new Error('The sample company should fit on one page.');
+  const caller = new Caller(stage.server, user.email, token);
+  let pull = await caller.must<PullReply>('GET', '/sync');
+  while (pull.more) {
+    const page = await caller.must<PullReply>('GET', `/sync?since=${encodeURIComponent(pull.since)}`);
+    const lists = (['jobs', 'clients', 'products', 'stores', 'stockLevels', 'templates'] as const).map(
+      (name) => [name, [...pull[name], ...page[name]]],
+    );
+    pull = { ...page, ...Object.fromEntries(lists) };
+  }
   return pull;
 }
 
