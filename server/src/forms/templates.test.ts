@@ -59,7 +59,7 @@ test('a wrong field is named by its path, and makes no version', async () => {
   expect((await ok(admin.get(url))).version).toBe(1);
 });
 
-test('a form too large for a phone to store is refused', async () => {
+test('a form past the size of a request is refused, naming the limit', async () => {
   const options = Array.from({ length: 50 }, (_, at) => `${at}`.padEnd(200, 'x'));
   const largest = Array.from({ length: 200 }, (_, at) => ({ ...fields[4], key: `k${at}`, options }));
   expect((await admin.put(url, { name, fields: largest })).body.error?.message).toMatch(/at most 1 MB/);

@@ -62,7 +62,13 @@ export async function createStockTables({
     .addPrimaryKeyConstraint('stockLevelsKey', ['companyId', 'productId', 'storeId'])
     .modifyEnd(compact)
     .execute();
-  await index('stockLevels', 'stockLevelsByChange', ['companyId', 'changedAt', 'productId', 'storeId']);
+  await index('stockLevels', 'stockLevelsByChange', [
+    'companyId',
+    'changedAt',
+    'productId',
+    'storeId',
+    'quantityThousandths',
+  ]);
   await db.schema
     .createIndex('stockLevelsLow')
     .on('stockLevels')
