@@ -1,4 +1,4 @@
-import { MINUTE, type JobDetail } from '@jobcard/domain';
+import { MINUTE, SECOND, type JobDetail } from '@jobcard/domain';
 import { setActive } from './actions/faults';
 import { checkFiles, checkOutboxes, undrained } from './checks/drains';
 import type { Evidence, Outbox } from './checks/evidence';
@@ -37,7 +37,9 @@ async function waitUntilQuiet(world: World): Promise<boolean> {
       record.arrivals.at(-1)?.at ?? 0,
       record.uploads.at(-1)?.at ?? 0,
     );
-    const upToDate = lastSyncAt !== null && Date.parse(lastSyncAt) > lastChange;
+    // A pull of several pages is only as new as its first.
+    const since = Math.max(lastChange, handset.line.pagedAt + 30 * SECOND);
+    const upToDate = lastSyncAt !== null && Date.parse(lastSyncAt) > since;
     return upToDate && !running && !problem && undrained(itemsOn(handset)).length === 0;
   };
   const allQuiet = (): boolean => world.travelling === 0 && handsets.every(isQuiet);

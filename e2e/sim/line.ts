@@ -71,6 +71,8 @@ export class Line {
   mishaps: readonly Mishap[] = [];
   /** The longest that a pull's reply took, which bounds the error in the phone's corrected clock. */
   slowestReply = 0;
+  /** When the server last said that a pull had more pages. */
+  pagedAt = 0;
   /** Runs just before a reply reaches the phone. */
   onReply: ((request: WireRequest, reply: WireReply) => void) | undefined;
   /** Op ids that fail any batch that they are in, with the status to answer. */
@@ -190,6 +192,7 @@ export class Line {
       world.journal.breach('crash', `${request.path}: ${world.stage.server.lastError}`);
     if (request.path.endsWith('/photos') && reply.status === 200)
       world.record.uploaded(replyJson<UploadReply>(reply).remoteKey, world.clock.now());
+    if (request.path === '/sync' && reply.body.includes('"more":true')) this.pagedAt = world.clock.now();
     if (request.path === PUSH && reply.status === 200) this.#recordArrivals(request, reply, author);
     return reply;
   }

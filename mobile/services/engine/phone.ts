@@ -197,9 +197,10 @@ export class Phone {
     this.session = undefined;
     this.show(signedOut(reason, session.stored, session.workspace));
     await session.close();
-    // Either of these keeps the next launch signed out.
     await succeeds(this.accounts.clearTokens());
-    await succeeds(this.accounts.write({ ...session.stored, signedOut: reason }));
+    // A launch on a locked phone cannot see that the tokens have gone, and a full phone can still remove a value.
+    if (!(await succeeds(this.accounts.write({ ...session.stored, signedOut: reason }))))
+      await succeeds(this.accounts.forget());
     this.show(signedOut(reason, session.stored, session.workspace));
   }
 

@@ -5,6 +5,8 @@ import {
   isFinished,
   merge,
   type Change,
+  type FindTemplate,
+  type JobCard,
   type SubscriptionStatus,
 } from '@jobcard/domain';
 import type { Position, SignOffInput } from '../../../types/capture';
@@ -27,7 +29,10 @@ export function start(
     );
   }
   const startedAt = clock.stamp();
-  const templateVersions = currentVersions(job.card.templateIds, views.findTemplate);
+  // With a form missing from a damaged cache, pinning is left to the server, so that the form still binds.
+  const templateVersions = job.card.templateIds.every((id) => views.findTemplate(id))
+    ? currentVersions(job.card.templateIds, views.findTemplate)
+    : undefined;
   return {
     changes: [jobChange(job, { updatedAt: startedAt, status: 'in_progress', startedAt, templateVersions })],
   };
@@ -47,6 +52,14 @@ export function location(
   return due ? { changes: [jobChange(job, { updatedAt: clock.stamp(), ...stamp })] } : undefined;
 }
 
+/** The server would refuse the completion only after the client has signed and gone. */
+const lacksUnansweredForm = (card: JobCard, findTemplate: FindTemplate): boolean =>
+  card.templateIds.some(
+    (id) =>
+      !findTemplate(id, card.templateVersions[id]) &&
+      !card.formResponses.some(({ templateId, complete }) => templateId === id && complete),
+  );
+
 export function completion(workspace: Workspace, job: JobView, input: SignOffInput): Plan | undefined {
   const { signatureId, signerName, sourceUri } = input;
   if (isFinished(job.card.status) && job.card.signature?.id === signatureId) return undefined;
@@ -59,6 +72,8 @@ export function completion(workspace: Workspace, job: JobView, input: SignOffInp
 
   const { userId, views, clock } = workspace;
   const { findTemplate } = views;
+  if (lacksUnansweredForm(job.card, findTemplate))
+    throw new Refusal("One of this job's forms is not on the phone. Sync, then sign off.");
   const stops = timerStops(workspace, job);
   const at = clock.stamp();
   const payload = { jobId: job.id, signerName, signedAt: at };

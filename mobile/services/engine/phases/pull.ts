@@ -39,8 +39,9 @@ export async function pull(context: SyncContext): Promise<boolean> {
   const { cache, outbox, clock } = workspace;
   await workspace.catalogueReady;
   const epochBefore = cache.cursor.epoch;
-  // A pull that is taken up again began before the latest receipts, and cannot settle them.
-  if (!cache.cursor.more) context.awaitingPull = unsettledReceipts(workspace);
+  // A pull that is taken up again began before the latest receipts and changes, so another must follow it.
+  const resumed = cache.cursor.more;
+  if (!resumed) context.awaitingPull = unsettledReceipts(workspace);
 
   let page: PullReply;
   do {
@@ -61,5 +62,5 @@ export async function pull(context: SyncContext): Promise<boolean> {
 
   if (context.awaitingPull.size > 0) await settle(workspace, context.awaitingPull, page.serverTime);
   context.awaitingPull = new Set();
-  return (epochBefore === null && outbox.jobs.size > 0) || unsettledReceipts(workspace).size > 0;
+  return resumed || (epochBefore === null && outbox.jobs.size > 0) || unsettledReceipts(workspace).size > 0;
 }

@@ -35,6 +35,11 @@ export class AccountStore {
     return this.root.write('account', stored);
   }
 
+  /** Forgets who was signed in. Their work stays, and their next sign-in finds it. */
+  forget(): Promise<void> {
+    return this.root.remove('account');
+  }
+
   /** Null if the phone has none for this account. Rejects while secure storage is locked. */
   async readTokens(account: Account): Promise<Tokens | null> {
     const [owner, accessToken, refreshToken] = (await this.ports.secrets.read())?.split(' ') ?? [];
