@@ -2,11 +2,9 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { Command, InvalidArgumentError } from 'commander';
-import { setStage } from './company';
 import { addTally, type Tally } from './journal';
-import { describeFailure, describeTally } from './report';
-import { runSeed } from './runSeed';
-import type { SeedResult } from './worker';
+import { describeTally } from './report';
+import type { SeedRequest, SeedResult } from './worker';
 
 const TRACES_SHOWN = 3;
 const PROGRESS_EVERY = 1_000;
@@ -19,35 +17,42 @@ function wholeNumber(typed: string): number {
   return Number(typed);
 }
 
-async function replay(seed: number): Promise<boolean> {
-  const journal = await runSeed(await setStage(), seed);
-  print(journal.fullTrace());
-  const kept = journal.breaches.length === 0;
-  print(['', ...(kept ? [`Seed ${seed} kept every promise.`] : describeFailure(seed, journal))]);
-  return kept;
-}
-
+/** Hands requests to one worker process until there are none left. */
 async function runWorker(
-  nextSeed: () => number | undefined,
+  next: () => SeedRequest | undefined,
   take: (result: SeedResult) => void,
 ): Promise<void> {
   const worker = fork(new URL('./worker.ts', import.meta.url), { execArgv: ['--import', 'tsx'] });
-  let seed: number | undefined;
+  let request: SeedRequest | undefined;
   worker.on('message', (result: SeedResult | null) => {
     if (result) take(result);
-    seed = nextSeed();
-    if (seed === undefined) worker.disconnect();
-    else worker.send(seed);
+    request = next();
+    if (request) worker.send(request);
+    else worker.disconnect();
   });
   const [code] = await once(worker, 'exit');
-  if (code !== 0 || seed !== undefined) throw new Error(`A worker died${seed ? ` on seed ${seed}` : ''}.`);
+  if (code !== 0 || request) throw new Error(`A worker died${request ? ` on seed ${request.seed}` : ''}.`);
+}
+
+async function replay(seed: number): Promise<boolean> {
+  const requests = [{ seed, traced: true }];
+  let kept = false;
+  await runWorker(
+    () => requests.pop(),
+    ({ trace = [], failure }) => {
+      kept = !failure;
+      print([...trace, '', ...(failure ?? [`Seed ${seed} kept every promise.`])]);
+    },
+  );
+  return kept;
 }
 
 async function runMany(from: number, count: number, workers: number): Promise<boolean> {
   const began = performance.now();
   const tally: Tally = {};
   let [handedOut, finished, broken] = [0, 0, 0];
-  const nextSeed = (): number | undefined => (handedOut < count ? from + handedOut++ : undefined);
+  const nextSeed = (): SeedRequest | undefined =>
+    handedOut < count ? { seed: from + handedOut++, traced: false } : undefined;
   const take = ({ tally: more, failure }: SeedResult): void => {
     addTally(tally, more);
     if (failure) print(++broken <= TRACES_SHOWN ? [...failure, ''] : failure.slice(0, 1));

@@ -7,16 +7,23 @@ export interface SeedResult {
   seed: number;
   tally: Tally;
   failure?: string[];
+  trace?: string[];
+}
+
+export interface SeedRequest {
+  seed: number;
+  traced: boolean;
 }
 
 // Runs each seed that its parent sends, and asks for the first by sending null.
 const stage = await setStage();
 
-async function answer(seed: number): Promise<void> {
+async function answer({ seed, traced }: SeedRequest): Promise<void> {
   const journal = await runSeed(stage, seed);
   const failure = journal.breaches.length > 0 ? describeFailure(seed, journal) : undefined;
-  process.send?.({ seed, tally: journal.tally, failure } satisfies SeedResult);
+  const trace = traced ? journal.fullTrace() : undefined;
+  process.send?.({ seed, tally: journal.tally, failure, trace } satisfies SeedResult);
 }
 
-process.on('message', (seed: number) => void answer(seed));
+process.on('message', (request: SeedRequest) => void answer(request));
 process.send?.(null);
