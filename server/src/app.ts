@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerOptions as TlsOptions } from 'node:https';
-import compress from '@fastify/compress';
-import multipart from '@fastify/multipart';
-import { LIMITS } from '@jobcard/domain';
+import { MINUTE } from '@jobcard/domain';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { guardRoutes } from './accounts/guard';
 import { PASSWORD_COST } from './accounts/passwords';
 import { ensureEpoch } from './db/epoch';
 import type { Database } from './db/tables';
+import { registerBodies } from './http/bodies';
 import type { Context } from './http/context';
 import { replyWithError } from './http/errorReplies';
 import { errors } from './http/errors';
@@ -25,15 +24,8 @@ export interface AppOptions extends Partial<Omit<Context, 'db' | 'media'>> {
   trustProxy?: FastifyServerOptions['trustProxy'];
 }
 
-function acceptJson(app: FastifyInstance): void {
-  // A `__proto__` key stays plain data, which the schemas drop or refuse: it must not fail a whole batch.
-  const parse = app.getDefaultJsonParser('ignore', 'ignore');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    // Many clients name the type even on a request that has no body.
-    if (body === '') done(null, undefined);
-    else void parse(request, body, done);
-  });
-}
+/** A phone that loses its signal in the middle of a call never closes the connection. */
+const SILENCE_LIMIT = 10 * MINUTE;
 
 async function api(scope: FastifyInstance): Promise<void> {
   scope.addHook('onRequest', async (_request, reply) => {
@@ -50,21 +42,16 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   await ensureEpoch(db, newId);
 
   const settings = { logger, logController, https, trustProxy, frameworkErrors: replyWithError };
-  const app: FastifyInstance = Fastify(settings);
+  const app: FastifyInstance = Fastify({ ...settings, connectionTimeout: SILENCE_LIMIT });
   app.decorate('context', { db, media, now, newId, passwordCost, signUpsPerHour });
   app.decorate('apiRoutes', []);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw errors.notFound('route');
   });
-  acceptJson(app);
 
   await registerSecurityHeaders(app, https !== null || trustProxy !== false);
-  // A route's body limit counts the unzipped bytes, and unzipping stops there.
-  await app.register(compress, { encodings: ['br', 'gzip', 'identity'], threshold: 512 });
-  await app.register(multipart, {
-    limits: { fileSize: LIMITS.fileBytes, files: 1, fields: 10, fieldSize: 1_024 },
-  });
+  await registerBodies(app);
   await app.register(api);
   return app;
 }

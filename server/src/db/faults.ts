@@ -1,16 +1,13 @@
 export const codeOf = (error: unknown): string =>
   error instanceof Error && 'code' in error && typeof error.code === 'string' ? error.code : '';
 
-export const isUniqueViolation = (error: unknown): boolean =>
-  /^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)|23505)$/.test(codeOf(error));
-
 export const isDiskFull = (error: unknown): boolean =>
   /^(SQLITE_FULL|ENOSPC|EDQUOT|53100)$/.test(codeOf(error));
 
 const PASSING_FAULTS = [
   /^SQLITE_(BUSY|LOCKED|FULL|IOERR|NOMEM|READONLY|CANTOPEN|PROTOCOL)/,
   // PostgreSQL's classes for a lost connection, a rolled-back transaction, resources, shutdown and I/O.
-  /^((08|40|53|57|58)\w{3}|25006|55P03)$/,
+  /^((08|40|53|57|58)\w{3}|25006|25P03|55P03)$/,
   /^E(NOSPC|DQUOT|FBIG|IO|ROFS|MFILE|NFILE|CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)$/,
 ];
 

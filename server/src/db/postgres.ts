@@ -1,4 +1,5 @@
 import {
+  CompiledQuery,
   PostgresDialect,
   PostgresIntrospector,
   sql,
@@ -28,7 +29,13 @@ export function postgresDialect(connectionString: string): Dialect {
   // A lost connection fails the query that meets it. Its error event, if unheard, would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  const dialect = new PostgresDialect({ pool });
+  const dialect = new PostgresDialect({
+    pool,
+    // A server that loses power in the middle of a write would otherwise hold its company's lock for hours.
+    async onCreateConnection(connection) {
+      await connection.executeQuery(CompiledQuery.raw("set idle_in_transaction_session_timeout = '2min'"));
+    },
+  });
   dialect.createIntrospector = (db) =>
     Object.assign(new PostgresIntrospector(db), { getTables: () => ownTableNames(db) });
   return dialect;

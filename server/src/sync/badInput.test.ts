@@ -231,6 +231,24 @@ describe('a batch', () => {
     expect(await field.movements()).toEqual(['job_use -2']);
   });
 
+  test.runIf(process.env.TEST_DATABASE_URL)(
+    'gets 503 when its connection to PostgreSQL is lost',
+    async () => {
+      const { db } = field.server;
+      const ops = field.job.wholeCard();
+      await sql`
+      create function hang_up() returns trigger language plpgsql as
+        'begin perform pg_terminate_backend(pg_backend_pid()), pg_sleep(5); return null; end';
+      create trigger hang_up after insert on "receivedOps" execute function hang_up()
+    `.execute(db);
+      expect((await field.technician.post('/sync/outbox', { ops })).status).toBe(503);
+
+      await sql`drop function hang_up cascade`.execute(db);
+      await field.send(...ops);
+      expect(await field.movements()).toEqual(['job_use -2']);
+    },
+  );
+
   test.skipIf(process.env.TEST_DATABASE_URL)('gets 503 while the disk is full, and pulls go on', async () => {
     const { db } = field.server;
     const ops = [field.job.notes('x'.repeat(20_000), -1), ...field.job.wholeCard()];
