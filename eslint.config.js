@@ -5,7 +5,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { oneWayImports } from './scripts/eslint/oneWayImports.js';
 
-const TESTS = ['**/*.test.{ts,tsx}'];
+const TESTS = ['**/*.test.{ts,tsx}', 'mobile/testing/**'];
 
 const importsOnly = (allowed, message) => ({
   'no-restricted-imports': [

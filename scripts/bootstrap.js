@@ -6,7 +6,8 @@ import { install } from './install.js';
 if (!process.env.JOBCARD_INSTALLING) {
   install();
   process.argv.splice(1, 1);
-  const { register } = await import('tsx/esm/api');
-  register();
+  // Both hooks, since the phone app is a CommonJS package.
+  (await import('tsx/esm/api')).register();
+  (await import('tsx/cjs/api')).register();
   await import(pathToFileURL(process.argv[1]).href);
 }
