@@ -12,17 +12,19 @@ export interface QueryState<Data> {
 
 interface Props<Data> {
   query: QueryState<Data>;
+  /** For when the page reports the failures of several queries once. */
+  quiet?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** A skeleton, then the data. A failed refresh keeps the last copy on show, under the reason. */
-export function Loaded<Data>({ query, children }: Props<Data>): ReactElement {
+export function Loaded<Data>({ query, quiet, children }: Props<Data>): ReactElement {
   const { error, refetch } = query;
   // After a failure, the results of an earlier search would pass for this one's.
   const data = error ? query.currentData : query.data;
   return (
     <>
-      {Boolean(error) && (
+      {Boolean(error) && !quiet && (
         <Box sx={{ p: 1 }}>
           <ProblemAlert error={error} onRetry={refetch} />
         </Box>

@@ -69,7 +69,7 @@ export function officeTheme(primaryColor: string = PALETTE.brand): Theme {
       MuiAlert: {
         styleOverrides: {
           root: { borderRadius: RADII.card },
-          action: { alignItems: 'center', paddingTop: 0 },
+          action: { alignItems: 'center', flexShrink: 0, paddingTop: 0 },
         },
       },
       MuiDialog: { styleOverrides: { paper: { borderRadius: RADII.dialog } } },

@@ -38,7 +38,7 @@ export function ClientsPage(): ReactElement {
       ),
     },
     { heading: 'Address', cell: (client) => client.address },
-    { heading: 'Contact', cell: (client) => <ClientContact client={client} /> },
+    { heading: 'Contact', width: '30%', cell: (client) => <ClientContact client={client} /> },
     {
       heading: 'Actions',
       align: 'right',

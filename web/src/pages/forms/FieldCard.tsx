@@ -2,7 +2,7 @@ import ArrowDownward from '@mui/icons-material/ArrowDownward';
 import ArrowUpward from '@mui/icons-material/ArrowUpward';
 import DeleteOutlined from '@mui/icons-material/DeleteOutlined';
 import { Box, Card, Stack } from '@mui/material';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { FieldType } from '@jobcard/domain';
 import { RowButton } from '../../components/RowButton';
@@ -19,12 +19,13 @@ const TYPE_LABELS: Record<FieldType, string> = {
 
 interface Props {
   index: number;
-  count: number;
-  onMove: (to: number) => void;
-  onDelete: () => void;
+  last: boolean;
+  onMove: (from: number, to: number) => void;
+  onDelete: (index: number) => void;
 }
 
-export function FieldCard({ index, count, onMove, onDelete }: Props): ReactElement {
+/** Memoised, since a long form would otherwise redraw every field to add or move one. */
+export const FieldCard = memo(function FieldCard({ index, last, onMove, onDelete }: Props): ReactElement {
   const path = `fields.${index}`;
   const type: unknown = useWatch({ name: `${path}.type` });
   const subject = `field ${index + 1}`;
@@ -46,21 +47,21 @@ export function FieldCard({ index, count, onMove, onDelete }: Props): ReactEleme
             subject={subject}
             icon={<ArrowUpward />}
             disabled={index === 0}
-            onClick={() => onMove(index - 1)}
+            onClick={() => onMove(index, index - 1)}
           />
           <RowButton
             action="Move down"
             subject={subject}
             icon={<ArrowDownward />}
-            disabled={index === count - 1}
-            onClick={() => onMove(index + 1)}
+            disabled={last}
+            onClick={() => onMove(index, index + 1)}
           />
           <RowButton
             action="Delete"
             subject={subject}
             icon={<DeleteOutlined />}
-            disabled={count === 1}
-            onClick={onDelete}
+            disabled={last && index === 0}
+            onClick={() => onDelete(index)}
           />
         </Box>
         {type === 'choice' && (
@@ -76,4 +77,4 @@ export function FieldCard({ index, count, onMove, onDelete }: Props): ReactEleme
       </Stack>
     </Card>
   );
-}
+});

@@ -51,9 +51,9 @@ function Builder({ template }: { template?: FormTemplate }): ReactElement {
         <FieldCard
           key={id}
           index={index}
-          count={fields.length}
-          onMove={(to) => move(index, to)}
-          onDelete={() => remove(index)}
+          last={index === fields.length - 1}
+          onMove={move}
+          onDelete={remove}
         />
       ))}
       <ProblemAlert error={form.error} />

@@ -96,7 +96,7 @@ export function TotalsSection({ job }: { job: JobDetail }): ReactElement {
     <Section title={isOpen(job.status) ? 'Totals so far' : 'Totals'}>
       <Stack component="dl" spacing={0.75} sx={{ m: 0 }}>
         <Amount
-          label={`Labour, ${totals.billableHours} h × ${formatRand(rates.hourlyRateCents)}`}
+          label={`Labour, ${totals.billableHours}\u00a0h\u00a0×\u00a0${formatRand(rates.hourlyRateCents)}`}
           cents={labourCents}
         />
         <Amount label="Products" cents={totals.subtotalCents - labourCents} />

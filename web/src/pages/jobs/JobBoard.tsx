@@ -1,11 +1,19 @@
 import { Box, Card, CardActionArea, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
-import { excerpt, formatMoment, STATUS_COLOURS, STATUS_LABELS, type JobListItem } from '@jobcard/domain';
-import { Loaded } from '../../components/Loaded';
+import {
+  excerpt,
+  formatMoment,
+  STATUS_COLOURS,
+  STATUS_LABELS,
+  type JobListItem,
+  type Page,
+} from '@jobcard/domain';
+import { Loaded, type QueryState } from '../../components/Loaded';
 import { Pager } from '../../components/Pager';
 import { ReviewPill } from '../../components/Pill';
-import { usePaging } from '../../hooks/usePaging';
+import { ProblemAlert } from '../../components/ProblemAlert';
+import { usePaging, type Paging } from '../../hooks/usePaging';
 import { LIVE } from '../../store/api';
 import { useJobsQuery } from '../../store/jobsApi';
 
@@ -60,15 +68,28 @@ function JobTile({ job }: { job: JobListItem }): ReactElement {
   );
 }
 
-function BoardColumn({ status, assigneeId }: { status: BoardStatus; assigneeId?: string }): ReactElement {
+interface Column {
+  status: BoardStatus;
+  paging: Paging;
+  query: QueryState<Page<JobListItem>>;
+}
+
+function useColumn(status: BoardStatus, assigneeId: string | undefined): Column {
   const paging = usePaging(assigneeId);
-  const query = useJobsQuery({ status, assigneeId, after: paging.after, limit: 20 }, LIVE);
+  return {
+    status,
+    paging,
+    query: useJobsQuery({ status, assigneeId, after: paging.after, limit: 20 }, LIVE),
+  };
+}
+
+function BoardColumn({ status, paging, query }: Column): ReactElement {
   return (
     <Stack component="section" aria-label={STATUS_LABELS[status]} spacing={1}>
       <Typography variant="h2" sx={{ pb: 1, borderBottom: 3, borderColor: STATUS_COLOURS[status] }}>
         {STATUS_LABELS[status]}
       </Typography>
-      <Loaded query={query}>
+      <Loaded query={query} quiet>
         {({ items, next }) => (
           <>
             {items.map((job) => (
@@ -92,18 +113,27 @@ function BoardColumn({ status, assigneeId }: { status: BoardStatus; assigneeId?:
 }
 
 export function JobBoard({ assigneeId }: { assigneeId?: string }): ReactElement {
+  const columns = [
+    useColumn('scheduled', assigneeId),
+    useColumn('in_progress', assigneeId),
+    useColumn('completed', assigneeId),
+  ];
+  const failed = columns.map(({ query }) => query).filter((query) => query.error);
   return (
-    <Box
-      sx={{
-        display: 'grid',
-        gap: 2,
-        mt: 0.5,
-        gridTemplateColumns: { xs: 'minmax(0, 1fr)', sm: 'repeat(3, minmax(0, 1fr))' },
-      }}
-    >
-      {(Object.keys(WHEN_EMPTY) as BoardStatus[]).map((status) => (
-        <BoardColumn key={status} status={status} assigneeId={assigneeId} />
-      ))}
-    </Box>
+    <>
+      <ProblemAlert error={failed[0]?.error} onRetry={() => failed.forEach((query) => query.refetch())} />
+      <Box
+        sx={{
+          display: 'grid',
+          gap: 2,
+          mt: 0.5,
+          gridTemplateColumns: { xs: 'minmax(0, 1fr)', sm: 'repeat(3, minmax(0, 1fr))' },
+        }}
+      >
+        {columns.map((column) => (
+          <BoardColumn key={column.status} {...column} />
+        ))}
+      </Box>
+    </>
   );
 }

@@ -110,7 +110,8 @@ export function JobsPage(): ReactElement {
   const [creating, setCreating] = useState(false);
   return (
     <Page title="Jobs" actions={<AddButton onClick={() => setCreating(true)}>New job</AddButton>}>
-      <Loaded query={anyJob}>
+      {/* Once there are jobs, the board reports its own failures. */}
+      <Loaded query={anyJob.data?.items.length ? { ...anyJob, error: undefined } : anyJob}>
         {({ items }) => (items.length > 0 ? <JobViews /> : <FirstSteps onNewJob={() => setCreating(true)} />)}
       </Loaded>
       {creating && <JobDialog onClose={() => setCreating(false)} />}
