@@ -148,6 +148,18 @@ describe('the phone app', () => {
     await phone.onScreen('My jobs');
   });
 
+  it('reaches the last product of a long list by scrolling', async () => {
+    const { company, phone } = await startedJob();
+    for (let number = 10; number < 70; number++) await company.addProduct({ name: `Part ${number}` });
+    await phone.tap('Sync');
+    await phone.tab('Products');
+    await phone.tap('Add product');
+    await phone.sees(/^60 found/);
+    await phone.button(/^Part 12,/).hover();
+    const scrolledToLast = () => phone.page.mouse.wheel(0, 600).then(() => phone.button(/^Part 69,/).count());
+    await expect.poll(scrolledToLast).toBe(1);
+  });
+
   it('lets the contact be corrected before Start, as it is typed', async () => {
     const company = await setUpCompany(product.url);
     const job = await company.addJob();

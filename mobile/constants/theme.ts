@@ -1,5 +1,6 @@
 import { PALETTE, RADII, readableInk, textOn, TYPE_SCALE } from '@jobcard/domain';
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Not by its other name, MD3LightTheme: Paper's Babel plugin does not know that one, and bundles all of Paper.
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { FONTS } from './fonts';
 
 export const SIDE_MARGIN = 20;
@@ -29,7 +30,7 @@ const face = (fontFamily: string, fontSize: number): MD3Theme['fonts']['bodyLarg
 
 const { caption, small, body, title, display } = TYPE_SCALE;
 const fonts: MD3Theme['fonts'] = {
-  ...MD3LightTheme.fonts,
+  ...DefaultTheme.fonts,
   default: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 },
   headlineLarge: face(FONTS.semiBold, display),
   headlineSmall: face(FONTS.semiBold, title),
@@ -50,11 +51,11 @@ export function brandTheme(
 ): BrandTheme {
   const { surface } = PALETTE;
   return {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     roundness: RADII.control,
     fonts,
     colors: {
-      ...MD3LightTheme.colors,
+      ...DefaultTheme.colors,
       brand,
       onBrand: textOn(brand),
       primary: readableInk(brand),

@@ -21,6 +21,10 @@ describe('the product search', () => {
     expect(names('creme')).toEqual(['Crème sealant']);
   });
 
+  it('widens again when letters are taken back', () => {
+    expect(['v', 'va', 'valve b', 'v', ''].map((query) => names(query).length)).toEqual([2, 1, 1, 2, 3]);
+  });
+
   it('puts a whole SKU first', () => {
     expect(names('v-15')).toEqual(['Washer', 'Valve, ball, 15 mm']);
   });

@@ -21,15 +21,20 @@ function indexOf(products: ReadonlyMap<string, Product>): Entry[] {
   return index;
 }
 
+/** A longer query can only match fewer, so each keystroke searches what the one before it found. */
+let last: { index: Entry[]; query: string; matches: Entry[] } | undefined;
+
 /** The active products whose name and SKU hold every word, by name. A whole SKU comes first. */
-export function searchProducts(products: ReadonlyMap<string, Product>, query: string): Product[] {
-  const words = searchWords(query);
-  const wholeSku = `\n${words.join(' ')}`;
-  const found: Product[] = [];
-  for (const { product, text } of indexOf(products)) {
-    if (!words.every((word) => text.includes(word))) continue;
-    if (text.endsWith(wholeSku)) found.unshift(product);
-    else found.push(product);
-  }
+export function searchProducts(products: ReadonlyMap<string, Product>, typed: string): Product[] {
+  const index = indexOf(products);
+  const words = searchWords(typed);
+  const query = words.join(' ');
+  let matches = last?.index === index && query.startsWith(last.query) ? last.matches : index;
+  for (const word of words) matches = matches.filter(({ text }) => text.includes(word));
+  last = { index, query, matches };
+
+  const found = matches.map(({ product }) => product);
+  const whole = found.findIndex(({ sku }) => sku.length === query.length && searchable(sku) === query);
+  if (whole > 0) found.unshift(...found.splice(whole, 1));
   return found;
 }

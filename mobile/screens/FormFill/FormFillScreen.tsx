@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { formsOn, ownValue, PALETTE, type CardForm, type FormField } from '@jobcard/domain';
 import { memo, useEffect, useState, type ReactElement } from 'react';
-import { FormProvider, useController, useForm, useFormContext } from 'react-hook-form';
+import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
@@ -24,7 +24,7 @@ import { DRAFT_KEYS } from '../../utils/draftKeys';
 import { canCapture } from '../../utils/jobRows';
 import { AnswerInput } from './AnswerInput';
 
-interface AnswerProps {
+interface AnswerProps extends Pick<UseFormReturn, 'control' | 'setValue'> {
   jobId: string;
   templateId: string;
   field: FormField;
@@ -50,14 +50,13 @@ const AnswerCard = memo(function AnswerCard(props: AnswerProps) {
     },
   });
 
-  const { control, setValue } = useFormContext();
+  const { control, setValue } = props;
   const { fieldState } = useController({ control, name, defaultValue: input.text });
   // Half-typed text is not yet wrong, and an empty answer is not missing until Complete has been tried.
   const judged = showMissing || (!input.typing && input.status.state === 'unfinished');
-  useEffect(
-    () => setValue(name, input.text, { shouldValidate: judged }),
-    [input.text, judged, name, setValue],
-  );
+  useEffect(() => {
+    if (judged) setValue(name, input.text, { shouldValidate: true });
+  }, [input.text, judged, name, setValue]);
   const error = judged ? fieldState.error?.message : undefined;
 
   return (
@@ -79,9 +78,9 @@ function Answers({
 }): ReactElement {
   const { template, answers } = form;
   const [resolver] = useState(() => yupResolver(answersSchema(template.fields)));
-  const validation = useForm({ resolver });
+  const { control, setValue } = useForm({ resolver });
   return (
-    <FormProvider {...validation}>
+    <>
       <Heading title={template.name} detail={`${job.card.number} · ${formProgress(form)}`} />
       {canCapture(job) && (
         <Text variant="bodyMedium" style={shared.muted}>
@@ -91,6 +90,8 @@ function Answers({
       {template.fields.map((field, index) => (
         <AnswerCard
           key={field.key}
+          control={control}
+          setValue={setValue}
           jobId={job.id}
           templateId={template.id}
           field={field}
@@ -101,7 +102,7 @@ function Answers({
           scrollTo={missingKey === field.key}
         />
       ))}
-    </FormProvider>
+    </>
   );
 }
 

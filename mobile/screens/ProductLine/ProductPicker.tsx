@@ -1,6 +1,6 @@
 import { PALETTE, RADII, TYPE_SCALE, type Product } from '@jobcard/domain';
-import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, Pressable, StyleSheet, Text, TextInput, View } from 'react-native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, Pressable, StyleSheet, Text, TextInput, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Glyph } from '../../components/Glyph';
 import { FONTS } from '../../constants/fonts';
@@ -13,7 +13,7 @@ import { searchProducts } from '../../utils/productSearch';
 
 // Every keystroke draws the list again, so its parts are React Native's own, which cost far less than Paper's.
 
-const ROWS_AT_ONCE = 12;
+const SHORTEST_ROW = 64;
 
 interface Props {
   /** The store whose stock is shown. */
@@ -24,10 +24,19 @@ interface Props {
 export function ProductPicker({ storeId, onChoose }: Props): ReactElement {
   const { primary } = useBrand();
   const { products, onHand, stores } = useAppSelector((state) => state.catalogue);
-  const [search, setSearch] = useState({ query: '', shown: ROWS_AT_ONCE });
+  // A little more than fits, so that the list scrolls, and scrolling brings more.
+  const screenful = Math.ceil(useWindowDimensions().height / SHORTEST_ROW) - 1;
+  const [search, setSearch] = useState({ query: '', shown: screenful });
   const { query, shown } = search;
   const found = useMemo(() => searchProducts(products, query), [products, query]);
   const store = stores.find(({ id }) => id === storeId);
+
+  const list = useRef<FlatList<Product>>(null);
+
+  function searchFor(typed: string): void {
+    if (shown > screenful) list.current?.scrollToOffset({ offset: 0, animated: false });
+    setSearch({ query: typed, shown: screenful });
+  }
 
   function renderProduct({ item: { id, name, sku, unit } }: { item: Product }): ReactElement {
     const stock = store ? ` · ${onHand.get(stockKey(storeId, id)) ?? 0} on hand` : '';
@@ -58,7 +67,7 @@ export function ProductPicker({ storeId, onChoose }: Props): ReactElement {
             autoCapitalize="none"
             enterKeyHint="search"
             value={query}
-            onChangeText={(typed) => setSearch({ query: typed, shown: ROWS_AT_ONCE })}
+            onChangeText={searchFor}
             style={styles.query}
           />
         </View>
@@ -67,14 +76,19 @@ export function ProductPicker({ storeId, onChoose }: Props): ReactElement {
         </Text>
       </View>
       <FlatList
+        ref={list}
         data={found.slice(0, shown)}
         renderItem={renderProduct}
         // By place, so that a new search changes the rows' words and keeps the rows.
         keyExtractor={(_product, index) => String(index)}
-        initialNumToRender={ROWS_AT_ONCE}
+        initialNumToRender={screenful}
         windowSize={5}
-        onEndReachedThreshold={0.1}
-        onEndReached={() => shown < found.length && setSearch({ query, shown: shown + 2 * ROWS_AT_ONCE })}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          const nearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+          if (contentOffset.y > 0 && nearEnd && shown < found.length)
+            setSearch({ query, shown: shown + 2 * screenful });
+        }}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState
@@ -121,6 +135,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   product: {
+    minHeight: SHORTEST_ROW,
     gap: 2,
     paddingHorizontal: SIDE_MARGIN,
     paddingVertical: 12,

@@ -34,3 +34,7 @@ export const storage: KeyValueStorage = {
   setItem: (key, value) => writeDurably('values', key, value),
   removeItem: (key) => writeDurably('values', key, null),
 };
+
+// Opening is slow and happens off the page's thread, so it is begun while the app's code is still starting.
+// If it fails, the first read tries again and reports it.
+browserDatabase().catch(() => undefined);
