@@ -9,7 +9,7 @@ import { Device, type Random } from './ports';
 import type { Author } from './record';
 import type { World } from './world';
 
-export const SERVER_URL = 'https://jobs.example.com';
+const SERVER_URL = 'https://jobs.example.com';
 
 export type Answer = 'done' | 'refused' | 'killed';
 
@@ -33,9 +33,7 @@ export class Handset {
   ) {
     this.user = owner;
     this.line = new Line(world, random.fork(), () => this.author);
-    this.device = new Device(world.clock, random.fork(), () => {
-      throw new Error('The line delivers requests itself.');
-    });
+    this.device = new Device(world.clock, random.fork(), this.line.inject);
     this.device.route = this.line.route;
     this.device.writes.onFailure = () => world.record.ranShortAt.set(name, world.clock.now());
     this.app = createPhone(this.device.launch());

@@ -77,14 +77,14 @@ export class Line {
   onReply: ((request: WireRequest, reply: WireReply) => void) | undefined;
   /** Op ids that fail any batch that they are in, with the status to answer. */
   readonly #breaking = new Map<string, number>();
-  readonly #inject: Deliver;
+  readonly inject: Deliver;
 
   constructor(
     private readonly world: World,
     private readonly random: Random,
     private readonly sender: () => Author,
   ) {
-    this.#inject = injectInto(() => world.stage.server.app, world.clock);
+    this.inject = injectInto(() => world.stage.server.app, world.clock);
   }
 
   readonly route: Route = async (request) => {
@@ -187,7 +187,7 @@ export class Line {
     await world.clock.sleep(this.random.int(10, longest));
     world.travelling -= 1;
     if (world.serverDown) return { status: 502, headers: {}, body: Buffer.from('Bad Gateway') };
-    const reply = await this.#inject(request);
+    const reply = await this.inject(request);
     if (reply.status >= 500)
       world.journal.breach('crash', `${request.path}: ${world.stage.server.lastError}`);
     if (request.path.endsWith('/photos') && reply.status === 200)

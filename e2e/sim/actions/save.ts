@@ -31,7 +31,14 @@ export function withdrawCompletion(visit: Visit, before = Infinity): void {
   const withdrawn = unsent.filter(
     (item) => item.kind === 'op' && (isCompletion(item.op) || 'completeLat' in item.op.payload),
   );
-  giveUp(visit, (entry) => entry.order < before && withdrawn.some((item) => itemCarries(item, entry)));
+  // Its location goes with it, even if the server had that already.
+  const isItsStamp = ({ work }: Entry): boolean =>
+    withdrawn.length > 0 && work.kind === 'stamp' && work.moment === 'complete';
+  giveUp(
+    visit,
+    (entry) =>
+      entry.order < before && (isItsStamp(entry) || withdrawn.some((item) => itemCarries(item, entry))),
+  );
 }
 
 /** An edit is never dated before the one that it replaces, so a wild date is passed on. */
