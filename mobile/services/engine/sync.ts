@@ -44,8 +44,10 @@ const pullPhase =
 
 /** The protocol. Rejects only with `SessionEnded`. */
 export function sync(context: SyncContext, isSaveWaiting: () => boolean): Promise<SyncResult> {
-  const { outbox } = context.workspace;
+  const { outbox, catalogueReady } = context.workspace;
   return runPhases(context, [
+    // At a start, the jobs are drawn before a backlog is zipped.
+    () => catalogueReady,
     () => outbox.turns.take(() => outbox.reread()),
     () => push(context),
     pullPhase(context),
