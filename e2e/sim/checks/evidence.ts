@@ -67,8 +67,12 @@ export const arrivalsOf = ({ arrivals }: RunRecord, entry: Entry): Arrival[] =>
  */
 export function wasEvictedThenUndone({ world: { record } }: Evidence, entry: Entry): boolean {
   const { work } = entry;
+  // A card can be signed off twice, and only an op's id tells the two apart.
+  const opId = work.kind === 'completion' ? work.opId : undefined;
   const arrivals =
-    work.kind === 'file' ? record.uploads.filter(({ id }) => id === work.id) : arrivalsOf(record, entry);
+    work.kind === 'file'
+      ? record.uploads.filter(({ id }) => id === work.id)
+      : arrivalsOf(record, entry).filter(({ op }) => !opId || op.id === opId);
   const ranShortAt = record.ranShortAt.get(entry.phone) ?? -Infinity;
   return arrivals.every(({ undone }) => undone) && arrivals.some(({ at }) => at <= ranShortAt);
 }
