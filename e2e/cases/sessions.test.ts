@@ -36,6 +36,18 @@ test('a refresh whose reply was lost can be asked for again hours later', async 
   expect(handset.requestsTo('/auth/refresh').length).toBeGreaterThan(1);
 });
 
+test('an expired token wastes only a small first batch of a long backlog', async () => {
+  const { handset, jobId, skip, drains } = await setScene();
+  handset.device.route = offline;
+  await handset.capture.startJob(jobId);
+  for (let line = 0; line < 700; line++) await handset.addProduct(jobId, 1);
+  await skip(2 * HOUR);
+  await drains();
+  const batches = handset.requestsTo('/sync/outbox').map((request) => opsIn(request).length);
+  expect(batches).toEqual([300, 300, 401]);
+  expect(handset.card(jobId).jobProducts).toHaveLength(700);
+});
+
 describe('secure storage', () => {
   async function withWorkWaiting() {
     const scene = await setScene();

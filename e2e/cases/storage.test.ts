@@ -110,6 +110,71 @@ describe('full storage', () => {
     await drains();
     expect(await stockUsed()).toBe(2);
   });
+
+  test.each(['before', 'after'])(
+    'never shows a card without work that it has sent, when killed %s any write of that sync',
+    async (moment) => {
+      let kills = 0;
+      for (let nth = 1, killed = true; killed; nth++) {
+        const { handset, jobId, clock, drains, stockUsed } = await setScene();
+        const { device } = handset;
+        device.route = offline;
+        const { lineId } = await handset.doJob(jobId);
+        device.storage.capacity = device.storage.usedBytes;
+        device.route = online;
+        device.writes.killAt(nth, moment);
+        killed = (await clock.finish(device.unlessKilled(handset.phone.syncNow()))) === 'killed';
+        kills += Number(killed);
+        device.writes.spare();
+        device.route = offline;
+        await handset.launch();
+
+        // Without its card, a job takes no work, and the phone says that it comes back with the next sync.
+        const job = handset.phone.view().jobs.find(({ id }) => id === jobId);
+        expect(job?.editable).not.toBe(true);
+        if (!handset.sync.cacheDamaged)
+          expect(job.card).toMatchObject({ status: 'completed', jobProducts: [{ id: lineId }] });
+        await drains();
+        expect(handset.card(jobId).status).toBe('completed');
+        expect(await stockUsed()).toBe(2);
+      }
+      expect(kills).toBeGreaterThan(4);
+    },
+  );
+
+  test('keeps sent work on its card when the pull after it breaks off', async () => {
+    const { handset, jobId, office, addJob, drains } = await setScene();
+    const { device } = handset;
+    device.route = offline;
+    await handset.capture.startJob(jobId);
+    const lineId = await handset.addProduct(jobId);
+    for (let count = 0; count < 201; count++) await office.addProduct();
+    await addJob();
+    device.storage.capacity = device.storage.usedBytes;
+    const firstPageOnly = when('/sync', online, { times: 1, otherwise: offline });
+    device.route = when('/sync/outbox', online, { otherwise: firstPageOnly });
+    await handset.syncNow();
+    await handset.launch();
+
+    expect(handset.card(jobId)).toMatchObject({ status: 'in_progress', jobProducts: [{ id: lineId }] });
+    device.storage.capacity = Infinity;
+    await drains();
+  });
+});
+
+test("a job's drafts leave the phone with it, and no others do", async () => {
+  const { handset, jobId, addJob, api } = await setScene();
+  const staying = await addJob();
+  await handset.syncNow();
+  for (const key of [`${jobId}/notes`, `${staying}/notes`, 'lastStore'])
+    await handset.phone.drafts.set(key, 'Half typed');
+  await api.post(`/jobs/${jobId}/cancel`);
+  await handset.syncNow();
+  await handset.launch();
+
+  expect(handset.phone.drafts.get(`${jobId}/notes`)).toBeUndefined();
+  expect(handset.phone.drafts.get(`${staying}/notes`)).toBe('Half typed');
+  expect(handset.phone.drafts.get('lastStore')).toBe('Half typed');
 });
 
 test('5,000 waiting changes and 20,000 products load, with no value near what Android can read', async () => {

@@ -72,7 +72,10 @@ export interface Capture {
   setAsideDamaged(jobId: string): Promise<void>;
 }
 
-/** Small values that belong to the signed-in user and stay on the phone: half-typed input, the last store. */
+/**
+ * Small values that belong to the signed-in user and stay on the phone: half-typed input, the last store.
+ * One whose key is `<job id>/…` leaves the phone with its job.
+ */
 export interface Drafts {
   get(key: string): string | undefined;
   /** Null removes it. */

@@ -65,7 +65,7 @@ export const arrivalsOf = ({ arrivals }: RunRecord, entry: Entry): Arrival[] =>
  * Confirmed work is kept only until space runs short. So work is beyond the promise if the server
  * had it, the phone then ran out of room, and a restore took it off the server.
  */
-export function wasEvictedThenUndone({ world: { record } }: Evidence, entry: Entry): boolean {
+export function wasEvictedThenUndone({ world: { record } }: Pick<Evidence, 'world'>, entry: Entry): boolean {
   const { work } = entry;
   // A card can be signed off twice, and only an op's id tells the two apart.
   const opId = work.kind === 'completion' ? work.opId : undefined;

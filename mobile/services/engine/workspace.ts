@@ -1,19 +1,18 @@
 import type { Account } from '../../types/phone';
 import { EditClock } from './editClock';
-import { SyncFailure } from './network/failure';
 import type { Ports } from './ports';
 import { Refusal } from './refusal';
 import { ownerOf } from './storage/accountStore';
 import { Cache } from './storage/cache';
 import { stableHash } from './storage/collection';
 import { DraftStore } from './storage/drafts';
-import { isConfirmed, isSettled, type Entry } from './storage/entries';
+import { entryId, isSettled, type Entry, type EntryTest } from './storage/entries';
 import { Outbox } from './storage/outbox';
 import type { Shelf } from './storage/shelf';
 import { succeeds } from './turns';
 import { Views } from './views/views';
 
-const STORAGE_FULL = "The phone's storage is full or cannot be written.";
+export const STORAGE_FULL = "The phone's storage is full or cannot be written.";
 
 /** All that one user has on this phone for one server. Signing out closes it and clears nothing. */
 export class Workspace {
@@ -74,17 +73,33 @@ export class Workspace {
     }
   }
 
-  async storeCache(): Promise<void> {
+  /** False if it does not fit. It is then in memory alone, and the next call tries again. */
+  async storeCache(): Promise<boolean> {
     const { cache, outbox } = this;
-    if (await succeeds(cache.flush())) return;
-    // Confirmed work cannot settle until the cache is stored, so here it gives way too.
-    const stored = outbox.turns.take(() =>
-      outbox.withRoom(
-        () => cache.flush(),
-        (entry) => isConfirmed(entry, cache.cursor.epoch),
-      ),
-    );
-    if (!(await succeeds(stored))) throw new SyncFailure('phone', `${STORAGE_FULL} Free some space.`);
+    if (await succeeds(cache.flush())) return true;
+    return succeeds(outbox.turns.take(() => outbox.withRoom(() => cache.flush(), this.isSpare)));
+  }
+
+  /**
+   * For a full phone, where confirmed work cannot settle until the cache that it crowds out is stored.
+   * Swaps entries for the pulled cards that hold their effects, a job at a time, until the cache fits.
+   */
+  async storeCacheInPlaceOf(pulledIds: ReadonlySet<string>): Promise<boolean> {
+    const { cache, outbox } = this;
+    const isOnCard: EntryTest = (entry) =>
+      pulledIds.has(entryId(entry)) && !('op' in entry && entry.op.entity === 'client');
+    const swap = async (jobId: string): Promise<void> => {
+      // The older card must never be read without its entries, or their work would be entered again.
+      const written = await succeeds(cache.jobs.flushRow(jobId));
+      if (!written) await cache.jobs.spoilStoredRow(jobId);
+      await outbox.drop(jobId, isOnCard);
+      if (!written) await cache.jobs.flushRow(jobId);
+    };
+    for (const jobId of outbox.jobsWith(isOnCard)) {
+      await succeeds(outbox.turns.take(() => swap(jobId)));
+      if (await succeeds(cache.flush())) return true;
+    }
+    return false;
   }
 
   /** Removes files that no entry names: a kill can fall between storing a file and its op. */

@@ -21,17 +21,18 @@ interface OwnEntry extends TimeEntry {
   jobNumber: string;
 }
 
-/** The user's time on all their jobs. A timer left running on a closed job counts for nothing. */
-const ownEntries = ({ views, userId }: Workspace): OwnEntry[] =>
-  views
-    .listing()
-    .jobs.flatMap(({ card, editable }) =>
-      card.timeEntries
-        .filter(
-          (entry) => entry.userId === userId && (entry.end !== null || (editable && isOpen(card.status))),
-        )
-        .map((entry) => ({ ...entry, jobNumber: card.number })),
-    );
+/** The user's time on all their jobs, where it matches. A timer left running on a closed job counts for nothing. */
+function ownEntries({ views, userId }: Workspace, matches: (entry: TimeEntry) => boolean): OwnEntry[] {
+  const found: OwnEntry[] = [];
+  for (const { card, editable } of views.listing().jobs) {
+    for (const entry of card.timeEntries) {
+      const counts = entry.end !== null || (editable && isOpen(card.status));
+      if (counts && entry.userId === userId && matches(entry))
+        found.push({ ...entry, jobNumber: card.number });
+    }
+  }
+  return found;
+}
 
 const overlapWith = ({ start, end, jobNumber }: OwnEntry): Refusal =>
   new Refusal(
@@ -57,7 +58,7 @@ export function manualEntry(workspace: Workspace, job: JobView, input: TimeInput
   const span = { start: normaliseTimestamp(input.start), end: normaliseTimestamp(input.end) };
   const problem = spanProblem(span);
   if (problem) throw new Refusal(problem, 'end');
-  const clash = ownEntries(workspace).find((entry) => entry.id !== replaces && overlaps(entry, span));
+  const [clash] = ownEntries(workspace, (entry) => entry.id !== replaces && overlaps(entry, span));
   if (clash) throw overlapWith(clash);
   return addition(job, upsert({ id, jobId: job.id, billable, ...span }), replaces);
 }
@@ -66,7 +67,8 @@ export function timerStart(workspace: Workspace, job: JobView, billable: boolean
   if (runningOn(job, workspace.userId).length > 0) return undefined;
   const now = workspace.clock.now();
   let start = toTimestamp(now);
-  for (const entry of ownEntries(workspace).sort((a, b) => Date.parse(a.start) - Date.parse(b.start))) {
+  const unfinished = ownEntries(workspace, ({ end }) => end === null || end > start);
+  for (const entry of unfinished.sort((a, b) => Date.parse(a.start) - Date.parse(b.start))) {
     if (entry.end !== null && (entry.start > start || entry.end <= start)) continue;
     // An entry that ends a moment from now, as after a clock correction, is simply followed.
     if (entry.end === null || Date.parse(entry.end) > now + MINUTE) throw overlapWith(entry);
@@ -79,7 +81,7 @@ export function timerStart(workspace: Workspace, job: JobView, billable: boolean
 export function timerStops(workspace: Workspace, job: JobView): Change[] {
   const now = workspace.clock.now();
   return runningOn(job, workspace.userId).map((timer) => {
-    const later = ownEntries(workspace).filter((entry) => entry.end !== null && entry.start > timer.start);
+    const later = ownEntries(workspace, (entry) => entry.end !== null && entry.start > timer.start);
     const end = later.reduce(
       (earliest, { start }) => (start < earliest ? start : earliest),
       toTimestamp(Math.max(now, Date.parse(timer.start) + SECOND)),

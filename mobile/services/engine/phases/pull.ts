@@ -1,8 +1,10 @@
 import type { PullReply, Timestamp } from '@jobcard/domain';
 import { SyncFailure } from '../network/failure';
 import { entriesOf, entryId, isConfirmed, isSettled } from '../storage/entries';
-import type { Workspace } from '../workspace';
+import { STORAGE_FULL, type Workspace } from '../workspace';
 import type { SyncContext } from './context';
+
+const storageFull = (): SyncFailure => new SyncFailure('phone', `${STORAGE_FULL} Free some space.`);
 
 function unsettledReceipts({ outbox, cache }: Workspace): Set<string> {
   const { epoch } = cache.cursor;
@@ -44,6 +46,7 @@ export async function pull(context: SyncContext): Promise<boolean> {
   if (!resumed) context.awaitingPull = unsettledReceipts(workspace);
 
   let page: PullReply;
+  let stored: boolean;
   do {
     page = await nextPage(context);
     report.reached(0);
@@ -51,15 +54,16 @@ export async function pull(context: SyncContext): Promise<boolean> {
       // The server was restored. Recent work goes again before any of its older cards are taken.
       cache.restart(page.epoch);
       workspace.changed();
-      await workspace.storeCache();
+      if (!(await workspace.storeCache())) throw storageFull();
       return true;
     }
     cache.take(page, clock.setBy(page.serverTime, outbox.lastSeq));
     report.company(page.company);
     workspace.changed();
-    await workspace.storeCache();
+    stored = await workspace.storeCache();
   } while (page.more);
 
+  if (!stored && !(await workspace.storeCacheInPlaceOf(context.awaitingPull))) throw storageFull();
   if (context.awaitingPull.size > 0) await settle(workspace, context.awaitingPull, page.serverTime);
   context.awaitingPull = new Set();
   return resumed || (epochBefore === null && outbox.jobs.size > 0) || unsettledReceipts(workspace).size > 0;

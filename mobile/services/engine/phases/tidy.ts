@@ -7,7 +7,7 @@ import type { Workspace } from '../workspace';
 const CONFIRMED_WORK_KEPT = 7 * DAY;
 
 /** Stores the latest results, and lets go of what is no longer needed. It goes by the server's clock alone. */
-export async function tidy({ outbox, cache }: Workspace): Promise<void> {
+export async function tidy({ outbox, cache, drafts }: Workspace): Promise<void> {
   const { epoch, lastSyncAt, since, more } = cache.cursor;
   const keptFrom = toTimestamp(lastSyncAt === null ? 0 : Date.parse(lastSyncAt) - CONFIRMED_WORK_KEPT);
   const isExpired = (entry: Entry): boolean =>
@@ -18,7 +18,7 @@ export async function tidy({ outbox, cache }: Workspace): Promise<void> {
   }
   await outbox.flush();
   if (since === null || more) return;
-  await outbox.turns.take(() =>
-    cache.prune((jobId) => outbox.jobs.has(jobId) || outbox.unreadable.has(jobId)),
-  );
+  const hasWork = (jobId: string): boolean => outbox.jobs.has(jobId) || outbox.unreadable.has(jobId);
+  await outbox.turns.take(() => cache.prune(hasWork));
+  await succeeds(drafts.forgetJobs((jobId) => !cache.jobs.get(jobId) && !hasWork(jobId)));
 }

@@ -86,6 +86,17 @@ export class Collection<T> {
     for (const write of writes) if (write.status === 'rejected') throw write.reason;
   }
 
+  flushRow(key: string): Promise<void> {
+    return this.writeBucket(this.bucketOf(key));
+  }
+
+  /** Frees the room of a row's stored copy. Until it is written again, a launch finds the cache damaged. */
+  spoilStoredRow(key: string): Promise<void> {
+    const name = this.bucketOf(key);
+    this.unwritten.add(name);
+    return this.shelf.write(name, null);
+  }
+
   private async writeBucket(name: string): Promise<void> {
     const rows = [...(this.buckets.get(name)?.values() ?? [])];
     await (rows.length > 0 ? this.shelf.write(name, rows) : this.shelf.remove(name));

@@ -32,4 +32,11 @@ export class DraftStore implements Drafts {
       await this.store(() => this.shelf.remove(key));
     }
   }
+
+  async forgetJobs(isGone: (jobId: string) => boolean): Promise<void> {
+    for (const key of [...this.values.keys()]) {
+      const [jobId = '', rest] = key.split('/');
+      if (rest !== undefined && isGone(jobId)) await this.set(key, null);
+    }
+  }
 }

@@ -47,7 +47,9 @@ export const EMPTY_OUTBOX: JobOutbox = { ops: [], files: [] };
 export const entriesOf = ({ ops, files }: JobOutbox): (OpEntry | FileEntry)[] => [...ops, ...files];
 export const entryId = (entry: OpEntry | FileEntry): string => ('op' in entry ? entry.op.id : entry.id);
 
-export const keeping = (outbox: JobOutbox, keep: (entry: OpEntry | FileEntry) => boolean): JobOutbox => ({
+export type EntryTest = (entry: OpEntry | FileEntry) => boolean;
+
+export const keeping = (outbox: JobOutbox, keep: EntryTest): JobOutbox => ({
   ops: outbox.ops.filter(keep),
   files: outbox.files.filter(keep),
 });

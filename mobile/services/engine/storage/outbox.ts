@@ -7,7 +7,7 @@ import {
   entryId,
   keeping,
   withOutcomes,
-  type Entry,
+  type EntryTest,
   type FileEntry,
   type JobOutbox,
   type OpEntry,
@@ -30,6 +30,8 @@ export class Outbox {
   readonly unreadable = new Map<string, Unreadable>();
   /** Rises on every change. */
   version = 0;
+  /** Set when the latest change was to one job alone. */
+  changedJobId: string | undefined;
   lastSeq = 0;
   /** Jobs whose stored value lacks the latest results. Losing those only means sending again. */
   private readonly unwritten = new Set<string>();
@@ -66,7 +68,7 @@ export class Outbox {
     if (next === this.jobs.get(jobId)) return;
     if (empty) this.jobs.delete(jobId);
     else this.jobs.set(jobId, next);
-    this.changed();
+    this.changed(jobId);
     for (const { path } of dropped) await succeeds(this.files.remove(path));
   }
 
@@ -94,7 +96,7 @@ export class Outbox {
   }
 
   /** The jobs that have such entries, oldest first. */
-  jobsWith(matches: (entry: Entry) => boolean): string[] {
+  jobsWith(matches: EntryTest): string[] {
     return [...this.jobs]
       .flatMap(([jobId, outbox]) => {
         const first = entriesOf(outbox).find(matches);
@@ -104,7 +106,7 @@ export class Outbox {
       .map(({ jobId }) => jobId);
   }
 
-  drop(jobId: string, matches: (entry: Entry) => boolean): Promise<void> {
+  drop(jobId: string, matches: EntryTest): Promise<void> {
     return this.commit(
       jobId,
       keeping(this.of(jobId), (entry) => !matches(entry)),
@@ -112,7 +114,7 @@ export class Outbox {
   }
 
   /** Runs a write. While it fails, gives up spare entries and their files, a job at a time, and tries again. */
-  async withRoom<T>(write: () => Promise<T>, isSpare: (entry: Entry) => boolean): Promise<T> {
+  async withRoom<T>(write: () => Promise<T>, isSpare: EntryTest): Promise<T> {
     let spareJobs: string[] | undefined;
     for (;;) {
       try {
@@ -148,8 +150,9 @@ export class Outbox {
     if (jobIds.length > 0) this.changed();
   }
 
-  private changed(): void {
+  private changed(jobId?: string): void {
     this.version++;
+    this.changedJobId = jobId;
     this.onChange();
   }
 }

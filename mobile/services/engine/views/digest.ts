@@ -15,6 +15,8 @@ import {
 export interface Digest {
   /** The ops whose effect may not be in the cached card yet. */
   unsettled: OpEntry[];
+  /** Those of them that edit the client. */
+  contactOps: OpEntry[];
   items: OutboxItem[];
   files: Record<string, LocalFile>;
   waiting: number;
@@ -63,8 +65,10 @@ export function digestOf(jobId: string, outbox: JobOutbox, epoch: string | null)
   const unconfirmed = outbox.ops.filter((entry) => !isConfirmed(entry, epoch));
   const has = (matches: (op: OutboxOp, failed: boolean) => boolean): boolean =>
     unconfirmed.some(({ op, failure }) => matches(op, failure !== undefined));
+  const unsettled = outbox.ops.filter((entry) => !isSettled(entry, epoch));
   return {
-    unsettled: outbox.ops.filter((entry) => !isSettled(entry, epoch)),
+    unsettled,
+    contactOps: unsettled.filter(({ op }) => op.entity === 'client'),
     items,
     files: Object.fromEntries(outbox.files.map((file) => [file.id, localFile(file, epoch)])),
     waiting: items.filter(({ state }) => state !== 'held').length,

@@ -1,13 +1,18 @@
+export const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
+  a.length === b.length && a.every((item, at) => item === b[at]);
+
 /** Keeps a value until one of its inputs changes identity, so that screens redraw only what has changed. */
 export class Memo<T> {
   private last: { inputs: readonly unknown[]; value: T } | undefined;
 
   get(inputs: readonly unknown[], compute: () => T): T {
-    const { last } = this;
-    if (last?.inputs.length === inputs.length && inputs.every((input, at) => input === last.inputs[at]))
-      return last.value;
-    this.last = { inputs, value: compute() };
+    if (!this.last || !sameItems(this.last.inputs, inputs)) this.last = { inputs, value: compute() };
     return this.last.value;
+  }
+
+  /** The value, if it was last worked out from these inputs. */
+  peek(inputs: readonly unknown[]): T | undefined {
+    return this.last && sameItems(this.last.inputs, inputs) ? this.last.value : undefined;
   }
 }
 

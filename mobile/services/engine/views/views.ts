@@ -13,7 +13,7 @@ import type { OpEntry } from '../storage/entries';
 import type { Outbox } from '../storage/outbox';
 import { digestOf, type Digest } from './digest';
 import { jobViewOf } from './jobView';
-import { Memo, Memos } from './memo';
+import { Memo, Memos, sameItems } from './memo';
 
 interface Listing {
   jobs: JobView[];
@@ -27,7 +27,6 @@ const compareText = (a: string, b: string): number => Number(a > b) - Number(a <
 export class Views {
   private readonly memo = {
     digests: new Memos<Digest>(),
-    contactOps: new Memos<OpEntry[]>(),
     clients: new Memos<Client | undefined>(),
     jobs: new Memos<JobView | undefined>(),
     listing: new Memo<Listing>(),
@@ -38,6 +37,9 @@ export class Views {
     onHand: new Memo<Map<string, number>>(),
     catalogue: new Memo<CatalogueView>(),
   };
+
+  /** What the last listing took from each job's outbox. */
+  private digests = new Map<string, Digest>();
 
   constructor(
     private readonly userId: string,
@@ -55,32 +57,11 @@ export class Views {
 
   listing(): Listing {
     const { cache, outbox } = this;
-    const inputs = [
-      outbox.version,
-      cache.jobs.version,
-      cache.clients.version,
-      cache.templates.version,
-      cache.cursor.epoch,
-    ];
-    return this.memo.listing.get(inputs, () => {
-      const digests = [...outbox.jobs.keys()].map((jobId) => this.digest(jobId));
-      const contactOps = this.contactOpsByClient();
-      const ids = new Set([
-        ...cache.jobs.values().map(({ card }) => card.id),
-        ...outbox.jobs.keys(),
-        ...outbox.unreadable.keys(),
-      ]);
-      const jobs = [...ids]
-        .flatMap((id) => this.jobView(id, contactOps) ?? [])
-        .sort(
-          ({ card: a }, { card: b }) =>
-            compareText(a.scheduledAt, b.scheduledAt) || compareText(a.number, b.number),
-        );
-      return {
-        jobs: this.memo.jobList.get(jobs, () => jobs),
-        waiting: digests.reduce((sum, digest) => sum + digest.waiting, 0),
-        failed: digests.reduce((sum, digest) => sum + digest.failed, 0),
-      };
+    const pulled = [cache.jobs.version, cache.clients.version, cache.templates.version, cache.cursor.epoch];
+    return this.memo.listing.get([outbox.version, ...pulled], () => {
+      const justBefore = this.memo.listing.peek([outbox.version - 1, ...pulled]);
+      const jobId = outbox.changedJobId;
+      return (justBefore && jobId && this.withJobRevised(justBefore, jobId)) || this.wholeListing();
     });
   }
 
@@ -118,25 +99,58 @@ export class Views {
     return this.memo.digests.get(jobId, [outbox, epoch], () => digestOf(jobId, outbox, epoch));
   }
 
-  /** Several jobs can share a client, and an edit made on one of them shows on all. */
-  private contactOpsByClient(): Map<string, OpEntry[]> {
-    const byClient = new Map<string, OpEntry[]>();
-    for (const jobId of this.outbox.jobs.keys()) {
-      const digest = this.digest(jobId);
-      const entries = this.memo.contactOps.get(jobId, [digest], () =>
-        digest.unsettled.filter(({ op }) => op.entity === 'client'),
-      );
-      for (const entry of entries) {
-        const others = byClient.get(entry.op.entityId);
-        if (others) others.push(entry);
-        else byClient.set(entry.op.entityId, [entry]);
-      }
+  private wholeListing(): Listing {
+    const { cache, outbox } = this;
+    this.digests = new Map([...outbox.jobs.keys()].map((jobId) => [jobId, this.digest(jobId)]));
+    const digests = [...this.digests.values()];
+    // Several jobs can share a client, and an edit made on one of them shows on all.
+    const contactOps = new Map<string, OpEntry[]>();
+    for (const entry of digests.flatMap((digest) => digest.contactOps)) {
+      const others = contactOps.get(entry.op.entityId);
+      if (others) others.push(entry);
+      else contactOps.set(entry.op.entityId, [entry]);
     }
-    return byClient;
+    const ids = new Set([
+      ...cache.jobs.values().map(({ card }) => card.id),
+      ...outbox.jobs.keys(),
+      ...outbox.unreadable.keys(),
+    ]);
+    const jobs = [...ids]
+      .flatMap((id) => {
+        const clientId = cache.jobs.get(id)?.card.clientId;
+        return this.jobView(id, clientId === undefined ? undefined : this.client(clientId, contactOps)) ?? [];
+      })
+      .sort(
+        ({ card: a }, { card: b }) =>
+          compareText(a.scheduledAt, b.scheduledAt) || compareText(a.number, b.number),
+      );
+    return {
+      jobs: this.memo.jobList.get(jobs, () => jobs),
+      waiting: digests.reduce((sum, digest) => sum + digest.waiting, 0),
+      failed: digests.reduce((sum, digest) => sum + digest.failed, 0),
+    };
   }
 
-  private client(clientId: string, entries: OpEntry[]): Client | undefined {
+  /** Keeps a save's time apart from the size of the backlog. Undefined if more than that job's view may change. */
+  private withJobRevised(listing: Listing, jobId: string): Listing | undefined {
+    const [before, after] = [this.digests.get(jobId), this.digest(jobId)];
+    const old = listing.jobs.find(({ id }) => id === jobId);
+    if (!old || !this.cache.jobs.get(jobId) || !sameItems(before?.contactOps ?? [], after.contactOps))
+      return undefined;
+    const revised = this.jobView(jobId, old.client);
+    if (!revised) return undefined;
+    this.digests.set(jobId, after);
+    const jobs = listing.jobs.map((job) => (job === old ? revised : job));
+    return {
+      jobs: this.memo.jobList.get(jobs, () => jobs),
+      waiting: listing.waiting + after.waiting - (before?.waiting ?? 0),
+      failed: listing.failed + after.failed - (before?.failed ?? 0),
+    };
+  }
+
+  private client(clientId: string, contactOps: Map<string, OpEntry[]>): Client | undefined {
     const cached = this.cache.clients.get(clientId);
+    const entries = contactOps.get(clientId) ?? [];
     const replay = (client: Client, { op }: OpEntry): Client =>
       op.entity === 'client' ? mergeContact(client, op.payload, {}, { changed: false, lost: [] }) : client;
     return this.memo.clients.get(
@@ -146,9 +160,8 @@ export class Views {
     );
   }
 
-  private jobView(id: string, contactOps: Map<string, OpEntry[]>): JobView | undefined {
+  private jobView(id: string, client: Client | undefined): JobView | undefined {
     const cached = this.cache.jobs.get(id);
-    const client = cached && this.client(cached.card.clientId, contactOps.get(cached.card.clientId) ?? []);
     const digest = this.digest(id);
     const unreadable = this.outbox.unreadable.get(id) ?? null;
     const { userId, findTemplate } = this;
