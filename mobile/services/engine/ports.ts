@@ -46,6 +46,8 @@ export interface Ports {
   clock: Clock;
   /** How requests travel. Without one, axios uses the platform's own. */
   transport?: AxiosRequestConfig['adapter'];
+  /** The transport zips a text body that is marked `Content-Encoding: gzip`, so the engine must not. */
+  transportZips?: boolean;
   newId(): string;
   /** From 0 to under 1, for jitter. */
   random(): number;

@@ -42,7 +42,7 @@ export class Session {
     this.recorder = new Recorder(workspace, () => this.scheduler.afterSave());
     this.context = {
       workspace,
-      api: new Api(http),
+      api: new Api(http, workspace.ports.transportZips),
       batchSize: LIMITS.opsPerBatch,
       awaitingPull: new Set(),
       report: {

@@ -1,9 +1,9 @@
+import { Platform } from 'react-native';
 import type { Ports } from '../engine/ports';
 import { files } from './files';
 import { newId } from './ids';
 import { secrets } from './secrets';
 import { storage } from './storage';
-import { transport } from './transport';
 
 export const platformPorts: Ports = {
   storage,
@@ -17,7 +17,10 @@ export const platformPorts: Ports = {
       return () => clearTimeout(timer);
     },
   },
-  transport,
+  // Expo's `fetch` can neither send a file from disk nor report an upload's progress.
+  transport: 'xhr',
+  // Given zipped bytes, Android drops the header, and the server cannot read them.
+  transportZips: Platform.OS !== 'web',
   newId,
   random: Math.random,
 };

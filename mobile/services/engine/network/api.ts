@@ -20,13 +20,16 @@ function withStockApart(page: PullReply): PullReply {
 
 /** The routes that sync calls. Each resolves only with a well-formed success. */
 export class Api {
-  constructor(private readonly http: AxiosInstance) {}
+  constructor(
+    private readonly http: AxiosInstance,
+    private readonly transportZips = false,
+  ) {}
 
   async push(ops: OutboxOp[], epoch: string): Promise<OpResult[]> {
     const json = JSON.stringify({ ops, epoch, completionsWait: true } satisfies PushRequest);
     const zipped = json.length >= GZIP_FROM;
     // axios sends a view's whole buffer, so it is handed a buffer that holds nothing else.
-    const body = zipped ? gzipSync(strToU8(json), { mtime: 0 }).slice().buffer : json;
+    const body = zipped && !this.transportZips ? gzipSync(strToU8(json), { mtime: 0 }).slice().buffer : json;
     const headers = { 'Content-Type': 'application/json', ...(zipped && { 'Content-Encoding': 'gzip' }) };
     return bodyOf(await this.http.post('/sync/outbox', body, { headers }), answersEvery(ops)).results;
   }

@@ -1,2 +1,0 @@
-/** Unlike `fetch`, it reports an upload's progress. */
-export const transport = 'xhr';
