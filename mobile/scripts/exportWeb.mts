@@ -19,6 +19,8 @@ try {
     globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
     // The fonts are exported under their node_modules paths, which Workbox skips by default.
     globIgnores: [],
+    // These are named by their content, so the copy that the page has just loaded is not downloaded again.
+    dontCacheBustURLsMatching: /^(assets|_expo\/static)\//,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: `${BASE}/index.html`,
     inlineWorkboxRuntime: true,

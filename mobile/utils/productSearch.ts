@@ -1,40 +1,51 @@
 import { searchable, searchWords, type Product } from '@jobcard/domain';
 
-interface Entry {
-  product: Product;
-  /** The name, a line break, then the SKU. */
+interface Index {
+  /** The active products by name. */
+  products: Product[];
+  /** Each one's name and SKU, a line each, in one string: scanning that is far quicker than many short ones. */
   text: string;
+  /** Where each product's lines end. */
+  ends: number[];
+  bySku: Map<string, Product>;
 }
 
-const indexes = new WeakMap<object, Entry[]>();
+const indexes = new WeakMap<object, Index>();
 
-function indexOf(products: ReadonlyMap<string, Product>): Entry[] {
-  let index = indexes.get(products);
-  if (!index) {
-    index = [];
-    for (const product of products.values()) {
-      if (product.active) index.push({ product, text: searchable(`${product.name}\n${product.sku}`) });
-    }
-    index.sort((a, b) => (a.text < b.text ? -1 : 1));
-    indexes.set(products, index);
-  }
-  return index;
+function buildIndex(products: Iterable<Product>): Index {
+  const entries = [...products]
+    .filter(({ active }) => active)
+    .map((product) => ({ product, lines: searchable(`${product.name}\n${product.sku}\n`) }))
+    .sort((a, b) => (a.lines < b.lines ? -1 : 1));
+  let end = 0;
+  return {
+    products: entries.map(({ product }) => product),
+    text: entries.map(({ lines }) => lines).join(''),
+    ends: entries.map(({ lines }) => (end += lines.length)),
+    bySku: new Map(entries.map(({ product, lines }) => [lines.slice(lines.indexOf('\n') + 1, -1), product])),
+  };
 }
 
-/** A longer query can only match fewer, so each keystroke searches what the one before it found. */
-let last: { index: Entry[]; query: string; matches: Entry[] } | undefined;
-
-/** The active products whose name and SKU hold every word, by name. A whole SKU comes first. */
-export function searchProducts(products: ReadonlyMap<string, Product>, typed: string): Product[] {
-  const index = indexOf(products);
+/** The first `most` active products whose name and SKU hold every word, by name. A whole SKU comes first. */
+export function searchProducts(
+  catalogue: ReadonlyMap<string, Product>,
+  typed: string,
+  most: number,
+): Product[] {
+  const index = indexes.get(catalogue) ?? buildIndex(catalogue.values());
+  indexes.set(catalogue, index);
+  const { products, text, ends, bySku } = index;
   const words = searchWords(typed);
-  const query = words.join(' ');
-  let matches = last?.index === index && query.startsWith(last.query) ? last.matches : index;
-  for (const word of words) matches = matches.filter(({ text }) => text.includes(word));
-  last = { index, query, matches };
+  const whole = bySku.get(words.join(' '));
+  const found = whole ? [whole] : [];
+  const [longest = '', ...others] = words.sort((a, b) => b.length - a.length);
 
-  const found = matches.map(({ product }) => product);
-  const whole = found.findIndex(({ sku }) => sku.length === query.length && searchable(sku) === query);
-  if (whole > 0) found.unshift(...found.splice(whole, 1));
+  for (let place = 0; place < products.length && found.length < most; place++) {
+    const match = text.indexOf(longest, ends[place - 1]);
+    if (match === -1) break;
+    while ((ends[place] ?? Infinity) <= match) place++;
+    const [product, lines] = [products[place], text.slice(ends[place - 1], ends[place])];
+    if (product && product !== whole && others.every((word) => lines.includes(word))) found.push(product);
+  }
   return found;
 }

@@ -10,11 +10,9 @@ export const CONTACT_LABELS: Record<ContactField, string> = {
   email: 'E-mail',
 };
 
-const emailShape = string().email().max(254);
-
 export function parseEmail(typed: string): Parsed<string> {
   const email = typed.trim().toLowerCase();
-  return /@.+\./.test(email) && emailShape.isValidSync(email)
+  return /@.+\./.test(email) && string().email().max(254).isValidSync(email)
     ? understood(email)
     : refused('Enter an e-mail address, such as name@example.co.za.');
 }

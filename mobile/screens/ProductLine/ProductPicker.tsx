@@ -1,19 +1,24 @@
-import { PALETTE, RADII, TYPE_SCALE, type Product } from '@jobcard/domain';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, Pressable, StyleSheet, Text, TextInput, useWindowDimensions, View } from 'react-native';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
+import { Text } from 'react-native-paper';
 import { EmptyState } from '../../components/EmptyState';
-import { Glyph } from '../../components/Glyph';
-import { FONTS } from '../../constants/fonts';
 import { shared } from '../../constants/sharedStyles';
-import { SIDE_MARGIN, TONES, TOUCH_TARGET } from '../../constants/theme';
-import { useBrand } from '../../hooks/useBrand';
 import { stockKey } from '../../services/engine';
 import { useAppSelector } from '../../store/hooks';
 import { searchProducts } from '../../utils/productSearch';
+import { ProductRow, RowWordsContext, SHORTEST_ROW } from './ProductRow';
+import { ProductSearchBox } from './ProductSearchBox';
 
-// Every keystroke draws the list again, so its parts are React Native's own, which cost far less than Paper's.
+/** The least that the header and the search box take. */
+const ABOVE_THE_LIST = 130;
+/** Past this many, typing finds a product sooner than scrolling does. */
+const MOST_ROWS = 500;
 
-const SHORTEST_ROW = 64;
+const NO_MATCH = { title: 'No product matches', advice: 'Try fewer letters, or the SKU.' };
+const NO_PRODUCTS = {
+  title: 'No products yet',
+  advice: 'The office adds products, and they arrive with the next sync.',
+};
 
 interface Props {
   /** The store whose stock is shown. */
@@ -22,128 +27,67 @@ interface Props {
 }
 
 export function ProductPicker({ storeId, onChoose }: Props): ReactElement {
-  const { primary } = useBrand();
   const { products, onHand, stores } = useAppSelector((state) => state.catalogue);
-  // A little more than fits, so that the list scrolls, and scrolling brings more.
-  const screenful = Math.ceil(useWindowDimensions().height / SHORTEST_ROW) - 1;
-  const [search, setSearch] = useState({ query: '', shown: screenful });
-  const { query, shown } = search;
-  const found = useMemo(() => searchProducts(products, query), [products, query]);
   const store = stores.find(({ id }) => id === storeId);
-
-  const list = useRef<FlatList<Product>>(null);
-
-  function searchFor(typed: string): void {
-    if (shown > screenful) list.current?.scrollToOffset({ offset: 0, animated: false });
-    setSearch({ query: typed, shown: screenful });
-  }
-
-  function renderProduct({ item: { id, name, sku, unit } }: { item: Product }): ReactElement {
+  // A little more than fits, so that the list scrolls, and scrolling brings more.
+  const screenful = Math.floor((useWindowDimensions().height - ABOVE_THE_LIST) / SHORTEST_ROW) + 1;
+  const [{ query, screens }, setSearch] = useState({ query: '', screens: 1 });
+  const wanted = Math.min(screens * screenful, MOST_ROWS);
+  const found = useMemo(() => searchProducts(products, query, wanted), [products, query, wanted]);
+  const words = found.map(({ id, name, sku, unit }) => {
     const stock = store ? ` · ${onHand.get(stockKey(storeId, id)) ?? 0} on hand` : '';
+    return { name, particulars: `${sku} · ${unit}${stock}` };
+  });
+
+  const list = useRef<ScrollView>(null);
+  const isScrolled = useRef(false);
+  const searchFor = useCallback((typed: string) => {
+    if (isScrolled.current) list.current?.scrollTo({ y: 0, animated: false });
+    setSearch({ query: typed, screens: 1 });
+  }, []);
+
+  const latest = useRef({ found, onChoose });
+  useLayoutEffect(() => void (latest.current = { found, onChoose }));
+  const choose = useCallback((place: number) => {
+    const product = latest.current.found[place];
+    if (product) latest.current.onChoose(product.id);
+  }, []);
+
+  const count = found.length;
+  const hasMore = count === wanted && count < MOST_ROWS;
+  const empty = count === 0 && (query.trim() ? NO_MATCH : NO_PRODUCTS);
+  const rows = useMemo(() => {
+    function scrolled({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+      isScrolled.current = contentOffset.y > 0;
+      const nearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+      if (isScrolled.current && nearEnd && hasMore)
+        setSearch((search) => ({ ...search, screens: search.screens + 2 }));
+    }
     return (
-      <Pressable
-        role="button"
-        aria-label={`${name}, ${sku}`}
-        onPress={() => onChoose(id)}
-        style={({ pressed }) => [styles.product, pressed && styles.pressed]}
+      <ScrollView
+        ref={list}
+        id="products"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => scrolled(nativeEvent)}
+        keyboardShouldPersistTaps="handled"
       >
-        <Text style={styles.name}>{name}</Text>
-        <Text style={styles.particulars}>{`${sku} · ${unit}${stock}`}</Text>
-      </Pressable>
+        {Array.from({ length: count }, (_, place) => (
+          <ProductRow key={place} place={place} onPress={choose} />
+        ))}
+        {count === MOST_ROWS && (
+          <Text variant="bodyMedium" style={[shared.padded, shared.muted]}>
+            Type a name or SKU to find any others.
+          </Text>
+        )}
+        {empty && <EmptyState icon="package-variant-closed" {...empty} />}
+      </ScrollView>
     );
-  }
+  }, [choose, count, empty, hasMore]);
 
   return (
     <View style={shared.fill}>
-      <View style={styles.top}>
-        <View style={[styles.search, { borderColor: primary }]}>
-          <Glyph name="magnify" size={24} />
-          <TextInput
-            aria-label="Search products"
-            placeholder="Search by name or SKU"
-            placeholderTextColor={PALETTE.mutedText}
-            autoFocus
-            autoCorrect={false}
-            autoCapitalize="none"
-            enterKeyHint="search"
-            value={query}
-            onChangeText={searchFor}
-            style={styles.query}
-          />
-        </View>
-        <Text numberOfLines={1} style={styles.particulars}>
-          {`${found.length} found${store ? ` · stock in ${store.name}` : ''}`}
-        </Text>
-      </View>
-      <FlatList
-        ref={list}
-        data={found.slice(0, shown)}
-        renderItem={renderProduct}
-        // By place, so that a new search changes the rows' words and keeps the rows.
-        keyExtractor={(_product, index) => String(index)}
-        initialNumToRender={screenful}
-        windowSize={5}
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-          const nearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
-          if (contentOffset.y > 0 && nearEnd && shown < found.length)
-            setSearch({ query, shown: shown + 2 * screenful });
-        }}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <EmptyState
-            icon="package-variant-closed"
-            title={query.trim() ? 'No product matches' : 'No products yet'}
-            advice={
-              query.trim()
-                ? 'Try fewer letters, or the SKU.'
-                : 'The office adds products, and they arrive with the next sync.'
-            }
-          />
-        }
-      />
+      <ProductSearchBox storeName={store?.name} onSearch={searchFor} />
+      <RowWordsContext value={words}>{rows}</RowWordsContext>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  top: {
-    gap: 8,
-    paddingHorizontal: SIDE_MARGIN,
-    paddingTop: 16,
-    paddingBottom: 8,
-    borderBottomWidth: 1,
-    borderColor: PALETTE.hairline,
-  },
-  search: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingLeft: 12,
-    borderWidth: 2,
-    borderRadius: RADII.control,
-    backgroundColor: PALETTE.surface,
-  },
-  query: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    fontFamily: FONTS.regular,
-    fontSize: TYPE_SCALE.body,
-    color: PALETTE.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-  product: {
-    minHeight: SHORTEST_ROW,
-    gap: 2,
-    paddingHorizontal: SIDE_MARGIN,
-    paddingVertical: 12,
-    borderBottomWidth: 1,
-    borderColor: PALETTE.hairline,
-    backgroundColor: PALETTE.surface,
-  },
-  pressed: { backgroundColor: TONES.neutral.wash },
-  name: { fontFamily: FONTS.semiBold, fontSize: TYPE_SCALE.body, color: PALETTE.text },
-  particulars: { fontFamily: FONTS.regular, fontSize: TYPE_SCALE.small, color: PALETTE.mutedText },
-});

@@ -158,9 +158,11 @@ export class Phone {
     if (reading.unreadable || !reading.value)
       return this.show(signedOut(reading.unreadable ? 'session_ended' : 'signed_out'));
     const stored = reading.value;
-    const workspace = await this.loadWorkspace(stored, keys);
-    // A locked phone cannot say whether it has tokens, and capture goes on meanwhile.
-    const hasTokens = await this.accounts.readTokens(stored.account).then(Boolean, () => true);
+    const [workspace, hasTokens] = await Promise.all([
+      this.loadWorkspace(stored, keys),
+      // A locked phone cannot say whether it has tokens, and capture goes on meanwhile.
+      this.accounts.readTokens(stored.account).then(Boolean, () => true),
+    ]);
     if (stored.signedOut === null && hasTokens) this.begin(workspace, stored, keys);
     else this.show(signedOut(stored.signedOut ?? 'session_ended', stored, workspace));
   }

@@ -1,4 +1,5 @@
 import { LIMITS, type Company } from '@jobcard/domain';
+import type { AxiosInstance } from 'axios';
 import type { Account, SignedOutReason, SyncProblem, SyncProgress, SyncView } from '../../types/phone';
 import { Recorder } from './capture/recorder';
 import { Api } from './network/api';
@@ -34,15 +35,16 @@ export class Session {
     private readonly onRefused: (reason: SignedOutReason) => void,
   ) {
     const { account } = stored;
-    const http = authorised(() => createHttp(account.serverUrl, workspace.ports, this.closed.signal), {
-      read: () => accounts.readTokens(account),
-      write: (tokens) => accounts.writeTokens(account, tokens),
-    });
+    const newClient = (): AxiosInstance =>
+      authorised(() => createHttp(account.serverUrl, workspace.ports, this.closed.signal), {
+        read: () => accounts.readTokens(account),
+        write: (tokens) => accounts.writeTokens(account, tokens),
+      });
     this.scheduler = new Scheduler(workspace.ports, (kind) => this.attempt(kind));
     this.recorder = new Recorder(workspace, () => this.scheduler.afterSave());
     this.context = {
       workspace,
-      api: new Api(http, workspace.ports.transportZips),
+      api: new Api(newClient, workspace.ports.transportZips),
       batchSize: LIMITS.opsPerBatch,
       awaitingPull: new Set(),
       report: {

@@ -1,33 +1,18 @@
 import type { KeyValueStorage } from '../engine/ports';
 import { browserDatabase, writeDurably } from './browserDatabase';
 
-/** The wanted keys, in groups that are neighbours in the store. */
-function runsOf(stored: string[], wanted: Set<string>): string[][] {
-  const runs: string[][] = [[]];
-  for (const key of stored) {
-    if (wanted.has(key)) runs.at(-1)?.push(key);
-    else if (runs.at(-1)?.length) runs.push([]);
-  }
-  return runs.filter((run) => run.length > 0);
-}
-
 /** AsyncStorage's browser version is localStorage, which holds about 5 MB and reaches the disk late. */
 export const storage: KeyValueStorage = {
   getAllKeys: async () => (await browserDatabase()).getAllKeys('values'),
   getItem: async (key) => (await (await browserDatabase()).get('values', key)) ?? null,
 
-  // One request a run of keys, since each request costs far more than the bytes it brings.
+  // One range, since a request costs far more than the bytes it brings, and the engine asks for neighbours.
   async multiGet(keys) {
+    const sorted = [...keys].sort();
+    const range = IDBKeyRange.bound(sorted[0] ?? '', sorted.at(-1) ?? '');
     const { store, done } = (await browserDatabase()).transaction('values');
-    const found = new Map<string, string | undefined>();
-    const readRun = async (run: string[]): Promise<void> => {
-      const values = await store.getAll(IDBKeyRange.bound(run[0], run.at(-1)));
-      run.forEach((key, index) => found.set(key, values[index]));
-    };
-    const reads = store
-      .getAllKeys()
-      .then((stored) => Promise.all(runsOf(stored, new Set(keys)).map(readRun)));
-    await Promise.all([reads, done]);
+    const [stored, values] = await Promise.all([store.getAllKeys(range), store.getAll(range), done]);
+    const found = new Map(stored.map((key, index) => [key, values[index]]));
     return keys.map((key) => [key, found.get(key) ?? null]);
   },
 

@@ -20,10 +20,17 @@ function withStockApart(page: PullReply): PullReply {
 
 /** The routes that sync calls. Each resolves only with a well-formed success. */
 export class Api {
+  private client: AxiosInstance | undefined;
+
   constructor(
-    private readonly http: AxiosInstance,
+    private readonly newClient: () => AxiosInstance,
     private readonly transportZips = false,
   ) {}
+
+  /** Made at the first request, so that a start draws the jobs before it loads axios. */
+  private get http(): AxiosInstance {
+    return (this.client ??= this.newClient());
+  }
 
   async push(ops: OutboxOp[], epoch: string): Promise<OpResult[]> {
     const json = JSON.stringify({ ops, epoch, completionsWait: true } satisfies PushRequest);
