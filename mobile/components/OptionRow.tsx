@@ -1,9 +1,9 @@
 import { PALETTE } from '@jobcard/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from 'react-native-paper';
 import { shared } from '../constants/sharedStyles';
-import { TOUCH_TARGET } from '../constants/theme';
+import { TONES, TOUCH_TARGET } from '../constants/theme';
 import { useBrand } from '../hooks/useBrand';
 import { Glyph } from './Glyph';
 
@@ -24,36 +24,34 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A tick box or a radio button whose whole row can be tapped. */
+/** A tick box or a radio button whose whole row can be tapped. Paper's ripple would make a tap's save wait for it. */
 export function OptionRow(props: Props): ReactElement {
   const { role, label, detail, checked, onPress, required, invalid, disabled, style } = props;
   const { primary } = useBrand();
   const unchecked = invalid ? PALETTE.danger : PALETTE.mutedText;
   return (
-    <TouchableRipple
+    <Pressable
       role={role}
       aria-label={[label, detail, required && 'required'].filter(Boolean).join(', ')}
       aria-checked={checked}
       aria-invalid={invalid}
       disabled={disabled}
       onPress={() => onPress()}
-      style={style}
+      style={({ pressed }) => [styles.option, style, pressed && styles.pressed]}
     >
-      <View style={styles.option}>
-        <Glyph name={MARKS[role][checked ? 'on' : 'off']} size={26} colour={checked ? primary : unchecked} />
-        <View style={shared.fill}>
-          <Text variant="bodyLarge">
-            {label}
-            {required && <Text style={shared.danger}> *</Text>}
+      <Glyph name={MARKS[role][checked ? 'on' : 'off']} size={26} colour={checked ? primary : unchecked} />
+      <View style={shared.fill}>
+        <Text variant="bodyLarge">
+          {label}
+          {required && <Text style={shared.danger}> *</Text>}
+        </Text>
+        {detail && (
+          <Text variant="bodyMedium" style={shared.muted}>
+            {detail}
           </Text>
-          {detail && (
-            <Text variant="bodyMedium" style={shared.muted}>
-              {detail}
-            </Text>
-          )}
-        </View>
+        )}
       </View>
-    </TouchableRipple>
+    </Pressable>
   );
 }
 
@@ -65,4 +63,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingVertical: 6,
   },
+  pressed: { backgroundColor: TONES.neutral.wash },
 });

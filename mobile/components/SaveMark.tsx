@@ -1,8 +1,8 @@
 import { PALETTE } from '@jobcard/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import type { SelfSaving } from '../hooks/useSelfSaving';
+import type { SaveStatus, SelfSaving } from '../hooks/useSelfSaving';
 import { ActionButton } from './ActionButton';
 import { Glyph } from './Glyph';
 import { Notice } from './Notice';
@@ -17,18 +17,22 @@ export function SaveMark({ input }: { input: SelfSaving }): ReactElement {
       </Notice>
     );
   }
-  const saved = status.state === 'saved';
+  return <Mark state={status.state} />;
+}
+
+const Mark = memo(function Mark({ state }: { state: SaveStatus['state'] }) {
+  const saved = state === 'saved';
   return (
     <View style={styles.mark}>
       {saved && <Glyph name="check" size={14} colour={PALETTE.success} />}
-      {(saved || status.state === 'saving') && (
+      {(saved || state === 'saving') && (
         <Text variant="bodySmall" style={{ color: saved ? PALETTE.success : PALETTE.mutedText }}>
           {saved ? 'Saved' : 'Saving…'}
         </Text>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mark: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 4, minHeight: 16 },

@@ -31,6 +31,9 @@ export interface SelfSaving {
   blur(): void;
 }
 
+/** A tap that is stored sooner than this goes straight to "Saved", with no flash of "Saving…". */
+const INSTANT_MS = 40;
+
 const LEFT_UNSAVED: SaveStatus = { state: 'failed', message: 'Not saved yet.' };
 
 /** An input that saves itself. It follows the card, except while it is being typed in or is unsaved. */
@@ -63,12 +66,18 @@ export function useSelfSaving({ stored, draftKey, save, isFinished = () => true 
 
   function edit(text: string, stillTyping: boolean): void {
     const edition = ++edits.current;
-    setTyped(text);
+    const show = (next: SaveStatus): void => {
+      if (edition !== edits.current) return;
+      setTyped(text);
+      setStatus(next);
+    };
     setTyping(stillTyping);
-    setStatus({ state: 'saving' });
+    if (stillTyping) show({ state: 'saving' });
+    const slow = stillTyping ? undefined : setTimeout(() => show({ state: 'saving' }), INSTANT_MS);
     writer.schedule(async () => {
       const outcome = await write(text);
-      if (edition === edits.current) setStatus(outcome);
+      clearTimeout(slow);
+      show(outcome);
     });
     if (!stillTyping) void writer.flush();
   }

@@ -97,11 +97,14 @@ export const currentVersions = (templateIds: string[], findTemplate: FindTemplat
   );
 
 export function templateFinder(templates: Iterable<FormTemplate>): FindTemplate {
-  const versions = new Map<string, FormTemplate>();
+  const versions = new Map<string, Map<number, FormTemplate>>();
   const newest = new Map<string, FormTemplate>();
   for (const template of templates) {
-    versions.set(`${template.id}/${template.version}`, template);
+    versions.set(
+      template.id,
+      (versions.get(template.id) ?? new Map<number, FormTemplate>()).set(template.version, template),
+    );
     if (template.version > (newest.get(template.id)?.version ?? 0)) newest.set(template.id, template);
   }
-  return (id, version) => (version === undefined ? newest.get(id) : versions.get(`${id}/${version}`));
+  return (id, version) => (version === undefined ? newest.get(id) : versions.get(id)?.get(version));
 }
