@@ -7,6 +7,7 @@ import { readTogether, writeCompany } from '../db/write';
 import { errors } from '../http/errors';
 import { LEAN_HEADERS } from '../http/headers';
 import { readBody, readQuery } from '../http/input';
+import { turnstile } from '../http/turnstile';
 import { ageOutJobs } from './ageOut';
 import { noteSync } from './lastSync';
 import { pull } from './pull';
@@ -31,6 +32,7 @@ export async function syncRoutes(app: FastifyInstance): Promise<void> {
   const forPhones = {
     config: { access: 'signed-in', worksWhenExpired: true },
     ...LEAN_HEADERS,
+    onRequest: turnstile(),
     // Zipped on the spot. Left to the thread pool, a fleet's replies would all wait in memory unzipped.
     compress: { syncThreshold: Infinity },
   } as const;
