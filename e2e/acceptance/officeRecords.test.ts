@@ -55,6 +55,24 @@ describe('the form builder', () => {
     await office.sees('Site safety', office.front);
   });
 
+  it('saves all of a long form, also the fields that were never scrolled to', async () => {
+    const fields = Array.from({ length: 200 }, (_, at) => ({
+      key: `k${at}`,
+      label: `Question ${at}`,
+      type: 'yesno',
+      required: at % 2 === 0,
+    }));
+    const { id } = await company.addTemplate({ fields });
+    await office.visit(`/forms/${id}`);
+    await office.press('Delete field 2');
+    await field(120).scrollIntoViewIfNeeded();
+    await office.fill({ Label: 'Changed' }, field(120));
+    await office.press('Save as a new version');
+    await office.sees('Saved as version 2');
+    const expected = fields.with(120, { ...fields[120], label: 'Changed' }).toSpliced(1, 1);
+    expect((await listed('/templates'))[0].fields).toEqual(expected);
+  });
+
   it('asks before unsaved work is left behind', async () => {
     await office.visit('/forms/new');
     await office.fill({ 'Form name': 'Half done' });

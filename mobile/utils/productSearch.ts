@@ -26,15 +26,20 @@ function buildIndex(products: Iterable<Product>): Index {
   };
 }
 
+/** Slow on a large catalogue, once. */
+export function prepareSearch(catalogue: ReadonlyMap<string, Product>): Index {
+  const index = indexes.get(catalogue) ?? buildIndex(catalogue.values());
+  indexes.set(catalogue, index);
+  return index;
+}
+
 /** The first `most` active products whose name and SKU hold every word, by name. A whole SKU comes first. */
 export function searchProducts(
   catalogue: ReadonlyMap<string, Product>,
   typed: string,
   most: number,
 ): Product[] {
-  const index = indexes.get(catalogue) ?? buildIndex(catalogue.values());
-  indexes.set(catalogue, index);
-  const { products, text, ends, bySku } = index;
+  const { products, text, ends, bySku } = prepareSearch(catalogue);
   const words = searchWords(typed);
   const whole = bySku.get(words.join(' '));
   const found = whole ? [whole] : [];
