@@ -13,14 +13,7 @@ function fail(message) {
 }
 
 function npm(...args) {
-  // When npm is preparing a package, its own flags, such as --global, reach this one through the environment.
-  const flags = [
-    '--include=dev',
-    '--global=false',
-    '--location=project',
-    '--dry-run=false',
-    '--loglevel=error',
-  ];
+  const flags = ['--include=dev', '--loglevel=error'];
   const env = { ...process.env, JOBCARD_INSTALLING: 'true' };
   const options = { cwd: ROOT, env, stdio: ['ignore', 2, 2] };
   const { status } = spawnSync(process.execPath, [process.env.npm_execpath, ...args, ...flags], options);
