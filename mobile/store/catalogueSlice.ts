@@ -3,13 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '.';
 import { mirrorOf } from './mirror';
 
-export const catalogueReducer = mirrorOf('catalogue', {
-  loaded: false,
-  products: new Map(),
-  stores: [],
-  onHand: new Map(),
-  templates: [],
-});
+export const catalogueReducer = mirrorOf('catalogue');
 
 export const selectFindTemplate = createSelector(
   [(state: RootState) => state.catalogue.templates],

@@ -4,7 +4,7 @@ import type { Capture, SignOffInput } from '../types/capture';
 import type { JobView } from '../types/phone';
 import { mirrorOf } from './mirror';
 
-export const jobsReducer = mirrorOf('jobs', []);
+export const jobsReducer = mirrorOf('jobs');
 
 export const selectJob = ({ jobs }: RootState, jobId: string): JobView | undefined =>
   jobs.find((job) => job.id === jobId);

@@ -3,7 +3,7 @@ import type { AppThunk, RootState } from '.';
 import type { Account } from '../types/phone';
 import { mirrorOf } from './mirror';
 
-export const sessionReducer = mirrorOf('session', { phase: 'opening' });
+export const sessionReducer = mirrorOf('session');
 
 /** Who is signed in, or last was. */
 export function selectAccount({ session }: RootState): Account | null {

@@ -1,15 +1,7 @@
 import type { AppThunk } from '.';
 import { mirrorOf } from './mirror';
 
-export const syncReducer = mirrorOf('sync', {
-  running: false,
-  progress: null,
-  problem: null,
-  waiting: 0,
-  failed: 0,
-  lastSyncAt: null,
-  cacheDamaged: false,
-});
+export const syncReducer = mirrorOf('sync');
 
 export const syncNow = (): AppThunk => (_dispatch, _getState, phone) => phone.syncNow();
 

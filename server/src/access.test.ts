@@ -115,6 +115,7 @@ const EXPECTED = {
   'PATCH /jobs/:id': ['manager', BLOCKED, 404, (f) => ({ id: f.job.id, body: { scheduledAt: hour(9) } })],
   'POST /jobs/:id/cancel': ['manager', BLOCKED, 404, (f) => f.addJob()],
   'POST /jobs/:id/review': ['manager', WORKS, 404, async (f) => ({ id: (await jobToReview(f)).id, body: { decision: 'dismiss' } })],
+  'POST /jobs/:id/labour-rate': ['manager', BLOCKED, 404, (f) => completedJob(f)],
   'POST /jobs/:id/corrections': ['manager', BLOCKED, 404, (f) => completedJob(f).then((job) => ({ id: job.id, body: { changes: [job.line(1)] } }))],
 
   'GET /jobs/:id/pdf': ['manager', WORKS, 404, (f) => f.job],

@@ -26,6 +26,10 @@ export interface Bill {
   totals: Totals;
 }
 
+/** It has hours to bill, and would bill them at nothing. */
+export const lacksHourlyRate = ({ rates, totals }: Bill): boolean =>
+  rates.hourlyRateCents === 0 && totals.billableHours > 0;
+
 /** The one calculation behind every screen, PDF and CSV. A completed card uses its own copy of the rates. */
 export function billFor(card: Pick<JobCard, 'timeEntries' | 'jobProducts' | 'rates'>, current: Rates): Bill {
   const { hourlyRateCents, vatRate } = card.rates ?? current;

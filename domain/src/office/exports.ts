@@ -148,6 +148,8 @@ export interface ExportPreview {
   leftOut: Record<LeftOutReason, JobSample>;
   /** Completed before the range and not yet invoiced, oldest first. */
   older: JobSample;
+  /** Those in this export that were completed before there was an hourly rate. */
+  unrated: JobSample;
   /** For Pastel: the clients in this export that lack a code it can take. */
   uncodedClients: UncodedClient[];
   fingerprint: string;

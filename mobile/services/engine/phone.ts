@@ -1,13 +1,6 @@
 import { statusAt, type Tokens } from '@jobcard/domain';
 import type { Capture, Drafts } from '../../types/capture';
-import type {
-  CatalogueView,
-  JobView,
-  PhoneView,
-  SessionView,
-  SignedOutReason,
-  SyncView,
-} from '../../types/phone';
+import type { PhoneView, SessionView, SignedOutReason } from '../../types/phone';
 import { createCapture } from './capture/capture';
 import { createLocalBilling, type LocalBilling } from './localBilling';
 import { createHttp } from './network/http';
@@ -18,21 +11,8 @@ import { Session } from './session';
 import { AccountStore, type StoredAccount } from './storage/accountStore';
 import { succeeds, Turns } from './turns';
 import { Memo } from './views/memo';
+import { NOBODYS } from './views/nobodys';
 import { Workspace } from './workspace';
-
-const NOBODYS: { jobs: JobView[]; catalogue: CatalogueView; sync: SyncView } = {
-  jobs: [],
-  catalogue: { loaded: false, products: new Map(), stores: [], onHand: new Map(), templates: [] },
-  sync: {
-    running: false,
-    progress: null,
-    problem: null,
-    waiting: 0,
-    failed: 0,
-    lastSyncAt: null,
-    cacheDamaged: false,
-  },
-};
 
 const signedOut = (reason: SignedOutReason, stored?: StoredAccount, workspace?: Workspace): SessionView => ({
   phase: 'signed_out',

@@ -1,6 +1,6 @@
 import type { Page, Product, ProductInput, ProductListItem } from '@jobcard/domain';
 import { inChunks } from '../db/chunks';
-import { comesAfter } from '../db/keyset';
+import { pageByName, SORT_NAME } from '../db/pageByName';
 import { productOf, productRow, type ProductRow } from '../db/schema/catalogue';
 import { LOW_OR_NEGATIVE, levelOf } from '../db/schema/stock';
 import { hasWords } from '../db/search';
@@ -8,15 +8,14 @@ import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
-import { readAfter, toPage } from '../http/paging';
 
 export async function listProducts(
   db: Database,
   companyId: string,
-  { q, after, limit, lowOnly, withInactive }: PageQuery & { lowOnly: boolean; withInactive: boolean },
+  { q, lowOnly, withInactive, ...asked }: PageQuery & { lowOnly: boolean; withInactive: boolean },
 ): Promise<Page<ProductListItem>> {
   const levelsOfCompany = db.selectFrom('stockLevels').where('companyId', '=', companyId);
-  const rows = await db
+  const matches = db
     .selectFrom('products')
     .selectAll()
     .where('companyId', '=', companyId)
@@ -25,14 +24,10 @@ export async function listProducts(
     .$if(lowOnly, (query) =>
       query.where('id', 'in', levelsOfCompany.select('productId').where(LOW_OR_NEGATIVE)),
     )
-    .where(hasWords('searchText', q))
-    .where(comesAfter(['sortName', 'id'], readAfter(after, ['', ''])))
-    .orderBy('sortName')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
+    .where(hasWords('searchText', q));
+  const page = await pageByName(matches, SORT_NAME, asked, productOf);
   const levels = await inChunks(
-    rows.map((row) => row.id),
+    page.items.map(({ id }) => id),
     (ids) =>
       levelsOfCompany
         .selectAll()
@@ -41,15 +36,11 @@ export async function listProducts(
         .orderBy('storeId')
         .execute(),
   );
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.sortName, row.id],
-    (row) => ({
-      ...productOf(row),
-      levels: levels.filter((level) => level.productId === row.id).map(levelOf),
-    }),
-  );
+  const items = page.items.map((product) => ({
+    ...product,
+    levels: levels.filter((level) => level.productId === product.id).map(levelOf),
+  }));
+  return { ...page, items };
 }
 
 const findRow = (

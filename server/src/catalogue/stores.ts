@@ -1,31 +1,13 @@
 import type { Page, Store, StoreInput } from '@jobcard/domain';
-import { caseless, comesAfter } from '../db/keyset';
+import { caseless, pageByName } from '../db/pageByName';
 import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
-import { readAfter, toPage } from '../http/paging';
 
-export async function listStores(
-  db: Database,
-  companyId: string,
-  { after, limit }: PageQuery,
-): Promise<Page<Store>> {
-  const rows = await db
-    .selectFrom('stores')
-    .select(['id', 'name', caseless('name').as('sortName')])
-    .where('companyId', '=', companyId)
-    .where(comesAfter([caseless('name'), 'id'], readAfter(after, ['', ''])))
-    .orderBy('sortName')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.sortName, row.id],
-    ({ id, name }) => ({ id, name }),
-  );
+export function listStores(db: Database, companyId: string, page: PageQuery): Promise<Page<Store>> {
+  const stores = db.selectFrom('stores').select(['id', 'name']).where('companyId', '=', companyId);
+  return pageByName(stores, caseless('name'), page, ({ id, name }) => ({ id, name }));
 }
 
 export const findStore = ({ db, companyId }: CompanyWrite, id: string): Promise<Store | undefined> =>

@@ -1,54 +1,51 @@
 import { CONTACT_FIELDS, mergeContact, type Client, type ClientInput, type Page } from '@jobcard/domain';
-import { comesAfter } from '../db/keyset';
+import { inChunks } from '../db/chunks';
+import { pageByName, SORT_NAME } from '../db/pageByName';
 import { clientOf, clientRow } from '../db/schema/clients';
 import { hasWords } from '../db/search';
 import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
-import { readAfter, toPage } from '../http/paging';
 
 type ClientPatch = Partial<Omit<ClientInput, 'id'>>;
 
-export async function listClients(
+export function listClients(
   db: Database,
   companyId: string,
-  { q, after, limit }: PageQuery,
+  { q, ...page }: PageQuery,
 ): Promise<Page<Client>> {
-  const rows = await db
+  const matches = db
     .selectFrom('clients')
     .selectAll()
     .where('companyId', '=', companyId)
     .where('deleted', '=', 0)
-    .where(hasWords('searchText', q))
-    .where(comesAfter(['sortName', 'id'], readAfter(after, ['', ''])))
-    .orderBy('sortName')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => [row.sortName, row.id], clientOf);
+    .where(hasWords('searchText', q));
+  return pageByName(matches, SORT_NAME, page, clientOf);
 }
 
-async function findClient(db: Database, companyId: string, id: string): Promise<Client | undefined> {
-  const row = await db
-    .selectFrom('clients')
-    .selectAll()
-    .where('companyId', '=', companyId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return row && clientOf(row);
+export async function loadClients(db: Database, companyId: string, ids: string[]): Promise<Client[]> {
+  const rows = await inChunks(new Set(ids), (chunk) =>
+    db
+      .selectFrom('clients')
+      .selectAll()
+      .where('companyId', '=', companyId)
+      .where('id', 'in', chunk)
+      .execute(),
+  );
+  return rows.map(clientOf);
 }
 
 /** A deleted client too, since old jobs still name it. */
 export async function loadClient(db: Database, companyId: string, id: string): Promise<Client> {
-  const client = await findClient(db, companyId, id);
+  const [client] = await loadClients(db, companyId, [id]);
   if (!client) throw errors.notFound('client');
   return client;
 }
 
 export async function createClient(write: CompanyWrite, input: ClientInput): Promise<Client> {
   const { id = write.newId(), ...fields } = input;
-  const earlier = await findClient(write.db, write.companyId, id);
+  const [earlier] = await loadClients(write.db, write.companyId, [id]);
   if (earlier) return earlier;
   const blank = { contactName: null, phone: null, email: null, accountCode: null, contactEditedAt: {} };
   const client = { id, ...blank, ...fields, updatedAt: write.at, deleted: false };

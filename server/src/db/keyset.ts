@@ -13,6 +13,3 @@ export function comesAfter(
   const values = key.map((part) => (typeof part === 'number' ? sql`cast(${part} as bigint)` : part));
   return sql`(${row}) ${direction === 'asc' ? sql`>` : sql`<`} (${sql.join(values)})`;
 }
-
-/** Orders a short list by a name, whatever its case. */
-export const caseless = (column: string): RawBuilder<string> => sql`lower(${sql.ref(column)})`;

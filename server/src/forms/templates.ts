@@ -1,23 +1,21 @@
 import type { FormTemplate, Page, TemplateInput } from '@jobcard/domain';
-import { caseless, comesAfter } from '../db/keyset';
+import { caseless, pageByName } from '../db/pageByName';
 import { templateOf } from '../db/schema/forms';
 import { bit } from '../db/schema/parts';
 import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
-import { readAfter, toPage } from '../http/paging';
 
 /** The newest version of each. */
-export async function listTemplates(
+export function listTemplates(
   db: Database,
   companyId: string,
-  { after, limit, withArchived }: PageQuery & { withArchived: boolean },
+  { withArchived, ...page }: PageQuery & { withArchived: boolean },
 ): Promise<Page<FormTemplate>> {
-  const rows = await db
+  const newest = db
     .selectFrom('templates')
     .selectAll()
-    .select(caseless('name').as('sortName'))
     .where('companyId', '=', companyId)
     .where('version', '=', ({ selectFrom }) =>
       selectFrom('templates as versions')
@@ -25,13 +23,8 @@ export async function listTemplates(
         .where('versions.companyId', '=', companyId)
         .whereRef('versions.id', '=', 'templates.id'),
     )
-    .$if(!withArchived, (query) => query.where('archived', '=', 0))
-    .where(comesAfter([caseless('name'), 'id'], readAfter(after, ['', ''])))
-    .orderBy('sortName')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => [row.sortName, row.id], templateOf);
+    .$if(!withArchived, (query) => query.where('archived', '=', 0));
+  return pageByName(newest, caseless('name'), page, templateOf);
 }
 
 async function findNewest(db: Database, companyId: string, id: string): Promise<FormTemplate | undefined> {

@@ -10,6 +10,7 @@ import {
   type Naming,
 } from '@jobcard/domain';
 import { loadCompany } from '../accounts/company';
+import { loadClients } from '../clients/clients';
 import { inChunks } from '../db/chunks';
 import { cardOf } from '../db/schema/jobs';
 import type { Database } from '../db/tables';
@@ -17,7 +18,7 @@ import { errors } from '../http/errors';
 import type { StoredEvent } from './history';
 import { describeOp } from './opEvents';
 import { loadReferences } from './references';
-import { loadClients, loadHeldOps, loadJobRows, type SentOp } from './workbench';
+import { loadHeldOps, loadJobRows, type SentOp } from './workbench';
 
 type ShowEvent = (by: Pick<JobEvent, 'userId' | 'at'>, event: StoredEvent) => JobEvent;
 

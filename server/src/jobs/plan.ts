@@ -11,6 +11,7 @@ import {
   type JobPatch,
   type JobPlan,
 } from '@jobcard/domain';
+import { loadClients } from '../clients/clients';
 import { insertAll } from '../db/chunks';
 import { cardColumns, phoneWindowEnd } from '../db/schema/jobs';
 import type { CompanyWrite } from '../db/write';
@@ -19,7 +20,7 @@ import { historyRows, type StoredEvent } from './history';
 import { describeLost } from './opEvents';
 import { loadTemplates } from './references';
 import { saveWorkbench } from './save';
-import { loadClients, loadJobRows, openJob, stateOf, type JobDraft, type Workbench } from './workbench';
+import { loadJobRows, openJob, stateOf, type JobDraft, type Workbench } from './workbench';
 
 type PlanEdit = Partial<Omit<JobPlan, 'id' | 'number'>>;
 

@@ -5,6 +5,7 @@ import { readTogether, writeCompany, type CompanyWrite } from '../db/write';
 import { readBody, readId } from '../http/input';
 import { correctJob } from './corrections';
 import { loadJobDetail } from './detail';
+import { rateLabour } from './labourRate';
 import { cancelJob, createJob, editJob } from './plan';
 import { reviewJob } from './review';
 
@@ -49,6 +50,8 @@ export async function jobRoutes(app: FastifyInstance): Promise<void> {
   });
 
   app.post('/jobs/:id/cancel', forManagers, async (request) => changeJob(request, cancelJob));
+
+  app.post('/jobs/:id/labour-rate', forManagers, async (request) => changeJob(request, rateLabour));
 
   // An export leaves out a job that needs review, so reviewing works for as long as exports do.
   app.post('/jobs/:id/review', { config: { access: 'manager', worksWhenExpired: true } }, async (request) => {

@@ -9,8 +9,8 @@ import type {
   Timestamp,
 } from '@jobcard/domain';
 import { loadCompany } from '../accounts/company';
+import { loadClients } from '../clients/clients';
 import { inChunks } from '../db/chunks';
-import { clientOf } from '../db/schema/clients';
 import { cardOf, type JobRow } from '../db/schema/jobs';
 import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
@@ -67,18 +67,6 @@ export async function loadHeldOps(db: Database, companyId: string, jobId: string
     .orderBy('position')
     .execute();
   return rows.map((row) => ({ ...row, op: JSON.parse(row.op) as OutboxOp }));
-}
-
-export async function loadClients(db: Database, companyId: string, ids: string[]): Promise<Client[]> {
-  const rows = await inChunks(new Set(ids), (chunk) =>
-    db
-      .selectFrom('clients')
-      .selectAll()
-      .where('companyId', '=', companyId)
-      .where('id', 'in', chunk)
-      .execute(),
-  );
-  return rows.map(clientOf);
 }
 
 export const loadJobRows = (db: Database, companyId: string, ids: Iterable<string>): Promise<JobRow[]> =>

@@ -1,6 +1,7 @@
 import {
   dateRange,
   formatJobNumber,
+  lacksHourlyRate,
   type ExportJob,
   type ExportPreview,
   type ExportRange,
@@ -41,6 +42,11 @@ const listed = ({ id, number, client, completedAt }: BilledJob): ExportJob => ({
   completedAt,
 });
 
+const sampleAmong = (jobs: BilledJob[]): JobSample => ({
+  count: jobs.length,
+  first: jobs.slice(0, SAMPLE_SIZE).map(listed),
+});
+
 export async function previewExport(
   context: Context,
   companyId: string,
@@ -62,10 +68,11 @@ export async function previewExport(
     totalCents,
     leftOut: {
       needs_review: await sampleOf(completedWithin(completed, range).where('needsReview', '=', 1)),
-      too_long: { count: tooLong.length, first: tooLong.slice(0, SAMPLE_SIZE).map(listed) },
+      too_long: sampleAmong(tooLong),
       invoiced: await sampleOf(completedWithin(jobsWith(db, companyId, 'invoiced'), range)),
     },
     older: await sampleOf(completed.where('completedAt', '<', dateRange(range.from, range.to).start)),
+    unrated: sampleAmong(jobs.filter(({ bill }) => lacksHourlyRate(bill))),
     uncodedClients: uncodedClients.map(({ id, name, accountCode }) => ({ id, name, accountCode })),
     fingerprint,
   };

@@ -14,8 +14,7 @@ import {
 } from '@jobcard/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { loadCompany } from '../accounts/company';
-import { inChunks } from '../db/chunks';
-import { clientOf } from '../db/schema/clients';
+import { loadClients } from '../clients/clients';
 import type { ClockReading } from '../db/schema/parts';
 import type { Database, Tables } from '../db/tables';
 import type { Context } from '../http/context';
@@ -65,23 +64,6 @@ export async function countJobs(jobs: JobQuery): Promise<number> {
 export const billText = ({ rates, lines }: Bill): string =>
   `${rates.vatRate};${lines.map((line) => `${line.product?.productId} ${line.quantity} ${line.unitPriceCents}`).join()}`;
 
-async function addClients(
-  db: Database,
-  companyId: string,
-  known: Map<string, Client>,
-  ids: string[],
-): Promise<void> {
-  const rows = await inChunks(new Set(ids.filter((id) => !known.has(id))), (chunk) =>
-    db
-      .selectFrom('clients')
-      .selectAll()
-      .where('companyId', '=', companyId)
-      .where('id', 'in', chunk)
-      .execute(),
-  );
-  for (const row of rows) known.set(row.id, clientOf(row));
-}
-
 /** Oldest first. It holds no lock, and lets other requests through between its queries. */
 async function* readyJobs(
   db: Database,
@@ -105,12 +87,8 @@ async function* readyJobs(
       .limit(JOBS_PER_QUERY)
       .execute();
     if (rows.length === 0) return;
-    await addClients(
-      db,
-      companyId,
-      clients,
-      rows.map((row) => row.clientId),
-    );
+    const unknownIds = rows.map((row) => row.clientId).filter((id) => !clients.has(id));
+    for (const client of await loadClients(db, companyId, unknownIds)) clients.set(client.id, client);
     for (const row of rows) {
       const card = JSON.parse(row.card) as JobCard;
       const { id, number, assigneeId } = card;

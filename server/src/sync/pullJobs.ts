@@ -7,13 +7,14 @@ import {
   type PullReply,
   type User,
 } from '@jobcard/domain';
+import { loadClients } from '../clients/clients';
 import { sql } from 'kysely';
 import { clientOf } from '../db/schema/clients';
 import { cardOf, OFF_PHONE } from '../db/schema/jobs';
 import type { ClockReading } from '../db/schema/parts';
 import type { Database } from '../db/tables';
 import { loadTemplates, templateIdsOn } from '../jobs/references';
-import { loadClients, loadJobRows } from '../jobs/workbench';
+import { loadJobRows } from '../jobs/workbench';
 import { BEGINNING } from './cursor';
 
 /** Of JSON. A page takes about a sixth of this on the wire. */

@@ -1,36 +1,21 @@
 import { createHash } from 'node:crypto';
 import type { InviteInput, InviteReply, Page, User, UserListItem, UserPatch } from '@jobcard/domain';
 import { issueLinkToken } from '../accounts/links';
-import { caseless, comesAfter } from '../db/keyset';
+import { caseless, pageByName } from '../db/pageByName';
 import { userOf } from '../db/schema/accounts';
 import { bit } from '../db/schema/parts';
 import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
-import { readAfter, toPage } from '../http/paging';
 
-export async function listUsers(
-  db: Database,
-  companyId: string,
-  { after, limit }: PageQuery,
-): Promise<Page<UserListItem>> {
-  const rows = await db
-    .selectFrom('users')
-    .selectAll()
-    .select(caseless('fullName').as('sortName'))
-    .where('companyId', '=', companyId)
-    .where(comesAfter([caseless('fullName'), 'id'], readAfter(after, ['', ''])))
-    .orderBy('sortName')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.sortName, row.id],
-    (row) => ({ ...userOf(row), lastSyncAt: row.lastSyncAt, hasPassword: row.passwordHash !== null }),
-  );
+export function listUsers(db: Database, companyId: string, page: PageQuery): Promise<Page<UserListItem>> {
+  const users = db.selectFrom('users').selectAll().where('companyId', '=', companyId);
+  return pageByName(users, caseless('fullName'), page, (row) => ({
+    ...userOf(row),
+    lastSyncAt: row.lastSyncAt,
+    hasPassword: row.passwordHash !== null,
+  }));
 }
 
 async function findUser({ db, companyId }: CompanyWrite, id: string): Promise<User | undefined> {

@@ -25,6 +25,7 @@ export const {
   useCancelJobMutation,
   useReviewJobMutation,
   useCorrectJobMutation,
+  useRateLabourMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     jobs: build.query<Page<JobListItem>, JobFilter>({
@@ -50,6 +51,10 @@ export const {
     reviewJob: build.mutation<JobDetail, ReviewInput & { id: string }>({
       query: ({ id, ...body }) => ({ url: `/jobs/${id}/review`, method: 'POST', body }),
       invalidatesTags: ['Job', 'Alert'],
+    }),
+    rateLabour: build.mutation<JobDetail, string>({
+      query: (id) => ({ url: `/jobs/${id}/labour-rate`, method: 'POST' }),
+      invalidatesTags: ['Job'],
     }),
     correctJob: build.mutation<JobDetail, CorrectionInput & { id: string }>({
       query: ({ id, ...body }) => ({ url: `/jobs/${id}/corrections`, method: 'POST', body }),

@@ -12,6 +12,7 @@ import { LIVE } from '../../store/api';
 import { useCancelJobMutation, useJobQuery } from '../../store/jobsApi';
 import { JobDialog } from '../jobs/JobDialog';
 import { HistorySection } from './HistorySection';
+import { MissingRate } from './MissingRate';
 import { NotesSection } from './NotesSection';
 import { ProductsSection } from './ProductsSection';
 import { FormSections, PhotosSection, SignatureSection } from './proofSections';
@@ -61,6 +62,7 @@ function JobSections({ job }: { job: JobDetail }): ReactElement {
   return (
     <>
       {job.needsReview && <ReviewPanel job={job} />}
+      {job.status === 'completed' && <MissingRate job={job} />}
       <Box
         sx={{
           display: 'grid',

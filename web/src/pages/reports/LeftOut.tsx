@@ -33,7 +33,7 @@ interface Props {
   onStartFrom: (day: CalendarDate) => void;
 }
 
-export function LeftOut({ preview: { leftOut, older }, format, onStartFrom }: Props): ReactElement {
+export function LeftOut({ preview: { leftOut, older, unrated }, format, onStartFrom }: Props): ReactElement {
   const why: Record<LeftOutReason, string> = {
     needs_review: 'until reviewed',
     too_long: `with more lines than ${EXPORT_FORMAT_LABELS[format]} takes in one file (use the Spreadsheet format)`,
@@ -58,6 +58,12 @@ export function LeftOut({ preview: { leftOut, older }, format, onStartFrom }: Pr
         >
           {countOf(older.count, 'job')} completed before this range and not yet invoiced:{' '}
           <JobLinks jobs={older} />
+        </Alert>
+      )}
+      {unrated.count > 0 && (
+        <Alert severity="warning">
+          {countOf(unrated.count, 'job')} would bill labour at R0.00. Set the rate on each one’s page first:{' '}
+          <JobLinks jobs={unrated} />
         </Alert>
       )}
       {LEFT_OUT_REASONS.filter((reason) => leftOut[reason].count > 0).map((reason) => (
