@@ -6,6 +6,7 @@ export * from './card/totals';
 export * from './card/types';
 export * from './dates';
 export * from './design';
+export * from './isRecord';
 export * from './limits';
 export * from './money';
 export * from './office/replies';

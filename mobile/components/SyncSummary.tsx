@@ -32,7 +32,7 @@ export function SyncSummary(): ReactElement {
           variant="bodyMedium"
           style={problem.kind === 'offline' ? { color: PALETTE.warning } : shared.danger}
         >
-          {`${problem.message} Your work is safe on this phone, and it keeps trying.`}
+          {`${problem.message} What is waiting stays on this phone, and it keeps trying.`}
         </Text>
       )}
     </View>

@@ -9,6 +9,7 @@ import {
   type Schema,
 } from 'yup';
 import { spanProblem } from '../card/hours';
+import { isRecord } from '../isRecord';
 import { LIMITS } from '../limits';
 import type { ContactField } from '../records';
 import { check, checkedNumber, isUuid, parsedText, timestampText, uuidText } from '../schemaParts';
@@ -16,9 +17,6 @@ import { parseContactField } from '../text/contact';
 import { refused, understood, type Parsed } from '../text/parsed';
 import { priceProblem, quantityProblem } from '../text/typedNumbers';
 import { ROW_ENTITIES, type Change, type Entity, type JobPayload, type OutboxOp } from './wire';
-
-const isRecord = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const isVersion = (value: unknown): boolean =>
   Number.isInteger(value) && Number(value) >= 1 && Number(value) < 2 ** 31;

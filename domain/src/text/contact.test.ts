@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseContactField, parseEmail, parsePhone } from './contact';
+import { localPhone, parseContactField, parseEmail, parsePhone } from './contact';
 
 test.each([
   '082 123 4567',
@@ -42,4 +42,12 @@ test.each(['sample', 'sample@example', 'a b@example.com', 'a@example.com, b@exam
 
 test.each(['contactName', 'phone', 'email'])('a blank %s clears the field', (field) => {
   expect(parseContactField(field, '  ')).toEqual({ ok: true, value: null });
+});
+
+test('a stored number is shown as South Africans write it, unless it is foreign', () => {
+  expect(['+27821234567', '+264811234567', null].map(localPhone)).toEqual([
+    '082 123 4567',
+    '+264811234567',
+    '',
+  ]);
 });

@@ -30,6 +30,10 @@ export function parsePhone(typed: string): Parsed<string> {
     : refused('Enter a phone number, such as 082 123 4567.');
 }
 
+/** A stored South African number as it is written there: `082 123 4567`. Others keep their country code. */
+export const localPhone = (phone: string | null | undefined): string =>
+  phone?.replace(/^\+27(\d\d)(\d{3})(\d{4})$/, '0$1 $2 $3') ?? '';
+
 /** A contact field in its stored form. Blank clears it. */
 export function parseContactField(field: ContactField, typed: string | null): Parsed<string | null> {
   const text = typed?.trim();

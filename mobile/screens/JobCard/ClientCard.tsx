@@ -1,4 +1,4 @@
-import { formatLocation, formatMoment, type Timestamp } from '@jobcard/domain';
+import { formatLocation, formatMoment, localPhone, type Timestamp } from '@jobcard/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -29,9 +29,6 @@ function Stamp(props: {
   );
 }
 
-/** A South African number as it is written there: `082 123 4567`. */
-const dialled = (phone: string): string => phone.replace(/^\+27(\d\d)(\d{3})(\d{4})$/, '0$1 $2 $3');
-
 const call = (phone: string): void =>
   void Linking.openURL(`tel:${phone}`).catch(() => toast('danger', 'This device cannot make calls.'));
 
@@ -41,7 +38,7 @@ export function ClientCard({ job }: { job: JobView }): ReactElement {
   const { primary } = useBrand();
   const { card, client } = job;
   const { contactName, phone, email } = client;
-  const contact = [contactName, phone && dialled(phone), email].filter(Boolean);
+  const contact = [contactName, localPhone(phone), email].filter(Boolean);
   return (
     <View style={shared.card}>
       <View style={[styles.part, styles.first]}>
@@ -57,7 +54,7 @@ export function ClientCard({ job }: { job: JobView }): ReactElement {
         {phone && (
           <IconAction
             icon="phone-outline"
-            label={`Call ${dialled(phone)}`}
+            label={`Call ${localPhone(phone)}`}
             colour={primary}
             onPress={() => call(phone)}
           />

@@ -71,6 +71,11 @@ function Troubles({ job }: { job: JobView }): ReactElement {
   );
 }
 
+function StartHint(): ReactElement | null {
+  if (useSubscription() === 'expired') return null;
+  return <Notice tone="neutral" message="Tap Start to begin. You can then fill in this card." />;
+}
+
 function StartButton({ job }: { job: JobView }): ReactElement {
   const dispatch = useAppDispatch();
   const subscription = useSubscription();
@@ -128,9 +133,7 @@ export function JobCardScreen({ navigation, route }: ScreenProps<'JobCard'>): Re
               shown={shown}
               onShow={(next) => navigation.setParams({ tab: next, showMissing: false })}
             />
-            {job.editable && job.card.status === 'scheduled' && (
-              <Notice tone="neutral" message="Tap Start to begin. You can then fill in this card." />
-            )}
+            {job.editable && job.card.status === 'scheduled' && <StartHint />}
             <Panel job={job} showMissing={showMissing} />
           </Revealed>
         </Page>

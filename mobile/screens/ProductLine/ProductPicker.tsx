@@ -75,7 +75,7 @@ export function ProductPicker({ storeId, onChoose }: Props): ReactElement {
           <ProductRow key={place} place={place} onPress={choose} />
         ))}
         {count === MOST_ROWS && (
-          <Text variant="bodyMedium" style={[shared.padded, shared.muted]}>
+          <Text variant="bodyMedium" style={[shared.page, shared.muted]}>
             Type a name or SKU to find any others.
           </Text>
         )}

@@ -1,10 +1,7 @@
-import { check, excerpt, isUuid } from '@jobcard/domain';
+import { check, excerpt, isRecord, isUuid } from '@jobcard/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Schema } from 'yup';
 import { errors } from './errors';
-
-export const isRecord = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** yup quotes a value of the wrong type, however long it is. */
 export const shortened = (message: string): string => excerpt(message, 400);

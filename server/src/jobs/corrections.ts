@@ -1,5 +1,6 @@
 import {
   changeProblem,
+  isRecord,
   jobIdOf,
   merge,
   outgrowsLimit,
@@ -10,7 +11,7 @@ import {
 } from '@jobcard/domain';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
-import { isRecord, shortened } from '../http/input';
+import { shortened } from '../http/input';
 import { takeMerged } from './effects';
 import { describeOp, wasOverruled } from './opEvents';
 import { saveWorkbench } from './save';

@@ -1,6 +1,7 @@
 import {
   claimedJobId,
   isCompletion,
+  isRecord,
   jobIdOf,
   readOp,
   refused,
@@ -10,7 +11,7 @@ import {
   type User,
 } from '@jobcard/domain';
 import type { CompanyWrite } from '../db/write';
-import { isRecord, shortened } from '../http/input';
+import { shortened } from '../http/input';
 import { everAssigned } from '../jobs/assignees';
 import { raiseFlag } from '../jobs/effects';
 import { saveWorkbench } from '../jobs/save';

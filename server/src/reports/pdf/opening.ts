@@ -1,4 +1,11 @@
-import { formatLocation, formatMoment, readableInk, STATUS_LABELS, type JobDetail } from '@jobcard/domain';
+import {
+  formatLocation,
+  formatMoment,
+  localPhone,
+  readableInk,
+  STATUS_LABELS,
+  type JobDetail,
+} from '@jobcard/domain';
 import { facts, heading, MUTED, type Pen } from './blocks';
 import type { Picture } from './pictures';
 import { CONTENT_WIDTH, MARGIN } from './sheet';
@@ -59,7 +66,7 @@ export async function particulars(pen: Pen, job: JobDetail): Promise<void> {
       ['Client', oneLine(client.name)],
       ['Address', oneLine(client.address)],
       ['Contact', oneLine(client.contactName)],
-      ['Phone', client.phone],
+      ['Phone', localPhone(client.phone)],
       ['E-mail', client.email],
     ],
     { left: MARGIN, width: HALF + 20 },

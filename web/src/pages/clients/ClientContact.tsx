@@ -1,7 +1,6 @@
 import { Typography } from '@mui/material';
 import type { ReactElement } from 'react';
-import { CONTACT_FIELDS, type Client } from '@jobcard/domain';
-import { localPhone } from './localPhone';
+import { CONTACT_FIELDS, localPhone, type Client } from '@jobcard/domain';
 
 export function ClientContact({ client }: { client: Client }): ReactElement {
   const given = CONTACT_FIELDS.filter((field) => client[field]);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { clientSchema, type Client } from '@jobcard/domain';
+import { clientSchema, localPhone, type Client } from '@jobcard/domain';
 import { TextInput } from '../../forms/fields';
 import { FieldRow } from '../../forms/Form';
 import { FormDialog } from '../../forms/FormDialog';
@@ -7,7 +7,6 @@ import { saveRecord } from '../../forms/saveRecord';
 import { useOfficeForm } from '../../forms/useOfficeForm';
 import { useToast } from '../../hooks/useToast';
 import { useCreateClientMutation, useUpdateClientMutation } from '../../store/clientsApi';
-import { localPhone } from './localPhone';
 
 interface Props {
   client?: Client;
