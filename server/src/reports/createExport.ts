@@ -126,7 +126,7 @@ export async function createExport(context: Context, user: User, input: ExportIn
 
     const settings = await loadSettings(db, companyId);
     const invoices = await invoicesFor(db, companyId, selection.jobs);
-    const zipped = await zipFiles(await csvFiles(invoices, input.format, settings[input.format]));
+    const zipped = await zipFiles(csvFiles(invoices, input.format, settings[input.format]));
     const draft = { ...selection, id, input, user, zipped };
     const saved = await writeCompany(context, companyId, (write) => commit(write, draft));
     if (saved) return saved;

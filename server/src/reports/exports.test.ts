@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { randomUUID } from 'node:crypto';
 import { EXPORT_FORMATS, JOBS_PER_EXPORT } from '@jobcard/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -197,4 +198,21 @@ describe('a saved export', () => {
     expect((await admin.get(`${url}.bak`)).status).toBe(404);
     expect((await ok(stranger.get('/exports'))).items).toEqual([]);
   });
+});
+
+it.each([
+  ['gzip, deflate, br', 'gzip'],
+  ['*', 'gzip'],
+  ['br', 'identity'],
+  ['gzip;q=0', 'identity'],
+  ['identity', 'identity'],
+])('a caller that accepts %s gets the same file, as %s', async (accepted, encoding) => {
+  await office.complete();
+  const [{ url }] = (await ok(post())).files;
+  const plain = await admin.get(url);
+  expect(plain.bytes.toString()).toMatch(/^\*ContactName,/);
+
+  const { headers, bytes } = await admin.get(url, undefined, { 'accept-encoding': accepted });
+  expect(headers['content-encoding'] ?? 'identity').toBe(encoding);
+  expect(encoding === 'gzip' ? gunzipSync(bytes) : bytes).toEqual(plain.bytes);
 });

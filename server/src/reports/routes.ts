@@ -1,5 +1,5 @@
 import { EXPORT_FORMATS, exportRangeSchema, exportSchema, PACKAGE_SETTINGS_SCHEMAS } from '@jobcard/domain';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply, RouteShorthandOptions } from 'fastify';
 import { loadCompany } from '../accounts/company';
 import { readTogether } from '../db/write';
 import type { Context } from '../http/context';
@@ -64,7 +64,12 @@ export async function reportRoutes(app: FastifyInstance): Promise<void> {
     return listExports(db, request.user.companyId, limit, readAfter(after, [0])?.[0]);
   });
 
-  app.get<{ Params: { name: string } }>('/exports/:id/files/:name', OFFICE, async (request, reply) => {
+  // A file goes out as it is stored, and is unzipped only for a caller that does not take gzip.
+  const stillZipped: RouteShorthandOptions = {
+    ...OFFICE,
+    compress: { encodings: ['gzip'], inflateIfDeflated: true, threshold: 0 },
+  };
+  app.get<{ Params: { name: string } }>('/exports/:id/files/:name', stillZipped, async (request, reply) => {
     const { name } = request.params;
     const bytes = await readExportFile(db, request.user.companyId, readId(request, 'file'), name);
     return sendFile(reply, 'text/csv; charset=utf-8', name, bytes);

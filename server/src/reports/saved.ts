@@ -1,20 +1,24 @@
 import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
+import { gzip } from 'node:zlib';
 import type { ExportRange, Page, SavedExport } from '@jobcard/domain';
 import type { Database, Tables } from '../db/tables';
 import { errors } from '../http/errors';
 import { toPage } from '../http/paging';
 
+/** Room for a package's whole file, so that zipping it takes one turn of the event loop. */
+const ZIP_CHUNK = 64 * 1024;
+
 const fileName = ({ format, from, to }: ExportRange, index: number, count: number): string =>
   `${format}-${from}-to-${to}${count > 1 ? `-part-${index + 1}-of-${count}` : ''}.csv`;
 
-/** Zipped, so that the transaction that saves them has little to write. */
-export async function zipFiles(files: Buffer[]): Promise<Buffer[]> {
-  const zipped: Buffer[] = [];
-  for (const bytes of files) zipped.push(await promisify(gzip)(bytes, { level: 3 }));
-  return zipped;
+/** Each is zipped while the next is made, so that the transaction that saves them has little to write. */
+export async function zipFiles(files: AsyncIterable<Buffer>): Promise<Buffer[]> {
+  const zipped: Promise<Buffer>[] = [];
+  for await (const bytes of files) zipped.push(promisify(gzip)(bytes, { level: 3, chunkSize: ZIP_CHUNK }));
+  return Promise.all(zipped);
 }
 
+/** Still gzipped. */
 export async function readExportFile(
   db: Database,
   companyId: string,
@@ -31,7 +35,7 @@ export async function readExportFile(
     .where('exportId', '=', exportId)
     .where('position', '=', position)
     .executeTakeFirstOrThrow();
-  return promisify(gunzip)(gzipped);
+  return gzipped;
 }
 
 function exportOf(row: Tables['exports'] & { createdByName: string }): SavedExport {

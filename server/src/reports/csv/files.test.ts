@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { billFor, DEFAULT_EXPORT_SETTINGS, EXPORT_FORMATS } from '@jobcard/domain';
 import { sampleClient } from '@jobcard/domain/samples';
 import { describe, expect, it } from 'vitest';
@@ -34,7 +35,7 @@ function invoice({
 }
 
 const filesOf = (format, invoices, settings = {}) =>
-  csvFiles(invoices, format, { ...DEFAULT_EXPORT_SETTINGS[format], ...settings });
+  Readable.from(csvFiles(invoices, format, { ...DEFAULT_EXPORT_SETTINGS[format], ...settings })).toArray();
 const textOf = async (...given) => (await filesOf(...given))[0].toString();
 const rowsOf = async (...given) => csvRows((await filesOf(...given))[0]);
 const many = (count, items) =>

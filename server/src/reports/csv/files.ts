@@ -13,33 +13,33 @@ const LAYOUTS: Record<ExportFormat, Layout> = { xero, quickbooks, pastel, generi
 export const mostItems = (format: ExportFormat): number => (LAYOUTS[format].limit?.lines ?? Infinity) - 1;
 
 /** The bytes of each file. An invoice with no items is in none of them. */
-export async function csvFiles(
+export async function* csvFiles(
   invoices: Iterable<Invoice>,
   format: ExportFormat,
   settings: PackageSettings,
-): Promise<Buffer[]> {
+): AsyncGenerator<Buffer> {
   const { columns, limit, records, csvOptions } = LAYOUTS[format];
   const options: Options = {
     ...csvOptions,
     record_delimiter: 'windows',
     cast: { object: (field) => (field as Extract<Field, object>).digits },
   };
-  const head = Buffer.from(columns ? stringify([columns], options) : '');
+  const head = columns ? stringify([columns], options) : '';
   const laterOptions = { ...options, bom: false };
   const pause = pacer();
-  const files: { invoices: Buffer[]; items: number }[] = [];
+  let file = { invoices: [] as string[], items: 0 };
 
   for (const invoice of invoices) {
     const items = invoice.items.length;
     if (items === 0) continue;
-    let file = files.at(-1);
-    if (!file || file.items + items > mostItems(format) || file.invoices.length === limit?.invoices) {
+    const isFull = file.items + items > mostItems(format) || file.invoices.length === limit?.invoices;
+    if (isFull && file.items > 0) {
+      yield Buffer.from(head + file.invoices.join(''));
       file = { invoices: [], items: 0 };
-      files.push(file);
     }
-    file.invoices.push(Buffer.from(stringify(records(invoice, settings), laterOptions)));
+    file.invoices.push(stringify(records(invoice, settings), laterOptions));
     file.items += items;
     await pause();
   }
-  return files.map((file) => Buffer.concat([head, ...file.invoices]));
+  if (file.items > 0) yield Buffer.from(head + file.invoices.join(''));
 }

@@ -20,8 +20,8 @@ export interface Invoice {
   items: Item[];
 }
 
-/** Text, or a number as it is to be written: never quoted or escaped. */
-export type Field = string | number | { digits: string };
+/** Text, an empty cell, or a number as it is to be written: never quoted or escaped. */
+export type Field = string | number | { digits: string } | undefined;
 
 export interface Layout {
   columns: string[] | null;
@@ -61,6 +61,6 @@ export function namedColumns<Name extends string>(
   return {
     columns: [...columns],
     records: (invoice, settings) =>
-      fill(invoice, settings).map((filled) => columns.map((column) => filled[column] ?? '')),
+      fill(invoice, settings).map((filled) => columns.map((column) => filled[column])),
   };
 }
