@@ -154,7 +154,7 @@ async function busyCompany(server) {
 // prettier-ignore
 const COMPANY_TABLES = [
   'users', 'purchases', 'clients', 'products', 'stores', 'stockLevels', 'stockMovements', 'stockAlerts',
-  'templates', 'jobs', 'history', 'heldOps', 'files', 'exports', 'exportSettings',
+  'templates', 'jobs', 'jobCards', 'history', 'heldOps', 'files', 'exports', 'exportSettings',
 ];
 
 async function storedFor(db, companyId) {

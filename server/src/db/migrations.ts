@@ -4,6 +4,7 @@ import { createCatalogueTables } from './schema/catalogue';
 import { createClientTables } from './schema/clients';
 import { createCompanyTables } from './schema/companies';
 import { createFormTables } from './schema/forms';
+import { moveCardsOutOfJobs } from './schema/jobCards';
 import { createJobListIndexes } from './schema/jobLists';
 import { createJobTables } from './schema/jobs';
 import type { SchemaKit } from './schema/parts';
@@ -26,6 +27,7 @@ const MIGRATIONS: Record<string, ((kit: SchemaKit) => Promise<void>)[]> = {
     createSyncTables,
     createReportTables,
   ],
+  '002-job-cards': [moveCardsOutOfJobs],
 };
 
 export class NewerDatabaseError extends Error {

@@ -4,6 +4,7 @@ import type { CatalogueTables } from './schema/catalogue';
 import type { ClientTables } from './schema/clients';
 import type { CompanyTables } from './schema/companies';
 import type { FormTables } from './schema/forms';
+import type { JobCardTables } from './schema/jobCards';
 import type { JobSearchTables } from './schema/jobLists';
 import type { JobTables } from './schema/jobs';
 import type { ReportTables } from './schema/reports';
@@ -19,6 +20,7 @@ export interface Tables
     StockTables,
     FormTables,
     JobTables,
+    JobCardTables,
     JobSearchTables,
     SyncTables,
     ReportTables {}

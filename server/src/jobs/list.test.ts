@@ -1,7 +1,7 @@
 import { formatJobNumber } from '@jobcard/domain';
 import { sampleCard, sampleId } from '@jobcard/domain/samples';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { insertAll } from '../db/chunks';
+import { insertJobs } from '../db/schema/jobCards';
 import { cardColumns } from '../db/schema/jobs';
 import { ok } from '../testing/caller';
 import { hour, startField } from '../testing/field';
@@ -86,7 +86,7 @@ function addBacklog() {
     };
     return { id: card.id, sequence: 5_000 + at, ...fixed, ...cardColumns(card) };
   });
-  return insertAll(field.server.db, 'jobs', rows);
+  return insertJobs(field.server.db, rows);
 }
 
 describe.each([

@@ -13,6 +13,7 @@ import {
 } from '@jobcard/domain';
 import { loadClients } from '../clients/clients';
 import { insertAll } from '../db/chunks';
+import { insertJobs } from '../db/schema/jobCards';
 import { cardColumns, phoneWindowEnd } from '../db/schema/jobs';
 import type { CompanyWrite } from '../db/write';
 import { errors, type HttpError } from '../http/errors';
@@ -65,7 +66,7 @@ export async function createJob(write: CompanyWrite, userId: string, input: JobI
   const number = formatJobNumber(sequence);
   const card = blankCard({ id, number, clientId, assigneeId, description, scheduledAt, templateIds }, at);
   const onPhoneUntil = phoneWindowEnd(card.status, now);
-  await insertAll(db, 'jobs', [
+  await insertJobs(db, [
     {
       companyId,
       id,

@@ -51,7 +51,7 @@ function changedColumns({ changedAt, at, now }: CompanyWrite, job: JobDraft): Pa
 async function saveJob(write: CompanyWrite, job: JobDraft): Promise<void> {
   const { db, companyId, changedAt } = write;
   const { id: jobId, assigneeId: userId } = job.row;
-  const columns = changedColumns(write, job);
+  const { card, ...columns } = changedColumns(write, job);
   if (Object.keys(columns).length === 0) return;
   await db
     .updateTable('jobs')
@@ -59,6 +59,13 @@ async function saveJob(write: CompanyWrite, job: JobDraft): Promise<void> {
     .where('companyId', '=', companyId)
     .where('id', '=', jobId)
     .execute();
+  if (card !== undefined)
+    await db
+      .updateTable('jobCards')
+      .set({ card })
+      .where('companyId', '=', companyId)
+      .where('jobId', '=', jobId)
+      .execute();
   if (job.card.assigneeId !== userId) {
     await db
       .insertInto('pastAssignees')

@@ -11,6 +11,7 @@ import type {
 import { loadCompany } from '../accounts/company';
 import { loadClients } from '../clients/clients';
 import { inChunks } from '../db/chunks';
+import { withCards } from '../db/schema/jobCards';
 import { cardOf, type JobRow } from '../db/schema/jobs';
 import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
@@ -71,7 +72,12 @@ export async function loadHeldOps(db: Database, companyId: string, jobId: string
 
 export const loadJobRows = (db: Database, companyId: string, ids: Iterable<string>): Promise<JobRow[]> =>
   inChunks(new Set(ids), (chunk) =>
-    db.selectFrom('jobs').selectAll().where('companyId', '=', companyId).where('id', 'in', chunk).execute(),
+    withCards(db.selectFrom('jobs'))
+      .selectAll('jobs')
+      .select('card')
+      .where('jobs.companyId', '=', companyId)
+      .where('id', 'in', chunk)
+      .execute(),
   );
 
 async function draftOf(db: Database, row: JobRow): Promise<JobDraft> {

@@ -10,6 +10,7 @@ import {
   type User,
 } from '@jobcard/domain';
 import { insertAll } from '../db/chunks';
+import { withCards } from '../db/schema/jobCards';
 import { bit } from '../db/schema/parts';
 import { writeCompany, type CompanyWrite } from '../db/write';
 import type { Context } from '../http/context';
@@ -54,7 +55,7 @@ async function stillAsBilled(
   const readings = new Map(rows.map((row) => [row.id, row.changedAt]));
   for (const { id, changedAt, bill } of jobs) {
     if (readings.get(id) === changedAt) continue;
-    const row = await ready.select('card').where('id', '=', id).executeTakeFirst();
+    const row = await withCards(ready).select('card').where('id', '=', id).executeTakeFirst();
     if (!row || billText(billFor(JSON.parse(row.card) as JobCard, bill.rates)) !== billText(bill))
       return false;
   }

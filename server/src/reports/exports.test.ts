@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { randomUUID } from 'node:crypto';
 import { EXPORT_FORMATS, JOBS_PER_EXPORT } from '@jobcard/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { insertAll } from '../db/chunks';
+import { insertJobs } from '../db/schema/jobCards';
 import { ok } from '../testing/caller';
 import { addClient } from '../testing/office';
 import { startBilling } from './testing/billing';
@@ -80,7 +80,7 @@ describe('which jobs an export holds', () => {
       const [id, sequence] = [randomUUID(), index + 3];
       return { ...row, id, sequence, card: JSON.stringify({ ...job, id, number: `JC-${sequence}` }) };
     });
-    await server.db.insertInto('jobs').values(copies).execute();
+    await insertJobs(server.db, copies);
 
     const saved = await ok(post({ markInvoiced: true }));
     expect(saved.files.map((file) => file.name)).toEqual([
@@ -99,7 +99,7 @@ describe('which jobs an export holds', () => {
     const { id } = await office.complete();
     const row = await server.db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
     const copy = (_, index) => ({ ...row, id: randomUUID(), sequence: index + 3, card: '', searchText: '' });
-    await insertAll(server.db, 'jobs', Array.from({ length: JOBS_PER_EXPORT }, copy));
+    await insertJobs(server.db, Array.from({ length: JOBS_PER_EXPORT }, copy));
     const { status, body } = await post({ markInvoiced: true });
     expect([status, body.error.message]).toEqual([413, expect.stringContaining('Choose fewer days')]);
   }, 60_000);

@@ -15,6 +15,7 @@ import {
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { loadCompany } from '../accounts/company';
 import { loadClients } from '../clients/clients';
+import { withCards } from '../db/schema/jobCards';
 import type { ClockReading } from '../db/schema/parts';
 import type { Database, Tables } from '../db/tables';
 import type { Context } from '../http/context';
@@ -76,7 +77,7 @@ async function* readyJobs(
   const pause = pacer();
   let last = { completedAt: start, sequence: 0 };
   for (;;) {
-    const rows = await jobsWith(db, companyId, 'completed')
+    const rows = await withCards(jobsWith(db, companyId, 'completed'))
       .select(['clientId', 'completedAt', 'sequence', 'changedAt', 'card'])
       .$narrowType<{ completedAt: Timestamp }>()
       .where(sql<boolean>`("completedAt", "sequence") > (${last.completedAt}, ${last.sequence})`)

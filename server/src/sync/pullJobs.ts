@@ -8,8 +8,8 @@ import {
   type User,
 } from '@jobcard/domain';
 import { loadClients } from '../clients/clients';
-import { sql } from 'kysely';
 import { clientOf } from '../db/schema/clients';
+import { withCards } from '../db/schema/jobCards';
 import { cardOf, OFF_PHONE } from '../db/schema/jobs';
 import type { ClockReading } from '../db/schema/parts';
 import type { Database } from '../db/tables';
@@ -42,10 +42,9 @@ interface Touched {
 
 /** The jobs that the phone must add, replace or remove. */
 async function touchedJobs({ db, user, from }: PullScope): Promise<Touched[]> {
-  const assigned = db
-    .selectFrom('jobs')
-    .select(['id', 'onPhoneUntil', sql<number>`octet_length("card")`.as('bytes')])
-    .where('companyId', '=', user.companyId)
+  const assigned = withCards(db.selectFrom('jobs'))
+    .select(({ fn }) => ['id', 'onPhoneUntil', fn<number>('octet_length', ['card']).as('bytes')])
+    .where('jobs.companyId', '=', user.companyId)
     .where('assigneeId', '=', user.id);
   const query =
     from === BEGINNING

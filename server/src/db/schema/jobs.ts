@@ -11,6 +11,7 @@ import {
 import { foldForSearch } from '../search';
 import { required, type Bit, type ClockReading, type JsonText, type SchemaKit } from './parts';
 
+/** A row of `jobs`, with its card from `jobCards`. */
 export interface JobRow {
   companyId: string;
   id: string;
@@ -43,7 +44,7 @@ export interface JobRecordKey {
 }
 
 export interface JobTables {
-  jobs: JobRow;
+  jobs: Omit<JobRow, 'card'>;
   /** Whoever a job was taken from. Their late work is held, not rejected. */
   pastAssignees: { companyId: string; jobId: string; userId: string; changedAt: ClockReading };
   heldOps: JobRecordKey & { userId: string; at: Timestamp; op: JsonText };
@@ -88,7 +89,6 @@ export function phoneWindowEnd(status: JobStatus, now: number): number {
 }
 
 export async function createJobTables({ text, companyTable, index }: SchemaKit): Promise<void> {
-  // The card comes last, since SQLite reads a long row only as far as the columns asked for.
   await companyTable('jobs')
     .addColumn('id', text, required)
     .addColumn('sequence', 'integer', required)
