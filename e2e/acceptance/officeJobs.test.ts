@@ -252,3 +252,14 @@ describe("a manager's corrections", () => {
     expect(await company.stockOf(valve.id)).toBe(8);
   });
 });
+
+it('bills a job that was completed before there was an hourly rate', async () => {
+  await company.admin.api.patch('/company', { hourlyRateCents: 0 });
+  await complete();
+  await company.admin.api.patch('/company', { hourlyRateCents: 45_000 });
+  await office.openJob(job.id);
+  await office.press('Bill at R450.00 an hour');
+  await office.finish('Set the rate');
+  await office.sees('R1,380.00', office.section('Totals'));
+  expect(await office.page.getByText('billed at R0.00').count()).toBe(0);
+});

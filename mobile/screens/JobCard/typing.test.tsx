@@ -172,3 +172,31 @@ describe('the timer', () => {
     expect(job().card.timeEntries).toMatchObject([{ end: null }]);
   });
 });
+
+describe('a tick', () => {
+  const box = () => screen.getByRole('checkbox', { name: /^Power isolated/ });
+
+  it('shows at once on a slow phone, and says Saved only when it is stored', async () => {
+    await openForm();
+    await tap(/^Power isolated/, 'checkbox');
+    expect(screen.getByText('Saved')).toBeVisible();
+
+    const release = obstructStorage('slow');
+    await tap(/^Power isolated/, 'checkbox');
+    expect(box()).not.toBeChecked();
+    expect(screen.getByText('Saving…')).toBeVisible();
+    expect(screen.queryByText('Saved')).toBeNull();
+    await release();
+    expect(screen.getByText('Saved')).toBeVisible();
+    expect(job().card.formResponses[0].answers).toEqual({ isolated: false });
+  });
+
+  it('stays, marked as not saved, on a full phone', async () => {
+    await openForm();
+    obstructStorage('full');
+    await tap(/^Power isolated/, 'checkbox');
+    expect(box()).toBeChecked();
+    expect(screen.getByText(/^Not saved/)).toBeVisible();
+    expect(job().card.formResponses).toEqual([]);
+  });
+});
