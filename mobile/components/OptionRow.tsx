@@ -1,5 +1,5 @@
 import { PALETTE } from '@jobcard/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import { shared } from '../constants/sharedStyles';
@@ -24,6 +24,22 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+const Words = memo(function Words({ label, detail, required }: Pick<Props, 'label' | 'detail' | 'required'>) {
+  return (
+    <View style={shared.fill}>
+      <Text variant="bodyLarge">
+        {label}
+        {required && <Text style={shared.danger}> *</Text>}
+      </Text>
+      {detail && (
+        <Text variant="bodyMedium" style={shared.muted}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+});
+
 /** A tick box or a radio button whose whole row can be tapped. Paper's ripple would make a tap's save wait for it. */
 export function OptionRow(props: Props): ReactElement {
   const { role, label, detail, checked, onPress, required, invalid, disabled, style } = props;
@@ -40,17 +56,7 @@ export function OptionRow(props: Props): ReactElement {
       style={({ pressed }) => [styles.option, style, pressed && styles.pressed]}
     >
       <Glyph name={MARKS[role][checked ? 'on' : 'off']} size={26} colour={checked ? primary : unchecked} />
-      <View style={shared.fill}>
-        <Text variant="bodyLarge">
-          {label}
-          {required && <Text style={shared.danger}> *</Text>}
-        </Text>
-        {detail && (
-          <Text variant="bodyMedium" style={shared.muted}>
-            {detail}
-          </Text>
-        )}
-      </View>
+      <Words label={label} detail={detail} required={required} />
     </Pressable>
   );
 }
