@@ -56,7 +56,10 @@ export class Workspace {
 
   /** Starts on what can wait until the jobs are on screen. */
   loadRest(keys: readonly string[]): void {
-    this.catalogueReady = this.cache.loadCatalogue(keys).then(this.changed);
+    this.catalogueReady = this.cache.loadCatalogue(keys).then(() => {
+      this.views.replayAll();
+      this.changed();
+    });
     if (this.damagedShelf.namesAmong(keys).length === 0)
       void succeeds(this.outbox.turns.take(() => this.sweepFiles()));
   }

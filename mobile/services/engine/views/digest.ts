@@ -10,6 +10,7 @@ import {
   type JobOutbox,
   type OpEntry,
 } from '../storage/entries';
+import { lazily } from './memo';
 
 /** What a job's outbox means for the screen. */
 export interface Digest {
@@ -17,7 +18,9 @@ export interface Digest {
   unsettled: OpEntry[];
   /** Those of them that edit the client. */
   contactOps: OpEntry[];
-  items: OutboxItem[];
+  items(): OutboxItem[];
+  /** How many items there are: those that wait, and those that the office holds. */
+  listed: number;
   files: Record<string, LocalFile>;
   waiting: number;
   failed: number;
@@ -61,7 +64,11 @@ function localFile(file: FileEntry, epoch: string | null): LocalFile {
 }
 
 export function digestOf(jobId: string, outbox: JobOutbox, epoch: string | null): Digest {
-  const items = itemsOf(jobId, outbox, epoch);
+  const states = entriesOf(outbox).map((entry) => stateOf(entry, epoch));
+  const count = (...wanted: ItemState[]): number =>
+    states.filter((state) => state && wanted.includes(state)).length;
+  const failed = count('failed', 'stalled');
+  const waiting = failed + count('waiting');
   const unconfirmed = outbox.ops.filter((entry) => !isConfirmed(entry, epoch));
   const has = (matches: (op: OutboxOp, failed: boolean) => boolean): boolean =>
     unconfirmed.some(({ op, failure }) => matches(op, failure !== undefined));
@@ -69,10 +76,12 @@ export function digestOf(jobId: string, outbox: JobOutbox, epoch: string | null)
   return {
     unsettled,
     contactOps: unsettled.filter(({ op }) => op.entity === 'client'),
-    items,
+    items: lazily(() => itemsOf(jobId, outbox, epoch)),
+    listed: waiting + count('held'),
     files: Object.fromEntries(outbox.files.map((file) => [file.id, localFile(file, epoch)])),
-    waiting: items.filter(({ state }) => state !== 'held').length,
-    failed: items.filter(({ lastError }) => lastError !== null).length,
-    completionBlocked: has((op) => isCompletion(op)) && has((op, failed) => failed && !isCompletion(op)),
+    waiting,
+    failed,
+    completionBlocked:
+      has((op) => isCompletion(op)) && has((op, hasFailed) => hasFailed && !isCompletion(op)),
   };
 }

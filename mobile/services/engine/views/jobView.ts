@@ -5,13 +5,15 @@ import {
   toTimestamp,
   type Client,
   type JobCard,
+  type JobStatus,
   type MergeContext,
 } from '@jobcard/domain';
 import type { JobGroup, JobView, SyncBadge } from '../../../types/phone';
 import type { CachedJob } from '../storage/cache';
-import type { JobOutbox } from '../storage/entries';
+import type { JobOutbox, OpEntry } from '../storage/entries';
 import type { Unreadable } from '../storage/shelf';
 import { showsOnCard, type Digest } from './digest';
+import { lazily } from './memo';
 
 export interface JobSources {
   id: string;
@@ -50,42 +52,50 @@ function unknownCard({ id, outbox, context }: JobSources): JobCard {
   return blankCard({ ...plan, scheduledAt }, scheduledAt);
 }
 
-function groupOf(card: JobCard, digest: Digest, gone: boolean): JobGroup {
+function groupOf(status: JobStatus, digest: Digest, gone: boolean): JobGroup {
   if (gone) return 'done';
-  if (card.status === 'scheduled' || card.status === 'in_progress') return card.status;
+  if (status === 'scheduled' || status === 'in_progress') return status;
   return digest.waiting > 0 ? 'pending_sync' : 'done';
 }
 
 function badgeOf({ digest, unreadable }: JobSources): SyncBadge {
   if (digest.failed > 0 || unreadable) return 'failed';
   if (digest.waiting > 0) return 'waiting';
-  return digest.items.length > 0 ? 'in_review' : 'synced';
+  return digest.listed > 0 ? 'in_review' : 'synced';
 }
 
 /** Undefined for a job that is no longer this user's and has nothing of theirs to show. */
 export function jobViewOf(sources: JobSources): JobView | undefined {
   const { id, cached, outbox, digest, unreadable, context } = sources;
   const current = cached !== undefined && !cached.removed;
-  if (!current && digest.items.length === 0 && !unreadable) return undefined;
+  if (!current && digest.listed === 0 && !unreadable) return undefined;
 
   const client = sources.client ?? UNKNOWN_CLIENT;
   const base = cached?.card ?? unknownCard(sources);
   // No newer copy of a removed job will come, so all of this phone's work on it is replayed.
   const replayed = (current ? digest.unsettled : outbox.ops).filter(showsOnCard);
-  const card = replayed.reduce((state, { op }) => merge({ card: state, client }, op, context).card, base);
+  const replay = (entries: OpEntry[]): JobCard =>
+    entries.reduce((state, { op }) => merge({ card: state, client }, op, context).card, base);
+  // The list needs only each job's status, so a start replays a whole card only for the rows in view.
+  const { status } = replay(replayed.filter(({ op }) => op.entity === 'job' && op.payload.status));
+  const card = lazily(() => replay(replayed));
   const gone = !current && digest.waiting === 0 && !unreadable;
-  const open = isOpen(card.status) || (digest.completionBlocked && isOpen(base.status));
+  const open = isOpen(status) || (digest.completionBlocked && isOpen(base.status));
 
   return {
     id,
-    card,
+    get card() {
+      return card();
+    },
     client,
-    group: groupOf(card, digest, gone),
+    group: groupOf(status, digest, gone),
     badge: badgeOf(sources),
     removed: cached?.removed ?? false,
     editable: cached !== undefined && open && !gone && !unreadable,
     unreadable,
-    outbox: digest.items,
+    get outbox() {
+      return digest.items();
+    },
     files: digest.files,
   };
 }

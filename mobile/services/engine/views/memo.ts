@@ -16,6 +16,12 @@ export class Memo<T> {
   }
 }
 
+/** Works a value out when it is first asked for. */
+export function lazily<T>(compute: () => T): () => T {
+  const memo = new Memo<T>();
+  return () => memo.get([], compute);
+}
+
 /** A memo for each key. */
 export class Memos<T> {
   private readonly memos = new Map<string, Memo<T>>();

@@ -65,6 +65,11 @@ export class Views {
     });
   }
 
+  /** Replays every card ahead of need, so that no save waits for that. */
+  replayAll(): void {
+    for (const job of this.listing().jobs) void [job.card, job.outbox];
+  }
+
   catalogue(): CatalogueView {
     const { memo, cache } = this;
     const loaded = cache.catalogueLoaded;
@@ -120,10 +125,12 @@ export class Views {
         const clientId = cache.jobs.get(id)?.card.clientId;
         return this.jobView(id, clientId === undefined ? undefined : this.client(clientId, contactOps)) ?? [];
       })
+      .map((job) => ({ job, plan: cache.jobs.get(job.id)?.card ?? job.card }))
       .sort(
-        ({ card: a }, { card: b }) =>
+        ({ plan: a }, { plan: b }) =>
           compareText(a.scheduledAt, b.scheduledAt) || compareText(a.number, b.number),
-      );
+      )
+      .map(({ job }) => job);
     return {
       jobs: this.memo.jobList.get(jobs, () => jobs),
       waiting: digests.reduce((sum, digest) => sum + digest.waiting, 0),
