@@ -33,6 +33,17 @@ export function prepareSearch(catalogue: ReadonlyMap<string, Product>): Index {
   return index;
 }
 
+/** Which product's lines hold this position of the text. */
+function placeOf(ends: number[], position: number): number {
+  let [low, high] = [0, ends.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((ends[middle] ?? Infinity) <= position) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** The first `most` active products whose name and SKU hold every word, by name. A whole SKU comes first. */
 export function searchProducts(
   catalogue: ReadonlyMap<string, Product>,
@@ -43,14 +54,16 @@ export function searchProducts(
   const words = searchWords(typed);
   const whole = bySku.get(words.join(' '));
   const found = whole ? [whole] : [];
-  const [longest = '', ...others] = words.sort((a, b) => b.length - a.length);
 
-  for (let place = 0; place < products.length && found.length < most; place++) {
-    const match = text.indexOf(longest, ends[place - 1]);
-    if (match === -1) break;
-    while ((ends[place] ?? Infinity) <= match) place++;
-    const [product, lines] = [products[place], text.slice(ends[place - 1], ends[place])];
-    if (product && product !== whole && others.every((word) => lines.includes(word))) found.push(product);
+  // No product before the furthest of the words' next matches can hold them all, so the search leaps to it.
+  for (let place = 0; place < products.length && found.length < most;) {
+    const start = ends[place - 1] ?? 0;
+    const matches = words.map((word) => text.indexOf(word, start));
+    if (matches.includes(-1)) break;
+    const furthest = placeOf(ends, Math.max(start, ...matches));
+    const product = products[place];
+    if (furthest === place && product && product !== whole) found.push(product);
+    place = Math.max(furthest, place + 1);
   }
   return found;
 }
