@@ -83,6 +83,29 @@ describe('the form builder', () => {
     await office.finish('Discard');
     await office.button('New job').waitFor();
   });
+
+  it('asks before signing out leaves unsaved work behind', async () => {
+    const signOut = async () => {
+      await office.press('Sample Admin', office.page.getByRole('banner'));
+      await office.page.getByRole('menuitem', { name: 'Sign out' }).click();
+    };
+    await office.visit('/forms/new');
+    await office.fill({ 'Form name': 'Half done' });
+    await signOut();
+    await office.finish('Keep editing');
+    expect(await office.field('Form name').inputValue()).toBe('Half done');
+    await signOut();
+    await office.finish('Discard');
+    await office.sees('Sign in to the office');
+  });
+});
+
+describe('signing out', () => {
+  it('is not done by a link', async () => {
+    await office.visit('/sign-out');
+    await office.button('New job').waitFor();
+    expect(office.page.url()).toBe(`${product.url}/office/jobs`);
+  });
 });
 
 describe('clients', () => {

@@ -2,6 +2,7 @@ import { createBrowserRouter, Navigate } from 'react-router';
 import { AdminOnly, OfficeLayout } from './layout/OfficeLayout';
 import { Root } from './layout/Root';
 import { SignInPage } from './pages/account/SignInPage';
+import { SignOutPage } from './pages/account/SignOutPage';
 import { SignUpPage } from './pages/account/SignUpPage';
 import { WelcomePage } from './pages/account/WelcomePage';
 import { AlertsPage } from './pages/alerts/AlertsPage';
@@ -31,6 +32,7 @@ const officePages = [
   { path: 'alerts', Component: AlertsPage },
   { path: 'reports', Component: ReportsPage },
   { path: 'billing', Component: BillingPage },
+  { path: 'sign-out', Component: SignOutPage },
   {
     Component: AdminOnly,
     children: [

@@ -4,14 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { useMe } from '../hooks/useMe';
 import { useNow } from '../hooks/useNow';
-import { useSignOut } from '../hooks/useSignOut';
 import { PHONE_APP_PATH } from '../pages/account/PhoneAppGuide';
+import { SIGN_OUT_LINK } from '../pages/account/SignOutPage';
 import { trialLeft } from '../pages/billing/subscriptionInWords';
 
 export function TopBar(): ReactElement {
   const { user, company } = useMe();
   const now = useNow();
-  const signOut = useSignOut();
   const [anchor, setAnchor] = useState<HTMLElement | null>(null);
   return (
     <Stack
@@ -63,7 +62,9 @@ export function TopBar(): ReactElement {
         <MenuItem component="a" href={PHONE_APP_PATH} target="_blank">
           Open the phone app
         </MenuItem>
-        <MenuItem onClick={() => void signOut()}>Sign out</MenuItem>
+        <MenuItem component={RouterLink} {...SIGN_OUT_LINK} onClick={() => setAnchor(null)}>
+          Sign out
+        </MenuItem>
       </Menu>
     </Stack>
   );
