@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './card/completion';
 export * from './card/forms';
 export * from './card/hours';
@@ -7,9 +8,10 @@ export * from './card/types';
 export * from './dates';
 export * from './design';
 export * from './isRecord';
+export * from './jobs';
 export * from './limits';
 export * from './money';
-export * from './office/replies';
+export * from './office';
 export * from './records';
 export * from './stock';
 export * from './subscription';
@@ -24,44 +26,7 @@ export * from './text/typedDates';
 export * from './text/typedNumbers';
 export * from './text/words';
 
-// These build schemas as they load. Named, they load at first use, and not while the phone app starts.
-export type * from './office/exports';
-export {
-  DEFAULT_EXPORT_SETTINGS,
-  EXPORT_FORMAT_LABELS,
-  EXPORT_FORMATS,
-  exportFormatText,
-  exportRangeSchema,
-  exportSchema,
-  JOBS_PER_EXPORT,
-  LEFT_OUT_REASONS,
-  PACKAGE_SETTINGS_SCHEMAS,
-  pastelCodeProblem,
-  pastelCodeSchema,
-} from './office/exports';
-export type * from './office/inputs';
-export {
-  accountCodeText,
-  adjustmentSchema,
-  clientPatchSchema,
-  clientSchema,
-  companyPatchSchema,
-  inviteSchema,
-  jobPatchSchema,
-  jobSchema,
-  loginSchema,
-  parseColour,
-  productPatchSchema,
-  productSchema,
-  purchaseSchema,
-  reviewSchema,
-  setPasswordSchema,
-  signUpSchema,
-  storeSchema,
-  templateSchema,
-  thresholdSchema,
-  userPatchSchema,
-} from './office/inputs';
+// Schemas are exported by name, here and in each folder, so that the phone builds them at first use, not at start.
 export type * from './schemaParts';
 export {
   calendarDateText,

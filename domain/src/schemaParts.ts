@@ -1,6 +1,7 @@
 import { number, string, ValidationError, type NumberSchema, type Schema, type StringSchema } from 'yup';
 import { isCalendarDate, isTimestamp, normaliseTimestamp } from './dates';
 import { shapedFor } from './jsonShape';
+import { LIMITS } from './limits';
 import type { Parsed } from './text/parsed';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
@@ -57,6 +58,17 @@ export const trimmedText = (maxLength: number): StringSchema =>
     .trim()
     .max(maxLength, 'Use at most ${max} characters.')
     .test('printable', 'Remove the NUL character.', (value) => !value?.includes('\0'));
+
+export const nameText = (missing: string): StringSchema<string> =>
+  trimmedText(LIMITS.nameLength).required(missing);
+
+export const chosenId = (missing: string): StringSchema<string> =>
+  string()
+    .lowercase()
+    .required(missing)
+    .test('uuid', '${path} must be a UUID.', (value) => !value || isUuid(value));
+
+export const allDiffer = (values?: unknown[]): boolean => !values || new Set(values).size === values.length;
 
 export type Checked<T> =
   { ok: true; value: T } | { ok: false; message: string; fields: Record<string, string> };

@@ -1,8 +1,8 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
-import { NOBODYS } from '../services/engine';
+import { EMPTY_VIEW } from '../services/engine';
 import type { PhoneView } from '../types/phone';
 
-const OPENING: PhoneView = { session: { phase: 'opening' }, ...NOBODYS };
+const OPENING: PhoneView = { session: { phase: 'opening' }, ...EMPTY_VIEW };
 
 export const viewChanged = createAction<PhoneView>('phone/viewChanged');
 

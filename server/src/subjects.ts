@@ -8,6 +8,7 @@ import { formRoutes } from './forms/routes';
 import { healthRoutes } from './http/health';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
+import { pdfRoutes } from './reports/pdf/routes';
 import { reportRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
 import { jobListRoutes } from './jobs/listRoutes';
@@ -29,5 +30,6 @@ export const SUBJECTS: FastifyPluginAsync[] = [
   stockRoutes,
   formRoutes,
   jobListRoutes,
+  pdfRoutes,
   reportRoutes,
 ];

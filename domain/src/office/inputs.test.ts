@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { sampleId } from '../samples';
 import { check } from '../schemaParts';
-import * as inputs from './inputs';
+import * as inputs from '..';
 
 const {
   clientPatchSchema,

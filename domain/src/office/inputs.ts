@@ -1,9 +1,17 @@
 import { array, boolean, object, string, type InferType, type StringSchema } from 'yup';
 import { LIMITS } from '../limits';
-import { FIELD_TYPES, ROLES, type ContactField } from '../records';
-import { checkedNumber, isUuid, parsedText, timestampText, trimmedText, uuidText } from '../schemaParts';
+import { FIELD_TYPES, type ContactField } from '../records';
+import {
+  allDiffer,
+  checkedNumber,
+  chosenId,
+  nameText,
+  parsedText,
+  trimmedText,
+  uuidText,
+} from '../schemaParts';
 import { PLANS } from '../subscription';
-import { parseContactField, parseEmail } from '../text/contact';
+import { parseContactField } from '../text/contact';
 import { refused, understood, type Parsed } from '../text/parsed';
 import { priceProblem, stockAmountProblem, vatRateProblem } from '../text/typedNumbers';
 
@@ -24,54 +32,19 @@ function parseVatNumber(typed: string): Parsed<string | null> {
     : refused('A VAT number has 10 digits and starts with 4.');
 }
 
-const name = (missing: string): StringSchema<string> => trimmedText(LIMITS.nameLength).required(missing);
-const chosen = (missing: string): StringSchema<string> =>
-  string()
-    .lowercase()
-    .required(missing)
-    .test('uuid', '${path} must be a UUID.', (value) => !value || isUuid(value));
 const contact = (field: ContactField): StringSchema<string | null | undefined> =>
   trimmedText(Infinity)
     .concat(parsedText((typed) => parseContactField(field, typed)))
     .nullable();
 
-const email = parsedText(parseEmail).required('Enter an e-mail address.');
-const newPassword = string()
-  .strict()
-  .required('Choose a password.')
-  .min(8, 'Use at least ${min} characters.')
-  .max(200, 'Use at most ${max} characters.');
-const role = string().required('Choose a role.').oneOf(ROLES, 'Choose admin, manager or employee.');
 const price = checkedNumber(priceProblem).required('Enter a price.');
 
 export const accountCodeText = trimmedText(40)
   .transform((value: unknown) => (value === '' ? null : value))
   .nullable();
 
-export const loginSchema = object({
-  email: trimmedText(254).lowercase().required('Enter your e-mail address.'),
-  password: string().strict().required('Enter your password.').max(200, 'Use at most ${max} characters.'),
-});
-
-export const signUpSchema = object({
-  companyName: name("Enter the company's name."),
-  fullName: name('Enter your name.'),
-  email,
-  password: newPassword,
-});
-
-export const setPasswordSchema = object({ token: trimmedText(200).required(), password: newPassword });
-
-export const inviteSchema = object({ id: uuidText(), email, fullName: name('Enter their name.'), role });
-
-export const userPatchSchema = object({
-  active: boolean().strict(),
-  role,
-  fullName: name('Enter their name.'),
-}).partial();
-
 export const companyPatchSchema = object({
-  name: name("Enter the company's name."),
+  name: nameText("Enter the company's name."),
   primaryColor: parsedText(parseColour),
   secondaryColor: parsedText(parseColour),
   vatNumber: parsedText(parseVatNumber).nullable(),
@@ -86,7 +59,7 @@ export const purchaseSchema = object({
 
 export const clientSchema = object({
   id: uuidText(),
-  name: name("Enter the client's name."),
+  name: nameText("Enter the client's name."),
   address: trimmedText(LIMITS.addressLength).required('Enter the address.'),
   contactName: contact('contactName'),
   phone: contact('phone'),
@@ -98,16 +71,16 @@ export const clientPatchSchema = clientSchema.omit(['id']).partial();
 export const productSchema = object({
   id: uuidText(),
   sku: trimmedText(64).required('Enter a SKU.'),
-  name: name("Enter the product's name."),
+  name: nameText("Enter the product's name."),
   unit: trimmedText(20).required('Enter a unit, such as each or m.'),
   unitPriceCents: price,
   active: boolean().strict(),
 });
 export const productPatchSchema = productSchema.omit(['id']).partial();
 
-export const storeSchema = object({ id: uuidText(), name: name("Enter the store's name.") });
+export const storeSchema = object({ id: uuidText(), name: nameText("Enter the store's name.") });
 
-const stockPlace = { storeId: chosen('Choose a store.'), productId: chosen('Choose a product.') };
+const stockPlace = { storeId: chosenId('Choose a store.'), productId: chosenId('Choose a product.') };
 
 export const adjustmentSchema = object({
   id: uuidText(),
@@ -126,15 +99,13 @@ export const thresholdSchema = object({
     .defined('Give a threshold, or null for none.'),
 });
 
-const allDiffer = (values?: unknown[]): boolean => !values || new Set(values).size === values.length;
-
 const formFieldSchema = object({
   key: trimmedText(64)
     .required()
     .matches(/^[^\W_][\w-]*$/, 'A key starts with a letter or digit, and may also have _ and -.'),
-  label: name('Enter a label.'),
+  label: nameText('Enter a label.'),
   type: string().required().oneOf(FIELD_TYPES, 'Choose a field type: ${values}.'),
-  options: array(name('An option cannot be blank.'))
+  options: array(nameText('An option cannot be blank.'))
     .max(LIMITS.optionsPerField, 'Use at most ${max} options.')
     .when('type', {
       is: 'choice',
@@ -150,7 +121,7 @@ const formFieldSchema = object({
 
 export const templateSchema = object({
   id: uuidText(),
-  name: name("Enter the form's name."),
+  name: nameText("Enter the form's name."),
   fields: array(formFieldSchema.required())
     .required('Add at least one field.')
     .min(1, 'Add at least one field.')
@@ -160,36 +131,6 @@ export const templateSchema = object({
     ),
 });
 
-export const jobSchema = object({
-  id: uuidText(),
-  clientId: chosen('Choose a client.'),
-  assigneeId: chosen('Choose who does the job.'),
-  description: trimmedText(LIMITS.descriptionLength).required('Describe the work.'),
-  scheduledAt: timestampText().required('Choose a date and time.'),
-  templateIds: array(uuidText().required())
-    .max(LIMITS.formsPerJob, 'Attach at most ${max} forms.')
-    .test('distinct', 'Attach each form once.', allDiffer),
-});
-export const jobPatchSchema = jobSchema
-  .omit(['id'])
-  .shape({ notes: string().strict().max(LIMITS.notesLength, 'Use at most ${max} characters.') })
-  .partial();
-
-export const reviewSchema = object({
-  decision: string()
-    .required()
-    .oneOf(['accept', 'dismiss'] as const, 'The decision must be accept or dismiss.'),
-  seen: checkedNumber((count) =>
-    Number.isInteger(count) && count >= 0 ? undefined : 'seen must be a count.',
-  ),
-  /** The detail's `reviewVersion`, which also covers flags and work that another manager has decided. */
-  reviewVersion: checkedNumber(() => undefined),
-});
-
-export type LoginInput = InferType<typeof loginSchema>;
-export type SignUpInput = InferType<typeof signUpSchema>;
-export type InviteInput = InferType<typeof inviteSchema>;
-export type UserPatch = InferType<typeof userPatchSchema>;
 export type CompanyPatch = InferType<typeof companyPatchSchema>;
 export type ClientInput = InferType<typeof clientSchema>;
 export type ProductInput = InferType<typeof productSchema>;
@@ -197,6 +138,3 @@ export type StoreInput = InferType<typeof storeSchema>;
 export type AdjustmentInput = InferType<typeof adjustmentSchema>;
 export type ThresholdInput = InferType<typeof thresholdSchema>;
 export type TemplateInput = InferType<typeof templateSchema>;
-export type JobInput = InferType<typeof jobSchema>;
-export type JobPatch = InferType<typeof jobPatchSchema>;
-export type ReviewInput = InferType<typeof reviewSchema>;

@@ -3,4 +3,4 @@ export { createPhone, type Phone } from './phone';
 export type { Clock, FileStorage, KeyValueStorage, Ports, SecretStorage } from './ports';
 export { Refusal } from './refusal';
 export { stockKey } from './storage/cache';
-export { NOBODYS } from './views/nobodys';
+export { EMPTY_VIEW } from './views/emptyView';

@@ -1,4 +1,5 @@
 import { statusAt, type Tokens } from '@jobcard/domain';
+import { Mutex } from 'async-mutex';
 import type { Capture, Drafts } from '../../types/capture';
 import type { PhoneView, SessionView, SignedOutReason } from '../../types/phone';
 import { createCapture } from './capture/capture';
@@ -9,9 +10,9 @@ import type { Ports } from './ports';
 import { Refusal } from './refusal';
 import { Session } from './session';
 import { AccountStore, type StoredAccount } from './storage/accountStore';
-import { succeeds, Turns } from './turns';
+import { succeeds } from './succeeds';
 import { Memo } from './views/memo';
-import { NOBODYS } from './views/nobodys';
+import { EMPTY_VIEW } from './views/emptyView';
 import { Workspace } from './workspace';
 
 const signedOut = (reason: SignedOutReason, stored?: StoredAccount, workspace?: Workspace): SessionView => ({
@@ -42,7 +43,7 @@ export class Phone {
   private readonly accounts: AccountStore;
   private readonly listeners = new Set<() => void>();
   /** Opening, signing in and signing out never overlap. */
-  private readonly transitions = new Turns();
+  private readonly transitions = new Mutex();
   private readonly closed = new AbortController();
   private readonly memo = { view: new Memo<PhoneView>(), session: new Memo<SessionView>() };
   private session: Session | undefined;
@@ -55,7 +56,7 @@ export class Phone {
   readonly view = (): PhoneView => {
     const { session, memo } = this;
     if (!session)
-      return memo.view.get([this.withoutSession], () => ({ session: this.withoutSession, ...NOBODYS }));
+      return memo.view.get([this.withoutSession], () => ({ session: this.withoutSession, ...EMPTY_VIEW }));
     const { account } = session.stored;
     const view = {
       session: memo.session.get([account], () => ({ phase: 'signed_in', account })),
@@ -73,7 +74,7 @@ export class Phone {
 
   /** Reads storage and starts syncing. It does nothing more once it has succeeded. */
   open(): Promise<void> {
-    return this.transitions.take(async () => {
+    return this.transitions.runExclusive(async () => {
       if (this.session || this.withoutSession.phase === 'signed_out') return;
       if (!(await succeeds(this.resume()))) this.show({ phase: 'unreadable' });
     });
@@ -85,7 +86,7 @@ export class Phone {
       createHttp(serverUrl, this.ports, this.closed.signal),
       typed,
     );
-    await this.transitions.take(async () => {
+    await this.transitions.runExclusive(async () => {
       await this.end('signed_out');
       const stored = {
         account: { serverUrl, user, company, logoUri: null },
@@ -99,7 +100,7 @@ export class Phone {
   }
 
   signOut(): Promise<void> {
-    return this.transitions.take(async () => {
+    return this.transitions.runExclusive(async () => {
       const account = this.session?.stored.account;
       if (!account) return;
       const tokens = await this.accounts.readTokens(account).catch(() => null);
@@ -112,7 +113,7 @@ export class Phone {
   /** Resolves when the attempt has ended, however it went. */
   async syncNow(): Promise<void> {
     await this.session?.scheduler.now();
-    await this.transitions.take(() => undefined);
+    await this.transitions.waitForUnlock();
   }
 
   /** The corrected time. */
@@ -122,7 +123,7 @@ export class Phone {
 
   close(): Promise<void> {
     this.closed.abort();
-    return this.transitions.take(() => this.session?.close());
+    return this.transitions.runExclusive(() => this.session?.close());
   }
 
   private signedIn(): Session {
@@ -152,7 +153,9 @@ export class Phone {
     const workspace = await this.loadWorkspace(stored, keys);
     await this.accounts.writeTokens(stored.account, tokens);
     // On a full phone the session lasts only for this launch, which still lets its waiting work go.
-    await succeeds(workspace.outbox.turns.take(() => workspace.store(() => this.accounts.write(stored))));
+    await succeeds(
+      workspace.outbox.mutex.runExclusive(() => workspace.store(() => this.accounts.write(stored))),
+    );
     this.begin(workspace, stored, keys);
   }
 
@@ -165,7 +168,7 @@ export class Phone {
   private begin(workspace: Workspace, stored: StoredAccount, keys: readonly string[]): void {
     if (this.closed.signal.aborted) return;
     const session: Session = new Session(workspace, stored, this.accounts, (reason) => {
-      void this.transitions.take(() => (this.session === session ? this.end(reason) : undefined));
+      void this.transitions.runExclusive(() => (this.session === session ? this.end(reason) : undefined));
     });
     this.session = session;
     workspace.loadRest(keys);

@@ -1,4 +1,5 @@
 import { LIMITS, type Company } from '@jobcard/domain';
+import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 import type { Account, SignedOutReason, SyncProblem, SyncProgress, SyncView } from '../../types/phone';
 import { Recorder } from './capture/recorder';
@@ -10,7 +11,7 @@ import type { SyncContext } from './phases/context';
 import { Scheduler, type SyncKind } from './scheduler';
 import type { AccountStore, StoredAccount } from './storage/accountStore';
 import { pullOnly, sync, type SyncResult } from './sync';
-import { succeeds, Turns } from './turns';
+import { succeeds } from './succeeds';
 import { Memo } from './views/memo';
 import type { Workspace } from './workspace';
 
@@ -20,8 +21,8 @@ export class Session {
   readonly scheduler: Scheduler;
   private readonly closed = new AbortController();
   private readonly context: SyncContext;
-  private readonly accountWrites = new Turns();
-  private readonly logoFetches = new Turns();
+  private readonly accountWrites = new Mutex();
+  private readonly logoFetches = new Mutex();
   private readonly syncView = new Memo<SyncView>();
   private running = false;
   private confirmed = 0;
@@ -87,14 +88,14 @@ export class Session {
     this.closed.abort();
     await this.scheduler.stop();
     await this.workspace.catalogueReady;
-    for (const turns of [this.logoFetches, this.accountWrites, this.workspace.outbox.turns])
-      await turns.take(() => undefined);
+    for (const mutex of [this.logoFetches, this.accountWrites, this.workspace.outbox.mutex])
+      await mutex.waitForUnlock();
   }
 
   private async keepAccount(fields: Partial<Account>, logoFrom = this.stored.logoFrom): Promise<void> {
     this.stored = { ...this.stored, logoFrom, account: { ...this.stored.account, ...fields } };
     this.workspace.changed();
-    await succeeds(this.accountWrites.take(() => this.accounts.write(this.stored)));
+    await succeeds(this.accountWrites.runExclusive(() => this.accounts.write(this.stored)));
   }
 
   private async fetchLogo(): Promise<void> {
@@ -103,7 +104,7 @@ export class Session {
       if (logoUrl === this.stored.logoFrom || this.closed.signal.aborted) return;
       await this.keepAccount({ logoUri: logoUrl && (await this.context.api.image(logoUrl)) }, logoUrl);
     };
-    await succeeds(this.logoFetches.take(fetch));
+    await succeeds(this.logoFetches.runExclusive(fetch));
   }
 
   private async attempt(kind: SyncKind): Promise<SyncResult> {

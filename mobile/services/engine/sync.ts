@@ -48,7 +48,7 @@ export function sync(context: SyncContext, isSaveWaiting: () => boolean): Promis
   return runPhases(context, [
     // At a start, the jobs are drawn before a backlog is zipped.
     () => catalogueReady,
-    () => outbox.turns.take(() => outbox.reread()),
+    () => outbox.mutex.runExclusive(() => outbox.reread()),
     () => push(context),
     pullPhase(context),
     async ({ again }) => (again ? undefined : upload(context, isSaveWaiting)),

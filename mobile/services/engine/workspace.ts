@@ -8,8 +8,8 @@ import { stableHash } from './storage/collection';
 import { DraftStore } from './storage/drafts';
 import { entryId, isSettled, type Entry, type EntryTest } from './storage/entries';
 import { Outbox } from './storage/outbox';
-import type { Shelf } from './storage/shelf';
-import { succeeds } from './turns';
+import type { NamespacedStore } from './storage/namespacedStore';
+import { succeeds } from './succeeds';
 import { Views } from './views/views';
 
 export const STORAGE_FULL = "The phone's storage is full or cannot be written.";
@@ -24,24 +24,24 @@ export class Workspace {
   readonly clock: EditClock;
   readonly views: Views;
   /** Outbox values that were damaged and set aside. */
-  readonly damagedShelf: Shelf;
+  readonly quarantine: NamespacedStore;
   catalogueReady: Promise<void> = Promise.resolve();
 
   constructor(
     readonly ports: Ports,
-    root: Shelf,
+    root: NamespacedStore,
     account: Account,
     readonly changed: () => void,
   ) {
-    const shelf = root.within(ownerOf(account));
+    const store = root.within(ownerOf(account));
     this.userId = account.user.id;
     this.folder = `${account.user.id}-${stableHash(account.serverUrl).toString(16)}`;
-    this.outbox = new Outbox(shelf.within('outbox'), ports.files, changed);
-    this.cache = new Cache(shelf.within('cache'));
-    this.drafts = new DraftStore(shelf.within('drafts'), (write) =>
-      this.outbox.turns.take(() => this.store(write)),
+    this.outbox = new Outbox(store.within('outbox'), ports.files, changed);
+    this.cache = new Cache(store.within('cache'));
+    this.drafts = new DraftStore(store.within('drafts'), (write) =>
+      this.outbox.mutex.runExclusive(() => this.store(write)),
     );
-    this.damagedShelf = shelf.within('damaged');
+    this.quarantine = store.within('damaged');
     this.clock = new EditClock(ports.clock);
     this.views = new Views(this.userId, this.cache, this.outbox);
   }
@@ -60,17 +60,17 @@ export class Workspace {
       this.views.replayAll();
       this.changed();
     });
-    if (this.damagedShelf.namesAmong(keys).length === 0)
-      void succeeds(this.outbox.turns.take(() => this.sweepFiles()));
+    if (this.quarantine.keysIn(keys).length === 0)
+      void succeeds(this.outbox.mutex.runExclusive(() => this.sweepFiles()));
   }
 
   /** Settled work is kept only in case the server is restored, so it gives way to new work. */
-  readonly isSpare = (entry: Entry): boolean => isSettled(entry, this.cache.cursor.epoch);
+  readonly isEvictable = (entry: Entry): boolean => isSettled(entry, this.cache.cursor.epoch);
 
   /** Runs a write for the technician, in a turn that the caller holds. */
   async store<T>(write: () => Promise<T>): Promise<T> {
     try {
-      return await this.outbox.withRoom(write, this.isSpare);
+      return await this.outbox.writeWithEviction(write, this.isEvictable);
     } catch {
       throw new Refusal(`Not saved. ${STORAGE_FULL} Free some space and try again.`);
     }
@@ -80,7 +80,9 @@ export class Workspace {
   async storeCache(): Promise<boolean> {
     const { cache, outbox } = this;
     if (await succeeds(cache.flush())) return true;
-    return succeeds(outbox.turns.take(() => outbox.withRoom(() => cache.flush(), this.isSpare)));
+    return succeeds(
+      outbox.mutex.runExclusive(() => outbox.writeWithEviction(() => cache.flush(), this.isEvictable)),
+    );
   }
 
   /**
@@ -94,12 +96,12 @@ export class Workspace {
     const swap = async (jobId: string): Promise<void> => {
       // The older card must never be read without its entries, or their work would be entered again.
       const written = await succeeds(cache.jobs.flushRow(jobId));
-      if (!written) await cache.jobs.spoilStoredRow(jobId);
+      if (!written) await cache.jobs.invalidateStoredRow(jobId);
       await outbox.drop(jobId, isOnCard);
       if (!written) await cache.jobs.flushRow(jobId);
     };
     for (const jobId of outbox.jobsWith(isOnCard)) {
-      await succeeds(outbox.turns.take(() => swap(jobId)));
+      await succeeds(outbox.mutex.runExclusive(() => swap(jobId)));
       if (await succeeds(cache.flush())) return true;
     }
     return false;

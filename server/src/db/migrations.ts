@@ -3,18 +3,24 @@ import { createAccountTables } from './schema/accounts';
 import { createCatalogueTables } from './schema/catalogue';
 import { createClientTables } from './schema/clients';
 import { createCompanyTables } from './schema/companies';
+import { createFileTables } from './schema/files';
 import { createFormTables } from './schema/forms';
 import { moveCardsOutOfJobs } from './schema/jobCards';
 import { createJobListIndexes } from './schema/jobLists';
 import { createJobTables } from './schema/jobs';
-import type { SchemaKit } from './schema/parts';
+import type { MigrationStep, SchemaKit } from './schema/parts';
 import { createReportTables } from './schema/reports';
 import { createStockTables } from './schema/stock';
 import { createSyncTables } from './schema/sync';
 import type { Database } from './tables';
+import { LEAN_SYNC } from './upgrades/leanSync';
+import { OFFICE_LISTS } from './upgrades/officeLists';
+import { PHONES_AND_RESTORES } from './upgrades/phonesAndRestores';
+import { SIGNED_CARDS } from './upgrades/signedCards';
+import { UPLOADS } from './upgrades/uploads';
 
 /** Run in order of name, each once. A released migration never changes: add the next one. */
-const MIGRATIONS: Record<string, ((kit: SchemaKit) => Promise<void>)[]> = {
+const MIGRATIONS: Record<string, MigrationStep[]> = {
   '001-first-release': [
     createCompanyTables,
     createAccountTables,
@@ -25,9 +31,15 @@ const MIGRATIONS: Record<string, ((kit: SchemaKit) => Promise<void>)[]> = {
     createJobTables,
     createJobListIndexes,
     createSyncTables,
+    createFileTables,
     createReportTables,
   ],
   '002-job-cards': [moveCardsOutOfJobs],
+  '003-signed-cards': SIGNED_CARDS,
+  '004-uploads': UPLOADS,
+  '005-phones-and-restores': PHONES_AND_RESTORES,
+  '006-office-lists': OFFICE_LISTS,
+  '007-lean-sync': LEAN_SYNC,
 };
 
 export class NewerDatabaseError extends Error {

@@ -3,6 +3,7 @@ import type { AccountTables } from './schema/accounts';
 import type { CatalogueTables } from './schema/catalogue';
 import type { ClientTables } from './schema/clients';
 import type { CompanyTables } from './schema/companies';
+import type { FileTables } from './schema/files';
 import type { FormTables } from './schema/forms';
 import type { JobCardTables } from './schema/jobCards';
 import type { JobSearchTables } from './schema/jobLists';
@@ -23,6 +24,7 @@ export interface Tables
     JobCardTables,
     JobSearchTables,
     SyncTables,
+    FileTables,
     ReportTables {}
 
 /** The database, or a transaction on it. */

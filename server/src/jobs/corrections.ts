@@ -14,9 +14,9 @@ import { errors } from '../http/errors';
 import { shortened } from '../http/input';
 import { takeMerged } from './effects';
 import { describeOp, wasOverruled } from './opEvents';
-import { saveWorkbench } from './save';
+import { saveUnitOfWork } from './save';
 import { findOverlaps } from './spans';
-import { claimRow, openJob, referenceProblem, stateOf, type JobDraft, type Workbench } from './workbench';
+import { claimRow, openJob, referenceProblem, stateOf, type JobDraft, type UnitOfWork } from './unitOfWork';
 
 function readCorrection(change: unknown, jobId: string): OutboxOp {
   const read = readOp(isRecord(change) ? { ...change, id: 'correction' } : change);
@@ -38,11 +38,11 @@ function workerOf(card: JobCard, ops: OutboxOp[]): string {
   return card.timeEntries.find((entry) => touched.has(entry.id))?.userId ?? card.assigneeId;
 }
 
-function correct(bench: Workbench, job: JobDraft, op: OutboxOp, managerId: string, workerId: string): void {
-  const { references } = bench;
+function correct(unit: UnitOfWork, job: JobDraft, op: OutboxOp, managerId: string, workerId: string): void {
+  const { references } = unit;
   const { findTemplate } = references;
-  const state = stateOf(bench, job);
-  const problem = referenceProblem(bench, op) ?? changeProblem(state, op, findTemplate);
+  const state = stateOf(unit, job);
+  const problem = referenceProblem(unit, op) ?? changeProblem(state, op, findTemplate);
   if (problem) throw errors.invalid(problem);
   const merged = merge(state, op, { userId: workerId, findTemplate });
   if (outgrowsLimit(state.card, merged.card)) throw errors.invalid(TOO_MANY_ROWS);
@@ -54,8 +54,8 @@ function correct(bench: Workbench, job: JobDraft, op: OutboxOp, managerId: strin
   const event = describeOp(op, state.card, references);
   const summary = op.op === 'delete' ? event.summary : `Added: ${event.summary}`;
   job.events.push({ kind: 'corrected', userId: managerId, ...event, summary });
-  claimRow(bench, op);
-  takeMerged(bench, job, merged, managerId);
+  claimRow(unit, op);
+  takeMerged(unit, job, merged, managerId);
 }
 
 /** A manager's changes to a completed card, all or none. Row ids make a repeat change nothing. */
@@ -66,19 +66,19 @@ export async function correctJob(
   changes: unknown[],
 ): Promise<void> {
   const ops = changes.map((change) => readCorrection(change, jobId));
-  const { bench, job } = await openJob(write, jobId, ops);
+  const { unit, job } = await openJob(write, jobId, ops);
   if (job.card.status === 'invoiced') throw errors.conflict('This job is invoiced, so it cannot be changed.');
   if (job.card.status !== 'completed') throw errors.conflict('Only a completed card can be corrected.');
 
   const workerId = workerOf(job.card, ops);
-  for (const op of ops) correct(bench, job, op, managerId, workerId);
+  for (const op of ops) correct(unit, job, op, managerId, workerId);
   if (
     job.card.timeEntries.every((entry) => entry.end === null) &&
     ops.some((op) => op.entity === 'timeEntry')
   ) {
     throw errors.invalid('A completed card needs at least one time entry. Add the right one first.');
   }
-  const overlap = (await findOverlaps(bench, workerId)).get(job);
+  const overlap = (await findOverlaps(unit, workerId)).get(job);
   if (overlap) throw errors.invalid(overlap);
-  await saveWorkbench(bench);
+  await saveUnitOfWork(unit);
 }

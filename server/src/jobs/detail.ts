@@ -18,7 +18,7 @@ import { errors } from '../http/errors';
 import type { StoredEvent } from './history';
 import { describeOp } from './opEvents';
 import { loadReferences } from './references';
-import { loadHeldOps, loadJobRows, type SentOp } from './workbench';
+import { loadHeldOps, loadJobRows, type SentOp } from './unitOfWork';
 
 type ShowEvent = (by: Pick<JobEvent, 'userId' | 'at'>, event: StoredEvent) => JobEvent;
 

@@ -1,19 +1,19 @@
 import { isFinished, stockChanges, type Merged, type ReviewFlag } from '@jobcard/domain';
-import { stateOf, type JobDraft, type Workbench } from './workbench';
+import { stateOf, type JobDraft, type UnitOfWork } from './unitOfWork';
 
-/** Puts a merge's result on the workbench, with all that follows from it: the rates and the stock. */
-export function takeMerged(bench: Workbench, job: JobDraft, { card, client }: Merged, userId: string): void {
+/** Puts a merge's result on the unit of work, with all that follows from it: the rates and the stock. */
+export function takeMerged(unit: UnitOfWork, job: JobDraft, { card, client }: Merged, userId: string): void {
   const before = job.card;
-  if (client !== stateOf(bench, job).client) bench.editedClients.set(client.id, client);
+  if (client !== stateOf(unit, job).client) unit.editedClients.set(client.id, client);
   job.card = card;
   if (!isFinished(card.status)) return;
 
   const completing = !isFinished(before.status);
-  if (completing) job.card = { ...card, rates: bench.rates };
+  if (completing) job.card = { ...card, rates: unit.rates };
   else if (card.jobProducts === before.jobProducts) return;
   const reason = completing ? 'job_use' : 'job_edit';
   for (const change of stockChanges(completing ? [] : before.jobProducts, card.jobProducts)) {
-    bench.movements.push({ ...change, reason, jobId: card.id, userId });
+    unit.movements.push({ ...change, reason, jobId: card.id, userId });
   }
 }
 

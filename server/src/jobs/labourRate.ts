@@ -1,14 +1,14 @@
 import { billFor, formatRand, lacksHourlyRate } from '@jobcard/domain';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
-import { saveWorkbench } from './save';
-import { openJob } from './workbench';
+import { saveUnitOfWork } from './save';
+import { openJob } from './unitOfWork';
 
 /** Gives the company's hourly rate to a card that was completed before there was one. A repeat changes nothing. */
 export async function rateLabour(write: CompanyWrite, userId: string, jobId: string): Promise<void> {
-  const { bench, job } = await openJob(write, jobId);
+  const { unit, job } = await openJob(write, jobId);
   const { card } = job;
-  const { hourlyRateCents } = bench.rates;
+  const { hourlyRateCents } = unit.rates;
   if (card.status !== 'completed' || !card.rates)
     throw errors.conflict('Only a completed job that is not yet invoiced can be given a rate.');
   if (hourlyRateCents === 0) throw errors.conflict('An admin must first set the hourly rate, under Company.');
@@ -22,5 +22,5 @@ export async function rateLabour(write: CompanyWrite, userId: string, jobId: str
     userId,
     summary: `Labour set to ${formatRand(hourlyRateCents)} an hour`,
   });
-  await saveWorkbench(bench);
+  await saveUnitOfWork(unit);
 }

@@ -11,7 +11,7 @@ import {
   type OutboxOp,
 } from '@jobcard/domain';
 import type { CardRow, NewEvent, StoredEvent } from './history';
-import type { SentOp } from './workbench';
+import type { SentOp } from './unitOfWork';
 
 const isCutShort = (text: string): boolean => text.trim() !== excerpt(text);
 

@@ -20,8 +20,8 @@ import { errors, type HttpError } from '../http/errors';
 import { historyRows, type StoredEvent } from './history';
 import { describeLost } from './opEvents';
 import { loadTemplates } from './references';
-import { saveWorkbench } from './save';
-import { loadJobRows, openJob, stateOf, type JobDraft, type Workbench } from './workbench';
+import { saveUnitOfWork } from './save';
+import { loadJobRows, openJob, stateOf, type JobDraft, type UnitOfWork } from './unitOfWork';
 
 type PlanEdit = Partial<Omit<JobPlan, 'id' | 'number'>>;
 
@@ -106,14 +106,14 @@ async function describeEdit(write: CompanyWrite, card: JobCard, edit: PlanEdit):
   return events;
 }
 
-function editNotes(bench: Workbench, job: JobDraft, userId: string, notes: string): void {
+function editNotes(unit: UnitOfWork, job: JobDraft, userId: string, notes: string): void {
   const { id, notesEditedAt, status } = job.card;
   // The manager saw the standing note, so theirs is the later one even if the server's clock has stepped back.
-  const updatedAt = notesEditedAt !== null && notesEditedAt > bench.write.at ? notesEditedAt : bench.write.at;
+  const updatedAt = notesEditedAt !== null && notesEditedAt > unit.write.at ? notesEditedAt : unit.write.at;
   const { card, lost } = merge(
-    stateOf(bench, job),
+    stateOf(unit, job),
     { entity: 'job', entityId: id, op: 'upsert', payload: { updatedAt, notes } },
-    { userId, findTemplate: bench.references.findTemplate },
+    { userId, findTemplate: unit.references.findTemplate },
   );
   job.card = card;
   job.events.push({
@@ -130,7 +130,7 @@ export async function editJob(
   jobId: string,
   patch: JobPatch,
 ): Promise<void> {
-  const { bench, job } = await openJob(write, jobId);
+  const { unit, job } = await openJob(write, jobId);
   const { card } = job;
   const differing = Object.entries(patch).filter(
     ([field, value]) => value !== undefined && !isDeepStrictEqual(value, card[field as keyof JobCard]),
@@ -145,16 +145,16 @@ export async function editJob(
 
   for (const event of await describeEdit(write, card, edit))
     job.events.push({ kind: 'edited', userId, ...event });
-  if (notes !== undefined) editNotes(bench, job, userId, notes);
+  if (notes !== undefined) editNotes(unit, job, userId, notes);
   job.card = { ...job.card, ...edit };
-  await saveWorkbench(bench);
+  await saveUnitOfWork(unit);
 }
 
 export async function cancelJob(write: CompanyWrite, userId: string, jobId: string): Promise<void> {
-  const { bench, job } = await openJob(write, jobId);
+  const { unit, job } = await openJob(write, jobId);
   if (job.card.status === 'cancelled') return;
   if (!isOpen(job.card.status)) throw refusedAs(job.card, 'it cannot be cancelled');
   job.card = { ...job.card, status: 'cancelled' };
   job.events.push({ kind: 'cancelled', userId, summary: 'Job cancelled' });
-  await saveWorkbench(bench);
+  await saveUnitOfWork(unit);
 }

@@ -15,8 +15,8 @@ import { errors } from '../http/errors';
 import { takeMerged } from './effects';
 import { describeOp, eventsOf } from './opEvents';
 import type { References } from './references';
-import { saveWorkbench } from './save';
-import { openJob, stateOf, type JobDraft, type SentOp, type Workbench } from './workbench';
+import { saveUnitOfWork } from './save';
+import { openJob, stateOf, type JobDraft, type SentOp, type UnitOfWork } from './unitOfWork';
 
 /** Why a held change no longer fits the card, which may have moved on since it arrived. */
 function acceptProblem(
@@ -36,10 +36,10 @@ function acceptProblem(
 }
 
 /** An op that cannot be applied goes to history with the reason, and holds none of the others back. */
-function accept(bench: Workbench, job: JobDraft, sent: SentOp): void {
+function accept(unit: UnitOfWork, job: JobDraft, sent: SentOp): void {
   const { op, userId, at } = sent;
-  const { references } = bench;
-  const state = stateOf(bench, job);
+  const { references } = unit;
+  const state = stateOf(unit, job);
   const event = describeOp(op, state.card, references);
   const merged = merge(state, op, { userId, findTemplate: references.findTemplate, arrivedAt: at });
   const problem = acceptProblem(state, op, merged, references);
@@ -53,10 +53,10 @@ function accept(bench: Workbench, job: JobDraft, sent: SentOp): void {
     return;
   }
   job.events.push({ kind: 'accepted', userId, ...event }, ...eventsOf(sent, state.card, merged, references));
-  takeMerged(bench, job, merged, userId);
+  takeMerged(unit, job, merged, userId);
 }
 
-function dismiss({ references }: Workbench, job: JobDraft, { op, userId }: SentOp): void {
+function dismiss({ references }: UnitOfWork, job: JobDraft, { op, userId }: SentOp): void {
   job.events.push({ kind: 'dismissed', userId, ...describeOp(op, job.card, references) });
 }
 
@@ -66,7 +66,7 @@ export async function reviewJob(
   jobId: string,
   { decision, seen = Infinity, reviewVersion }: ReviewInput,
 ): Promise<void> {
-  const { bench, job } = await openJob(write, jobId);
+  const { unit, job } = await openJob(write, jobId);
   if (job.held.length > seen || (reviewVersion !== undefined && reviewVersion !== job.row.reviewVersion)) {
     throw errors.conflict('The work under review has changed since this page was shown. Look at it again.');
   }
@@ -81,7 +81,7 @@ export async function reviewJob(
       ? { kind: accepting ? 'accepted' : 'dismissed', userId: managerId, summary: 'Late work reviewed' }
       : { kind: 'flagged', userId: managerId, summary: 'Flags reviewed and cleared' },
   );
-  for (const sent of job.held) (accepting ? accept : dismiss)(bench, job, sent);
+  for (const sent of job.held) (accepting ? accept : dismiss)(unit, job, sent);
   job.reviewed = true;
-  await saveWorkbench(bench);
+  await saveUnitOfWork(unit);
 }

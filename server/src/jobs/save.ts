@@ -8,7 +8,7 @@ import { moveStock } from '../stock/ledger';
 import { historyRows } from './history';
 import { saveRowOwners } from './rowOwners';
 import { saveSpans } from './spans';
-import type { JobDraft, Workbench } from './workbench';
+import type { JobDraft, UnitOfWork } from './unitOfWork';
 
 const awaitedImageIds = ({ photos, signature }: JobCard): string[] => [
   ...photos.filter((photo) => photo.remoteKey === null).map((photo) => photo.id),
@@ -16,7 +16,7 @@ const awaitedImageIds = ({ photos, signature }: JobCard): string[] => [
 ];
 
 /** Gives photos and signatures their keys, whether the op or the file came first. */
-async function attachFiles({ write: { db, companyId }, jobs }: Workbench): Promise<void> {
+async function attachFiles({ write: { db, companyId }, jobs }: UnitOfWork): Promise<void> {
   const drafts = [...jobs.values()];
   const files = await inChunks(
     drafts.flatMap((job) => awaitedImageIds(job.card)),
@@ -79,7 +79,7 @@ async function saveJob(write: CompanyWrite, job: JobDraft): Promise<void> {
   }
 }
 
-async function saveJobRecords({ write, jobs }: Workbench): Promise<void> {
+async function saveJobRecords({ write, jobs }: UnitOfWork): Promise<void> {
   const { db, companyId, changedAt } = write;
   const drafts = [...jobs.values()];
   const keyed = <T>(recordsOf: (job: JobDraft) => T[]) =>
@@ -109,7 +109,7 @@ async function saveJobRecords({ write, jobs }: Workbench): Promise<void> {
   );
 }
 
-async function saveClients({ write, editedClients }: Workbench): Promise<void> {
+async function saveClients({ write, editedClients }: UnitOfWork): Promise<void> {
   for (const client of editedClients.values()) {
     const { contact, searchText, updatedAt, changedAt } = clientRow(write, {
       ...client,
@@ -125,12 +125,12 @@ async function saveClients({ write, editedClients }: Workbench): Promise<void> {
 }
 
 /** Writes each changed job once, with everything that its changes caused. */
-export async function saveWorkbench(bench: Workbench): Promise<void> {
-  await attachFiles(bench);
-  for (const job of bench.jobs.values()) await saveJob(bench.write, job);
-  await saveJobRecords(bench);
-  await saveClients(bench);
-  await saveRowOwners(bench.write.db, [...bench.newOwners.values()]);
-  await saveSpans(bench);
-  await moveStock(bench.write, bench.movements);
+export async function saveUnitOfWork(unit: UnitOfWork): Promise<void> {
+  await attachFiles(unit);
+  for (const job of unit.jobs.values()) await saveJob(unit.write, job);
+  await saveJobRecords(unit);
+  await saveClients(unit);
+  await saveRowOwners(unit.write.db, [...unit.newOwners.values()]);
+  await saveSpans(unit);
+  await moveStock(unit.write, unit.movements);
 }

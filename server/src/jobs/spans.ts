@@ -1,6 +1,6 @@
 import { formatJobNumber, formatSpan, type JobCard, type Timestamp } from '@jobcard/domain';
 import { inChunks, insertAll } from '../db/chunks';
-import type { JobDraft, Workbench } from './workbench';
+import type { JobDraft, UnitOfWork } from './unitOfWork';
 
 interface WorkedSpan {
   id: string;
@@ -21,12 +21,12 @@ function spansOnlyOn(card: JobCard, other: JobCard): WorkedSpan[] {
   return spansOn(card).filter((span) => !otherIds.has(span.id));
 }
 
-const addedSpans = ({ jobs }: Workbench): WorkedSpan[] =>
+const addedSpans = ({ jobs }: UnitOfWork): WorkedSpan[] =>
   [...jobs.values()].flatMap((job) => spansOnlyOn(job.card, job.storedCard));
 
-export async function saveSpans(bench: Workbench): Promise<void> {
-  const { db, companyId } = bench.write;
-  const voided = [...bench.jobs.values()].flatMap((job) => spansOnlyOn(job.storedCard, job.card));
+export async function saveSpans(unit: UnitOfWork): Promise<void> {
+  const { db, companyId } = unit.write;
+  const voided = [...unit.jobs.values()].flatMap((job) => spansOnlyOn(job.storedCard, job.card));
   await inChunks(
     voided.map((span) => span.id),
     (ids) => db.deleteFrom('workedSpans').where('id', 'in', ids).execute(),
@@ -34,16 +34,16 @@ export async function saveSpans(bench: Workbench): Promise<void> {
   await insertAll(
     db,
     'workedSpans',
-    addedSpans(bench).map((span) => ({ ...span, companyId })),
+    addedSpans(unit).map((span) => ({ ...span, companyId })),
   );
 }
 
 type NumberedSpan = WorkedSpan & { jobNumber: string };
 
 /** A user's time around these spans, on every job that can still be billed, in order. */
-async function spansAround(bench: Workbench, userId: string, spans: WorkedSpan[]): Promise<NumberedSpan[]> {
+async function spansAround(unit: UnitOfWork, userId: string, spans: WorkedSpan[]): Promise<NumberedSpan[]> {
   const moments = spans.flatMap(({ start, end }) => [start, end]).sort();
-  const stored = await bench.write.db
+  const stored = await unit.write.db
     .selectFrom('workedSpans as span')
     .innerJoin('jobs', (join) =>
       join.onRef('jobs.companyId', '=', 'span.companyId').onRef('jobs.id', '=', 'span.jobId'),
@@ -54,9 +54,9 @@ async function spansAround(bench: Workbench, userId: string, spans: WorkedSpan[]
     .where('start', '<', moments.at(-1) ?? '')
     .execute();
   const elsewhere = stored
-    .filter(({ jobId, status }) => !bench.jobs.has(jobId) && status !== 'cancelled')
+    .filter(({ jobId, status }) => !unit.jobs.has(jobId) && status !== 'cancelled')
     .map((span) => ({ ...span, jobNumber: formatJobNumber(span.sequence) }));
-  const here = [...bench.jobs.values()]
+  const here = [...unit.jobs.values()]
     .filter(({ card }) => card.status !== 'cancelled')
     .flatMap(({ card }) => spansOn(card).map((span) => ({ ...span, jobNumber: card.number })))
     .filter((span) => span.userId === userId);
@@ -65,21 +65,21 @@ async function spansAround(bench: Workbench, userId: string, spans: WorkedSpan[]
 }
 
 /** For each job on which this write gave the user time that overlaps other time of theirs, the first case in words. */
-export async function findOverlaps(bench: Workbench, userId: string): Promise<Map<JobDraft, string>> {
+export async function findOverlaps(unit: UnitOfWork, userId: string): Promise<Map<JobDraft, string>> {
   const found = new Map<JobDraft, string>();
-  const added = addedSpans(bench).filter((span) => span.userId === userId);
+  const added = addedSpans(unit).filter((span) => span.userId === userId);
   if (added.length === 0) return found;
   const addedIds = new Set(added.map((span) => span.id));
 
   const report = (span: NumberedSpan, other: NumberedSpan): void => {
-    const job = bench.jobs.get(span.jobId);
+    const job = unit.jobs.get(span.jobId);
     if (!job || !addedIds.has(span.id) || found.has(job)) return;
     const where = other.jobId === span.jobId ? 'this job' : other.jobNumber;
     const [time, otherTime] = [span, other].map(({ start, end }) => formatSpan(start, end));
     found.set(job, `The time ${time} overlaps the same person's ${otherTime} on ${where}.`);
   };
   let endsLast: NumberedSpan | undefined;
-  for (const span of await spansAround(bench, userId, added)) {
+  for (const span of await spansAround(unit, userId, added)) {
     if (endsLast && span.start < endsLast.end) {
       report(span, endsLast);
       report(endsLast, span);

@@ -5,8 +5,8 @@ import { writeCompany } from '../db/write';
 import type { Context } from '../http/context';
 import { errors } from '../http/errors';
 import { IMAGE, isOwnedElsewhere, loadRowOwners, saveRowOwners, type RowOwner } from '../jobs/rowOwners';
-import { saveWorkbench } from '../jobs/save';
-import { openJob } from '../jobs/workbench';
+import { saveUnitOfWork } from '../jobs/save';
+import { openJob } from '../jobs/unitOfWork';
 import type { Upload } from './readUpload';
 
 /** The media key of this file if it has come before. Refuses a new one that the job cannot take. */
@@ -53,6 +53,6 @@ export async function storeUpload(
       .execute();
     await saveRowOwners(write.db, [row]);
     // Saving the job gives the photo its key, if its op has come.
-    await saveWorkbench((await openJob(write, jobId)).bench);
+    await saveUnitOfWork((await openJob(write, jobId)).unit);
   });
 }

@@ -14,7 +14,7 @@ import { cardOf, OFF_PHONE } from '../db/schema/jobs';
 import type { ClockReading } from '../db/schema/parts';
 import type { Database } from '../db/tables';
 import { loadTemplates, templateIdsOn } from '../jobs/references';
-import { loadJobRows } from '../jobs/workbench';
+import { loadJobRows } from '../jobs/unitOfWork';
 import { BEGINNING } from './cursor';
 
 /** Of JSON. A page takes about a sixth of this on the wire. */

@@ -14,9 +14,9 @@ import type { CompanyWrite } from '../db/write';
 import { shortened } from '../http/input';
 import { everAssigned } from '../jobs/assignees';
 import { raiseFlag } from '../jobs/effects';
-import { saveWorkbench } from '../jobs/save';
+import { saveUnitOfWork } from '../jobs/save';
 import { findOverlaps } from '../jobs/spans';
-import { openWorkbench } from '../jobs/workbench';
+import { openUnitOfWork } from '../jobs/unitOfWork';
 import { noteSync } from './lastSync';
 import { loadReceipts, saveReceipts, type Receipts } from './receipts';
 import { receiveOp, rejected, type Outcome } from './receiveOp';
@@ -65,11 +65,11 @@ export async function push(
     arrivals.map(({ id }) => id),
   );
   const ops = arrivals.flatMap(({ id, read }) => (read.ok && !earlier.has(id) ? read.value : []));
-  const bench = await openWorkbench(write, ops.map(jobIdOf), ops);
+  const unit = await openUnitOfWork(write, ops.map(jobIdOf), ops);
   const ownJobIds = await everAssigned(
     write.db,
     user,
-    [...bench.jobs.values()].map((job) => job.row),
+    [...unit.jobs.values()].map((job) => job.row),
   );
   const receipts: Receipts = new Map();
   const failedJobIds = new Set<string | undefined>();
@@ -79,10 +79,10 @@ export async function push(
     if (waitingJobIds.has(jobId)) return WAITING;
     if (!read.ok) return rejected('invalid_op', shortened(read.message));
     const op = read.value;
-    const job = bench.jobs.get(jobIdOf(op));
+    const job = unit.jobs.get(jobIdOf(op));
     if (!job || !ownJobIds.has(job.row.id)) return NO_SUCH_JOB;
     if (completionsWait && isCompletion(op) && failedJobIds.has(jobId)) return WAITING;
-    return receiveOp(bench, job, op, user.id);
+    return receiveOp(unit, job, op, user.id);
   };
 
   const results = arrivals.map((arrival): OpResult => {
@@ -97,10 +97,10 @@ export async function push(
   });
 
   // Judged on the batch's result, so that an entry voided later in it flags nothing.
-  for (const [job, message] of await findOverlaps(bench, user.id)) {
+  for (const [job, message] of await findOverlaps(unit, user.id)) {
     raiseFlag(job, { kind: 'overlap', message }, user.id);
   }
-  await saveWorkbench(bench);
+  await saveUnitOfWork(unit);
   await saveReceipts(write.db, user.id, receipts);
   await noteSync(write.db, user.id, write.now);
   return results;

@@ -15,8 +15,8 @@ import {
   stateOf,
   type JobDraft,
   type SentOp,
-  type Workbench,
-} from '../jobs/workbench';
+  type UnitOfWork,
+} from '../jobs/unitOfWork';
 
 export type Outcome = { status: 'applied' | 'held' } | { status: 'rejected' | 'retry'; error: ApiError };
 
@@ -34,25 +34,25 @@ function flagUnsignedLines(job: JobDraft, before: JobCard, { op, userId }: SentO
   raiseFlag(job, { kind: 'unsigned_lines', message }, userId);
 }
 
-/** Decides one op from a present or past assignee. A rejection leaves the workbench as it was. */
-export function receiveOp(bench: Workbench, job: JobDraft, op: OutboxOp, userId: string): Outcome {
-  const problem = referenceProblem(bench, op);
+/** Decides one op from a present or past assignee. A rejection leaves the unit of work as it was. */
+export function receiveOp(unit: UnitOfWork, job: JobDraft, op: OutboxOp, userId: string): Outcome {
+  const problem = referenceProblem(unit, op);
   if (problem) return rejected('invalid_op', problem);
 
-  const { references, write } = bench;
+  const { references, write } = unit;
   const sent = { op, userId, at: write.at };
-  const state = stateOf(bench, job);
+  const state = stateOf(unit, job);
   const { findTemplate } = references;
   const verdict = judge(state, op, { userId, findTemplate, arrivedAt: write.at, held: job.held });
   if (verdict.status === 'rejected') return verdict;
 
-  claimRow(bench, op);
+  claimRow(unit, op);
   if (verdict.status === 'held') {
     job.card = verdict.card;
     job.held.push(sent);
   } else {
     job.events.push(...eventsOf(sent, state.card, verdict, references));
-    takeMerged(bench, job, verdict, userId);
+    takeMerged(unit, job, verdict, userId);
     flagUnsignedLines(job, state.card, sent);
   }
   return { status: verdict.status };

@@ -13,7 +13,7 @@ import {
 import type { JobView } from '../../../types/phone';
 import { Refusal } from '../refusal';
 import { fieldWritten, withoutCompletion, type FileEntry, type JobOutbox } from '../storage/entries';
-import { succeeds } from '../turns';
+import { succeeds } from '../succeeds';
 import type { Workspace } from '../workspace';
 
 /** One job's outbox is one storage value, and Android cannot read back a value of 2 MB. */
@@ -65,7 +65,7 @@ export class Recorder {
 
   save(jobId: string, planner: Planner): Promise<void> {
     const { outbox, views } = this.workspace;
-    return outbox.turns.take(async () => {
+    return outbox.mutex.runExclusive(async () => {
       if (outbox.unreadable.has(jobId)) await outbox.reread();
       const job = views.job(jobId);
       if (!job) throw new Refusal('This job is no longer assigned to you.');
@@ -107,7 +107,7 @@ export class Recorder {
     };
     try {
       if (ops.length > 0 && isTooBig(nextOutbox())) {
-        await workspace.store(() => workspace.outbox.drop(job.id, workspace.isSpare));
+        await workspace.store(() => workspace.outbox.drop(job.id, workspace.isEvictable));
         if (isTooBig(nextOutbox())) throw new Refusal('This job has too many unsent changes. Sync first.');
       }
       await workspace.store(() => workspace.outbox.commit(job.id, nextOutbox()));

@@ -37,11 +37,11 @@ export function discard({ cache }: Workspace, job: JobView, itemId: string): Pla
   };
 }
 
-export function setAsideDamaged({ outbox, damagedShelf, ports }: Workspace, jobId: string): Promise<void> {
-  return outbox.turns.take(async () => {
+export function setAsideDamaged({ outbox, quarantine, ports }: Workspace, jobId: string): Promise<void> {
+  return outbox.mutex.runExclusive(async () => {
     await outbox.reread();
     if (outbox.unreadable.get(jobId) !== 'damaged') return;
-    await outbox.setAside(jobId, damagedShelf, `${jobId}/${ports.newId()}`).catch(() => {
+    await outbox.setAside(jobId, quarantine, `${jobId}/${ports.newId()}`).catch(() => {
       throw new Refusal('The damaged changes could not be set aside. Free some space and try again.');
     });
   });

@@ -1,6 +1,6 @@
 import { SYNC_ERRORS, type Tokens } from '@jobcard/domain';
 import type { AxiosInstance, AxiosResponse } from 'axios';
-import { succeeds } from '../turns';
+import { succeeds } from '../succeeds';
 import { SessionEnded, SyncFailure } from './failure';
 import { bodyOf, errorIn, isTokens } from './replies';
 

@@ -1,7 +1,7 @@
 import type { ApiError } from '@jobcard/domain';
 import type { SyncProblem } from '../../../types/phone';
 
-interface Particulars {
+interface Details {
   /** Absent when nothing answered. */
   status?: number;
   /** Present only when the answer was our own server's. */
@@ -14,7 +14,7 @@ export class SyncFailure extends Error implements SyncProblem {
   constructor(
     readonly kind: SyncProblem['kind'],
     message: string,
-    readonly particulars: Particulars = {},
+    readonly details: Details = {},
   ) {
     super(message);
     this.name = 'SyncFailure';
@@ -47,6 +47,6 @@ export const asFailure = (error: unknown): SyncFailure =>
       );
 
 /** True for a refusal that may be about what was sent, not about the server's state or the session. */
-export function blamesContent({ particulars: { status } }: SyncFailure): boolean {
+export function blamesContent({ details: { status } }: SyncFailure): boolean {
   return status !== undefined && status >= 400 && status <= 500 && ![408, 429].includes(status);
 }

@@ -29,8 +29,7 @@ async function nextPage({ api, workspace: { cache } }: SyncContext): Promise<Pul
     return await api.pull(cache.cursor.since);
   } catch (error) {
     // A cursor that the server cannot read would otherwise be offered for ever.
-    if (error instanceof SyncFailure && error.particulars.status === 400 && error.particulars.error)
-      cache.restart();
+    if (error instanceof SyncFailure && error.details.status === 400 && error.details.error) cache.restart();
     throw error;
   }
 }

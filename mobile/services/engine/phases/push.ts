@@ -73,7 +73,7 @@ async function narrowDown(
   if (!entry || batch.length > 1) return;
   const jobId = jobIdOf(entry.op);
   if (entry.failure) putOff.add(jobId);
-  const reason = failure.particulars.error?.message ?? `It answered ${failure.particulars.status}.`;
+  const reason = failure.details.error?.message ?? `It answered ${failure.details.status}.`;
   const outcome: Outcome = {
     failure: { message: `The server could not take this change. ${reason}`, stalled: true },
   };
@@ -90,7 +90,7 @@ async function sendAll(context: SyncContext, epoch: string): Promise<void> {
       await sendBatch(context, epoch, batch, putOff);
     } catch (error) {
       if (!(error instanceof SyncFailure)) throw error;
-      if (error.particulars.timedOut) {
+      if (error.details.timedOut) {
         context.batchSize = Math.min(
           context.batchSize,
           Math.max(SMALLEST_BATCH_AFTER_TIMEOUT, batch.length >> 1),
@@ -108,7 +108,7 @@ async function sendAll(context: SyncContext, epoch: string): Promise<void> {
 }
 
 const isStaleEpoch = (error: unknown): boolean =>
-  error instanceof SyncFailure && error.particulars.error?.code === SYNC_ERRORS.staleEpoch;
+  error instanceof SyncFailure && error.details.error?.code === SYNC_ERRORS.staleEpoch;
 
 /** Sends every op that may go. When the epoch is unknown or out of date, the pull that follows learns it. */
 export async function push(context: SyncContext): Promise<void> {

@@ -1,6 +1,6 @@
 import { DAY, toTimestamp } from '@jobcard/domain';
 import { isSettled, type Entry } from '../storage/entries';
-import { succeeds } from '../turns';
+import { succeeds } from '../succeeds';
 import type { Workspace } from '../workspace';
 
 /** Long enough to send work again after the server is restored from a recent backup. */
@@ -14,11 +14,11 @@ export async function tidy({ outbox, cache, drafts }: Workspace): Promise<void> 
     isSettled(entry, epoch) && (entry.receipt?.settledAt ?? keptFrom) < keptFrom;
   // An unknown epoch may yet turn out to be a new one, and then all of it must go again.
   for (const jobId of epoch === null ? [] : outbox.jobsWith(isExpired)) {
-    await succeeds(outbox.turns.take(() => outbox.drop(jobId, isExpired)));
+    await succeeds(outbox.mutex.runExclusive(() => outbox.drop(jobId, isExpired)));
   }
   await outbox.flush();
   if (since === null || more) return;
   const hasWork = (jobId: string): boolean => outbox.jobs.has(jobId) || outbox.unreadable.has(jobId);
-  await outbox.turns.take(() => cache.prune(hasWork));
+  await outbox.mutex.runExclusive(() => cache.prune(hasWork));
   await succeeds(drafts.forgetJobs((jobId) => !cache.jobs.get(jobId) && !hasWork(jobId)));
 }

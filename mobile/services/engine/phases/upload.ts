@@ -47,7 +47,7 @@ async function send(context: SyncContext, epoch: string, upload: Upload): Promis
     } catch (error) {
       if (error instanceof SessionEnded) throw error;
       const failure = asFailure(error);
-      const { status, error: verdict, timedOut } = failure.particulars;
+      const { status, error: verdict, timedOut } = failure.details;
       if (verdict && status !== 500 && blamesContent(failure))
         return { failure: { message: verdict.message } };
       if (timedOut || (status !== undefined && !blamesContent(failure))) throw failure;

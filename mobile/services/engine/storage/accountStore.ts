@@ -1,7 +1,7 @@
 import type { Tokens } from '@jobcard/domain';
 import type { Account, SignedOutReason } from '../../../types/phone';
 import type { Ports } from '../ports';
-import { Shelf, type Reading } from './shelf';
+import { NamespacedStore, type Reading } from './namespacedStore';
 
 export interface StoredAccount {
   account: Account;
@@ -17,14 +17,14 @@ export const ownerOf = ({ serverUrl, user }: Account): string =>
 
 /** The account that is, or last was, signed in, and its tokens. */
 export class AccountStore {
-  readonly root: Shelf;
+  readonly root: NamespacedStore;
 
   constructor(private readonly ports: Ports) {
-    this.root = new Shelf(ports.storage, 'jobcard/');
+    this.root = new NamespacedStore(ports.storage, 'jobcard/');
   }
 
   async read(storageKeys: readonly string[]): Promise<Reading<StoredAccount | null>> {
-    if (!this.root.namesAmong(storageKeys).includes('account')) return { value: null };
+    if (!this.root.keysIn(storageKeys).includes('account')) return { value: null };
     return this.root.read<StoredAccount>(
       'account',
       ({ account }) => !!account.user.id && !!account.company.id,

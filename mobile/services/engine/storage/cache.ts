@@ -10,7 +10,7 @@ import type {
 } from '@jobcard/domain';
 import type { ClockMark } from '../editClock';
 import { Collection } from './collection';
-import type { Shelf } from './shelf';
+import type { NamespacedStore } from './namespacedStore';
 
 export const stockKey = (storeId: string, productId: string): string => `${storeId}/${productId}`;
 
@@ -47,14 +47,14 @@ export class Cache {
   /** A full pull is under way over older rows. Which of them it has confirmed is known only in memory. */
   private replacing = false;
 
-  constructor(private readonly shelf: Shelf) {
-    this.jobs = new Collection(shelf.within('jobs'), (job) => job.card.id);
-    this.clients = new Collection<Client>(shelf.within('clients'), byId, 8);
-    this.templates = new Collection(shelf.within('templates'), ({ id, version }) => `${id}/${version}`);
-    this.stores = new Collection<Store>(shelf.within('stores'), byId, 1);
-    this.products = new Collection<Product>(shelf.within('products'), byId, CATALOGUE_BUCKETS);
+  constructor(private readonly store: NamespacedStore) {
+    this.jobs = new Collection(store.within('jobs'), (job) => job.card.id);
+    this.clients = new Collection<Client>(store.within('clients'), byId, 8);
+    this.templates = new Collection(store.within('templates'), ({ id, version }) => `${id}/${version}`);
+    this.stores = new Collection<Store>(store.within('stores'), byId, 1);
+    this.products = new Collection<Product>(store.within('products'), byId, CATALOGUE_BUCKETS);
     this.stock = new Collection(
-      shelf.within('stock'),
+      store.within('stock'),
       (row) => stockKey(row.storeId, row.productId),
       CATALOGUE_BUCKETS,
     );
@@ -78,7 +78,9 @@ export class Cache {
   /** Takes one page of a pull into memory. */
   take(page: PullReply, clock: ClockMark): void {
     if (this.cursor.since === null) {
-      this.replacing = [this.jobs, ...this.referenceParts()].map((part) => part.doubtAll()).includes(true);
+      this.replacing = [this.jobs, ...this.referenceParts()]
+        .map((part) => part.markAllStale())
+        .includes(true);
     }
     page.removedJobIds.forEach((id) => this.markRemoved(id));
     page.jobs.forEach((card) => this.jobs.put({ card, removed: false }));
@@ -87,7 +89,7 @@ export class Cache {
     page.stores.forEach((store) => this.stores.put(store));
     page.products.forEach((product) => this.products.put(product));
     page.stockLevels.forEach((level) => this.stock.put(level));
-    if (!page.more) this.dropUnconfirmed();
+    if (!page.more) this.dropStale();
     const { epoch, since, more } = page;
     this.cursor = { epoch, since, more, clock, lastSyncAt: more ? this.cursor.lastSyncAt : page.serverTime };
   }
@@ -109,7 +111,7 @@ export class Cache {
     for (const { id } of this.clients.values()) if (!clientIds.has(id)) this.clients.delete(id);
   }
 
-  private referenceParts(): Pick<Collection<never>, 'doubtAll' | 'takeDoubted' | 'delete' | 'flush'>[] {
+  private referenceParts(): Pick<Collection<never>, 'markAllStale' | 'takeStaleKeys' | 'delete' | 'flush'>[] {
     return [this.clients, this.templates, this.stores, this.products, this.stock];
   }
 
@@ -118,21 +120,21 @@ export class Cache {
     if (job && !job.removed) this.jobs.put({ ...job, removed: true });
   }
 
-  private dropUnconfirmed(): void {
-    this.jobs.takeDoubted().forEach((id) => this.markRemoved(id));
+  private dropStale(): void {
+    this.jobs.takeStaleKeys().forEach((id) => this.markRemoved(id));
     // Clients go by `prune`, since a removed job that is kept still needs its own.
-    this.clients.takeDoubted();
-    for (const part of this.referenceParts()) part.takeDoubted().forEach((key) => part.delete(key));
+    this.clients.takeStaleKeys();
+    for (const part of this.referenceParts()) part.takeStaleKeys().forEach((key) => part.delete(key));
     this.replacing = false;
   }
 
   private writeCursor(overrides: Partial<Cursor>): Promise<void> {
-    return this.shelf.write('cursor', { ...this.cursor, ...overrides });
+    return this.store.write('cursor', { ...this.cursor, ...overrides });
   }
 
   private async loadCursor(keys: readonly string[]): Promise<boolean> {
-    if (!this.shelf.namesAmong(keys).includes('cursor')) return true;
-    const reading = await this.shelf.read<Cursor>('cursor', (cursor) => typeof cursor.more === 'boolean');
+    if (!this.store.keysIn(keys).includes('cursor')) return true;
+    const reading = await this.store.read<Cursor>('cursor', (cursor) => typeof cursor.more === 'boolean');
     if (!reading.unreadable) this.cursor = reading.value;
     return !reading.unreadable;
   }

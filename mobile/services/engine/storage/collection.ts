@@ -1,4 +1,4 @@
-import type { Shelf } from './shelf';
+import type { NamespacedStore } from './namespacedStore';
 
 /** Read a few at a time, so that a big catalogue never holds up a tap. */
 const BUCKETS_PER_READ = 4;
@@ -22,7 +22,7 @@ export class Collection<T> {
   private unconfirmed = new Set<string>();
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly store: NamespacedStore,
     private readonly keyOf: (row: T) => string,
     /** Without a count, each row has a storage key of its own. */
     private readonly bucketCount?: number,
@@ -30,12 +30,12 @@ export class Collection<T> {
 
   /** False if any of it could not be read. */
   async load(storageKeys: readonly string[]): Promise<boolean> {
-    const names = this.shelf.namesAmong(storageKeys);
+    const names = this.store.keysIn(storageKeys);
     const step = this.bucketCount ? BUCKETS_PER_READ : names.length;
     let whole = true;
     for (let from = 0; from < names.length; from += step) {
       const isWhole = (rows: T[]): boolean => rows.every((row) => typeof this.keyOf(row) === 'string');
-      for (const [name, reading] of await this.shelf.readMany(names.slice(from, from + step), isWhole)) {
+      for (const [name, reading] of await this.store.readMany(names.slice(from, from + step), isWhole)) {
         if (!reading.unreadable)
           this.buckets.set(name, new Map(reading.value.map((row) => [this.keyOf(row), row])));
         else this.unwritten.add(name);
@@ -68,13 +68,13 @@ export class Collection<T> {
   }
 
   /** Doubts every row until it is put again, as a full pull does. False if there are none. */
-  doubtAll(): boolean {
+  markAllStale(): boolean {
     this.unconfirmed = new Set(this.values().map(this.keyOf));
     return this.unconfirmed.size > 0;
   }
 
   /** The keys that were doubted and never put again. */
-  takeDoubted(): string[] {
+  takeStaleKeys(): string[] {
     const keys = [...this.unconfirmed];
     this.unconfirmed.clear();
     return keys;
@@ -91,15 +91,15 @@ export class Collection<T> {
   }
 
   /** Frees the room of a row's stored copy. Until it is written again, a launch finds the cache damaged. */
-  spoilStoredRow(key: string): Promise<void> {
+  invalidateStoredRow(key: string): Promise<void> {
     const name = this.bucketOf(key);
     this.unwritten.add(name);
-    return this.shelf.write(name, null);
+    return this.store.write(name, null);
   }
 
   private async writeBucket(name: string): Promise<void> {
     const rows = [...(this.buckets.get(name)?.values() ?? [])];
-    await (rows.length > 0 ? this.shelf.write(name, rows) : this.shelf.remove(name));
+    await (rows.length > 0 ? this.store.write(name, rows) : this.store.remove(name));
     if (rows.length === 0) this.buckets.delete(name);
     this.unwritten.delete(name);
   }

@@ -1,18 +1,18 @@
 import type { Drafts } from '../../../types/capture';
-import type { Shelf } from './shelf';
+import type { NamespacedStore } from './namespacedStore';
 
 export class DraftStore implements Drafts {
   private readonly values = new Map<string, string>();
 
   constructor(
-    private readonly shelf: Shelf,
-    /** Runs a write in its turn, making room for it if it must. */
-    private readonly store: (write: () => Promise<void>) => Promise<void>,
+    private readonly store: NamespacedStore,
+    /** Runs a write under the outbox's mutex, evicting if it must. */
+    private readonly runWrite: (write: () => Promise<void>) => Promise<void>,
   ) {}
 
   async load(storageKeys: readonly string[]): Promise<void> {
-    const names = this.shelf.namesAmong(storageKeys);
-    for (const [key, reading] of await this.shelf.readMany<string>(
+    const names = this.store.keysIn(storageKeys);
+    for (const [key, reading] of await this.store.readMany<string>(
       names,
       (value) => typeof value === 'string',
     )) {
@@ -27,9 +27,9 @@ export class DraftStore implements Drafts {
   async set(key: string, value: string | null): Promise<void> {
     if (value !== null) {
       this.values.set(key, value);
-      await this.store(() => this.shelf.write(key, value));
+      await this.runWrite(() => this.store.write(key, value));
     } else if (this.values.delete(key)) {
-      await this.store(() => this.shelf.remove(key));
+      await this.runWrite(() => this.store.remove(key));
     }
   }
 

@@ -1,6 +1,7 @@
 import { jobIdOf } from '@jobcard/domain';
+import { Mutex } from 'async-mutex';
 import type { FileStorage } from '../ports';
-import { succeeds, Turns } from '../turns';
+import { succeeds } from '../succeeds';
 import {
   EMPTY_OUTBOX,
   entriesOf,
@@ -13,7 +14,7 @@ import {
   type OpEntry,
   type Outcome,
 } from './entries';
-import type { Shelf, Unreadable } from './shelf';
+import type { NamespacedStore, Unreadable } from './namespacedStore';
 
 const isWhole = ({ ops, files }: JobOutbox): boolean =>
   ops.every(({ op, seq }) => typeof op.id === 'string' && typeof jobIdOf(op) === 'string' && seq > 0) &&
@@ -21,10 +22,10 @@ const isWhole = ({ ops, files }: JobOutbox): boolean =>
 
 /**
  * One user's ops and files, waiting and recently confirmed, with a storage key for each job.
- * Whatever changes it runs inside `turns`, so that no write is based on a stale read.
+ * Whatever changes it runs inside `mutex`, so that no write is based on a stale read.
  */
 export class Outbox {
-  readonly turns = new Turns();
+  readonly mutex = new Mutex();
   readonly jobs = new Map<string, JobOutbox>();
   /** These keys are never written while they are listed here. */
   readonly unreadable = new Map<string, Unreadable>();
@@ -37,13 +38,13 @@ export class Outbox {
   private readonly unwritten = new Set<string>();
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly store: NamespacedStore,
     private readonly files: FileStorage,
     private readonly onChange: () => void,
   ) {}
 
   load(storageKeys: readonly string[]): Promise<void> {
-    return this.read(this.shelf.namesAmong(storageKeys));
+    return this.read(this.store.keysIn(storageKeys));
   }
 
   /** Tries the unreadable jobs again. */
@@ -63,7 +64,7 @@ export class Outbox {
   async commit(jobId: string, next: JobOutbox): Promise<void> {
     const dropped = this.of(jobId).files.filter(({ path }) => !next.files.some((file) => file.path === path));
     const empty = next.ops.length + next.files.length === 0;
-    await (empty ? this.shelf.remove(jobId) : this.shelf.write(jobId, next));
+    await (empty ? this.store.remove(jobId) : this.store.write(jobId, next));
     this.unwritten.delete(jobId);
     if (next === this.jobs.get(jobId)) return;
     if (empty) this.jobs.delete(jobId);
@@ -74,7 +75,7 @@ export class Outbox {
 
   /** Notes what became of entries, by job and id. An entry that has since been replaced is passed over. */
   note(outcomes: { jobId: string; id: string; outcome: Outcome }[]): Promise<void> {
-    return this.turns.take(() => {
+    return this.mutex.runExclusive(() => {
       const byId = new Map(outcomes.map(({ id, outcome }) => [id, outcome]));
       for (const jobId of new Set(outcomes.map((noted) => noted.jobId))) {
         if (!this.jobs.has(jobId)) continue;
@@ -91,7 +92,7 @@ export class Outbox {
   /** Stores noted outcomes, a job to a turn so that a save never waits behind all of them. */
   async flush(): Promise<void> {
     for (const jobId of [...this.unwritten]) {
-      await succeeds(this.turns.take(() => this.commit(jobId, this.of(jobId))));
+      await succeeds(this.mutex.runExclusive(() => this.commit(jobId, this.of(jobId))));
     }
   }
 
@@ -113,32 +114,32 @@ export class Outbox {
     );
   }
 
-  /** Runs a write. While it fails, gives up spare entries and their files, a job at a time, and tries again. */
-  async withRoom<T>(write: () => Promise<T>, isSpare: EntryTest): Promise<T> {
-    let spareJobs: string[] | undefined;
+  /** Runs a write. While it fails, evicts entries and their files, a job at a time, and tries again. */
+  async writeWithEviction<T>(write: () => Promise<T>, isEvictable: EntryTest): Promise<T> {
+    let evictableJobs: string[] | undefined;
     for (;;) {
       try {
         return await write();
       } catch (error) {
         // The first failure is tried again as it is, so that a passing fault costs nothing.
-        if (spareJobs) {
-          const jobId = spareJobs.shift();
+        if (evictableJobs) {
+          const jobId = evictableJobs.shift();
           if (jobId === undefined) throw error;
-          await succeeds(this.drop(jobId, isSpare));
+          await succeeds(this.drop(jobId, isEvictable));
         }
-        spareJobs ??= this.jobsWith(isSpare);
+        evictableJobs ??= this.jobsWith(isEvictable);
       }
     }
   }
 
-  async setAside(jobId: string, to: Shelf, newName: string): Promise<void> {
-    await this.shelf.move(jobId, to, newName);
+  async setAside(jobId: string, to: NamespacedStore, newName: string): Promise<void> {
+    await this.store.move(jobId, to, newName);
     this.unreadable.delete(jobId);
     this.changed();
   }
 
   private async read(jobIds: string[]): Promise<void> {
-    for (const [jobId, reading] of await this.shelf.readMany(jobIds, isWhole)) {
+    for (const [jobId, reading] of await this.store.readMany(jobIds, isWhole)) {
       if (reading.unreadable) {
         this.unreadable.set(jobId, reading.unreadable);
         continue;

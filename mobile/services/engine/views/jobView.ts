@@ -11,7 +11,7 @@ import {
 import type { JobGroup, JobView, SyncBadge } from '../../../types/phone';
 import type { CachedJob } from '../storage/cache';
 import type { JobOutbox, OpEntry } from '../storage/entries';
-import type { Unreadable } from '../storage/shelf';
+import type { Unreadable } from '../storage/namespacedStore';
 import { showsOnCard, type Digest } from './digest';
 import { lazily } from './memo';
 

@@ -24,3 +24,5 @@ export interface SchemaKit {
 }
 
 export const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
+
+export type MigrationStep = (kit: SchemaKit) => Promise<void>;

@@ -15,17 +15,6 @@ export interface SyncTables {
     start: Timestamp;
     end: Timestamp;
   };
-  /** Uploaded photos and signatures. `id` is the row's, and is also the file's `remoteKey`. */
-  files: {
-    companyId: string;
-    id: string;
-    jobId: string;
-    userId: string;
-    contentType: string;
-    /** Where the media store keeps the bytes. */
-    mediaKey: string;
-    at: Timestamp;
-  };
 }
 
 export async function createSyncTables({ db, text, companyTable, compact, index }: SchemaKit): Promise<void> {
@@ -52,15 +41,4 @@ export async function createSyncTables({ db, text, companyTable, compact, index 
     .addColumn('end', text, required)
     .execute();
   await index('workedSpans', 'workedSpansByEnd', ['userId', 'end']);
-
-  await companyTable('files')
-    .addColumn('id', text, required)
-    .addColumn('jobId', text, required)
-    .addColumn('userId', text, required)
-    .addColumn('contentType', text, required)
-    .addColumn('mediaKey', text, required)
-    .addColumn('at', text, required)
-    .addPrimaryKeyConstraint('filesKey', ['companyId', 'id'])
-    .execute();
-  await index('files', 'filesByJob', ['companyId', 'jobId']);
 }

@@ -1,7 +1,7 @@
 import type { PhoneView } from '../../../types/phone';
 
 /** What there is to show while nobody is signed in. */
-export const NOBODYS: Omit<PhoneView, 'session'> = {
+export const EMPTY_VIEW: Omit<PhoneView, 'session'> = {
   jobs: [],
   catalogue: { loaded: false, products: new Map(), stores: [], onHand: new Map(), templates: [] },
   sync: {

@@ -46,7 +46,7 @@ export interface JobDraft {
  * Some jobs, and all that changing them needs, in memory. A write loads it in a few queries,
  * works on it, and saves it once, however many ops it has.
  */
-export interface Workbench {
+export interface UnitOfWork {
   write: CompanyWrite;
   jobs: Map<string, JobDraft>;
   storedClients: Map<string, Client>;
@@ -96,11 +96,11 @@ async function draftOf(db: Database, row: JobRow): Promise<JobDraft> {
 }
 
 /** `changes` are those that the write means to make. A job that the company lacks is left out. */
-export async function openWorkbench(
+export async function openUnitOfWork(
   write: CompanyWrite,
   jobIds: string[],
   changes: Change[],
-): Promise<Workbench> {
+): Promise<UnitOfWork> {
   const { db, companyId, now } = write;
   const drafts: JobDraft[] = [];
   for (const row of await loadJobRows(db, companyId, jobIds)) drafts.push(await draftOf(db, row));
@@ -132,32 +132,32 @@ export async function openJob(
   write: CompanyWrite,
   jobId: string,
   changes: Change[] = [],
-): Promise<{ bench: Workbench; job: JobDraft }> {
-  const bench = await openWorkbench(write, [jobId], changes);
-  const job = bench.jobs.get(jobId);
+): Promise<{ unit: UnitOfWork; job: JobDraft }> {
+  const unit = await openUnitOfWork(write, [jobId], changes);
+  const job = unit.jobs.get(jobId);
   if (!job) throw errors.notFound('job');
-  return { bench, job };
+  return { unit, job };
 }
 
-export function stateOf({ editedClients, storedClients }: Workbench, { card }: JobDraft): JobState {
+export function stateOf({ editedClients, storedClients }: UnitOfWork, { card }: JobDraft): JobState {
   const client = editedClients.get(card.clientId) ?? storedClients.get(card.clientId);
   if (!client) throw new Error('A job names a client that does not exist.');
   return { card, client };
 }
 
 /** Why a change names something that is not its job's or its company's. */
-export function referenceProblem(bench: Workbench, change: Change): string | undefined {
-  const row = rowOf(bench.write.companyId, change);
-  if (row && isOwnedElsewhere(row, bench.storedOwners.get(row.id) ?? bench.newOwners.get(row.id))) {
+export function referenceProblem(unit: UnitOfWork, change: Change): string | undefined {
+  const row = rowOf(unit.write.companyId, change);
+  if (row && isOwnedElsewhere(row, unit.storedOwners.get(row.id) ?? unit.newOwners.get(row.id))) {
     return 'This entry has the id of another one. Add it to the job again.';
   }
   if (change.entity !== 'jobProduct' || change.op === 'delete') return undefined;
-  const { products, storeNames } = bench.references;
+  const { products, storeNames } = unit.references;
   if (!products.has(change.payload.productId)) return "This product is not in your company's catalogue.";
   return storeNames.has(change.payload.storeId) ? undefined : "This store is not one of your company's.";
 }
 
-export function claimRow({ write, storedOwners, newOwners }: Workbench, change: Change): void {
+export function claimRow({ write, storedOwners, newOwners }: UnitOfWork, change: Change): void {
   const row = rowOf(write.companyId, change);
   if (row && !storedOwners.has(row.id)) newOwners.set(row.id, row);
 }

@@ -17,18 +17,18 @@ function decode<T>(text: string | null, isWhole: Guard<T>): Reading<T> {
 }
 
 /** Versioned JSON values under one key prefix. A value that cannot be read is reported, never taken for empty. */
-export class Shelf {
+export class NamespacedStore {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly prefix: string,
   ) {}
 
-  within(name: string): Shelf {
-    return new Shelf(this.storage, `${this.prefix}${name}/`);
+  within(name: string): NamespacedStore {
+    return new NamespacedStore(this.storage, `${this.prefix}${name}/`);
   }
 
-  /** Which of the storage's keys are on this shelf. */
-  namesAmong(keys: readonly string[]): string[] {
+  /** Which of the storage's keys are on this store. */
+  keysIn(keys: readonly string[]): string[] {
     return keys.filter((key) => key.startsWith(this.prefix)).map((key) => key.slice(this.prefix.length));
   }
 
@@ -58,8 +58,8 @@ export class Shelf {
     return this.storage.removeItem(this.prefix + name);
   }
 
-  /** Moves a value, byte for byte, to another shelf. */
-  async move(name: string, to: Shelf, newName: string): Promise<void> {
+  /** Moves a value, byte for byte, to another store. */
+  async move(name: string, to: NamespacedStore, newName: string): Promise<void> {
     await this.storage.setItem(to.prefix + newName, (await this.storage.getItem(this.prefix + name)) ?? '');
     await this.remove(name);
   }

@@ -1,0 +1,3 @@
+export * from './replies';
+export type * from './inputs';
+export { inviteSchema, loginSchema, setPasswordSchema, signUpSchema, userPatchSchema } from './inputs';

@@ -1,0 +1,3 @@
+import type { MigrationStep } from '../schema/parts';
+
+export const LEAN_SYNC: MigrationStep[] = [];
