@@ -84,7 +84,11 @@ export interface ErrorReply {
 }
 
 /** The error codes that a phone acts on, beyond the HTTP status. */
-export const SYNC_ERRORS = { deactivated: 'user_deactivated', staleEpoch: 'stale_epoch' } as const;
+export const SYNC_ERRORS = {
+  deactivated: 'user_deactivated',
+  staleEpoch: 'stale_epoch',
+  newerProtocol: 'newer_protocol',
+} as const;
 
 export const OP_STATUSES = ['applied', 'held', 'rejected', 'retry'] as const;
 export type OpStatus = (typeof OP_STATUSES)[number];
@@ -97,6 +101,8 @@ export interface OpResult {
 
 export interface PushRequest {
   ops: OutboxOp[];
+  /** 1 when absent. A server refuses one that is newer than its own. */
+  protocol?: number;
   epoch?: string;
   /**
    * Asks for `retry` on a completion when an earlier op of its job in this batch was rejected.
@@ -112,7 +118,19 @@ export interface PushReply {
 /** With `?stock=inline`, a product may carry its stock levels, by store id, in place of rows in `stockLevels`. */
 export type PulledProduct = Product & { onHand?: Record<string, number> };
 
+/** What a manager did with held ops. */
+export const DECISIONS = ['accepted', 'dismissed', 'follow_up'] as const;
+export type Decision = (typeof DECISIONS)[number];
+
+export interface PulledDecision {
+  jobId: string;
+  decision: Decision;
+  opIds: string[];
+}
+
 export interface PullReply {
+  /** The server's own, 1 when absent. */
+  protocol?: number;
   since: string;
   more: boolean;
   epoch: string;
@@ -125,6 +143,8 @@ export interface PullReply {
   stores: Store[];
   stockLevels: StockOnHand[];
   templates: FormTemplate[];
+  /** On this user's held ops. */
+  decisions?: PulledDecision[];
 }
 
 export interface UploadReply {
@@ -139,4 +159,6 @@ export interface Tokens {
 export interface LoginReply extends Tokens {
   user: User;
   company: Company;
+  /** Names the server whatever its address, and outlasts a restore. Release 0.1.0 gives none. */
+  installationId?: string;
 }

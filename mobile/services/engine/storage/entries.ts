@@ -1,10 +1,12 @@
-import { isCompletion, type Change, type OutboxOp, type Timestamp } from '@jobcard/domain';
+import { isCompletion, type Change, type Decision, type OutboxOp, type Timestamp } from '@jobcard/domain';
 
 /** The server's word that it has an op or a file. */
 export interface Receipt {
   /** It holds only in this epoch. So one change of the cursor's epoch makes everything wait again. */
   epoch: string;
   held?: true;
+  /** What a manager has since done with a held op. */
+  decision?: Decision;
   /** The server's time at the end of the first pull begun after the receipt. */
   settledAt?: Timestamp;
 }
@@ -34,6 +36,9 @@ export interface FileEntry extends Entry {
   id: string;
   kind: 'photo' | 'signature';
   path: string;
+  /** The file's size and checksum at capture. Release 0.1.0 recorded neither. */
+  bytes?: number;
+  checksum?: string;
 }
 
 /** One storage value, so that a save is a single atomic write. */
