@@ -18,10 +18,29 @@ describe.each([
   test('creates once, however often and however soon it is repeated', async () => {
     const admin = await (await startServer()).signUp();
     const replies = await Promise.all(
-      ['First', 'Second', 'Third'].map((name) => ok(admin.post(url, { id, name, ...rest }))),
+      [1, 2, 3].map(() => ok(admin.post(url, { id, name: 'First', ...rest }))),
     );
     expect(replies).toEqual([replies[0], replies[0], replies[0]]);
     expect(await withId(admin)).toMatchObject([replies[0]]);
+  });
+
+  test('and other values is refused, and says what was saved', async () => {
+    const admin = await (await startServer()).signUp();
+    await ok(admin.post(url, { id, name: 'First', ...rest }));
+    expect(await admin.post(url, { id, name: 'Second', ...rest })).toMatchObject({
+      status: 409,
+      body: { error: { code: 'taken', fields: { id: expect.stringContaining('(First)') } } },
+    });
+    expect(await withId(admin)).toMatchObject([{ name: 'First' }]);
+  });
+
+  test('is still a true repeat after an edit, and with its fields in another order', async () => {
+    const admin = await (await startServer()).signUp();
+    await ok(admin.post(url, { id, name: 'First', ...rest }));
+    const edit = url === '/templates' ? admin.put : admin.patch;
+    await ok(edit(`${url}/${id}`, { name: 'Edited', ...rest }));
+    expect(await ok(admin.post(url, { ...rest, name: 'First', id }))).toMatchObject({ name: 'Edited' });
+    expect(await withId(admin)).toMatchObject([{ name: 'Edited' }]);
   });
 
   test('that another company has used makes a separate record', async () => {

@@ -8,6 +8,7 @@ import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
+import { refuseChangedRepeat } from '../repeatedCreates';
 
 export async function listProducts(
   db: Database,
@@ -73,6 +74,7 @@ export async function createProduct(write: CompanyWrite, input: ProductInput): P
   const { id = write.newId(), active = true, ...fields } = input;
   const earlier = await findRow(write, 'id', id);
   if (earlier?.labour) throw errors.taken('id', 'This id is kept for labour.');
+  await refuseChangedRepeat(write, 'product', input, () => earlier?.name);
   if (earlier) return productOf(earlier);
   const row = productRow(write, { id, ...fields, active });
   await refuseTakenSku(write, row);

@@ -4,6 +4,7 @@ import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
+import { refuseChangedRepeat } from '../repeatedCreates';
 
 export function listStores(db: Database, companyId: string, page: PageQuery): Promise<Page<Store>> {
   const stores = db.selectFrom('stores').select(['id', 'name']).where('companyId', '=', companyId);
@@ -22,6 +23,7 @@ export async function createStore(write: CompanyWrite, input: StoreInput): Promi
   const { db, companyId, changedAt } = write;
   const { id = write.newId(), name } = input;
   const earlier = await findStore(write, id);
+  await refuseChangedRepeat(write, 'store', input, () => earlier?.name);
   if (earlier) return earlier;
   await db.insertInto('stores').values({ companyId, id, name, changedAt }).execute();
   return { id, name };

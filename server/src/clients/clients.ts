@@ -7,6 +7,7 @@ import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
+import { refuseChangedRepeat } from '../repeatedCreates';
 
 type ClientPatch = Partial<Omit<ClientInput, 'id'>>;
 
@@ -46,6 +47,7 @@ export async function loadClient(db: Database, companyId: string, id: string): P
 export async function createClient(write: CompanyWrite, input: ClientInput): Promise<Client> {
   const { id = write.newId(), ...fields } = input;
   const [earlier] = await loadClients(write.db, write.companyId, [id]);
+  await refuseChangedRepeat(write, 'client', input, () => earlier?.name);
   if (earlier) return earlier;
   const blank = { contactName: null, phone: null, email: null, accountCode: null, contactEditedAt: {} };
   const client = { id, ...blank, ...fields, updatedAt: write.at, deleted: false };

@@ -6,6 +6,7 @@ import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
+import { refuseChangedRepeat } from '../repeatedCreates';
 
 /** The newest version of each. */
 export function listTemplates(
@@ -60,6 +61,7 @@ async function insertVersion(
 export async function createTemplate(write: CompanyWrite, input: TemplateInput): Promise<FormTemplate> {
   const { id = write.newId(), name, fields } = input;
   const earlier = await findNewest(write.db, write.companyId, id);
+  await refuseChangedRepeat(write, 'form', input, () => earlier?.name);
   return earlier ?? insertVersion(write, { id, name, version: 1, fields, archived: false });
 }
 

@@ -1,3 +1,5 @@
+import { wasSavedEarlier } from '../store/requestError';
+
 export interface Submission<Input> {
   input: Input;
   /** Only what differs from the form as it opened, or from an attempt that may have gone through. */
@@ -19,8 +21,12 @@ export function saveRecord<Input, Saved extends { id: string }>(
   return async ({ input, changed, id, mayBeRepeat }) => {
     if (existing)
       return Object.keys(changed).length > 0 ? update({ ...changed, id: existing.id }).unwrap() : existing;
-    const created = await create({ ...input, id }).unwrap();
-    // The server answers a repeat with the record as first sent, without what was typed since.
-    return mayBeRepeat ? update({ ...input, id }).unwrap() : created;
+    const created = create({ ...input, id }).unwrap();
+    if (!mayBeRepeat) return created;
+    await created.catch((thrown: unknown) => {
+      if (!wasSavedEarlier(thrown)) throw thrown;
+    });
+    // An earlier try may have made the record, without what was typed since.
+    return update({ ...input, id }).unwrap();
   };
 }

@@ -31,3 +31,9 @@ export function mayHaveArrived(thrown: unknown): boolean {
   const { status } = problemOf(thrown);
   return status === 0 || status >= 500;
 }
+
+/** True when a create was refused because an earlier try, with other values, had already used its id. */
+export function wasSavedEarlier(thrown: unknown): boolean {
+  const { code, fields } = problemOf(thrown);
+  return code === 'taken' && fields?.id !== undefined;
+}

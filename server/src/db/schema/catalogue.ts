@@ -1,5 +1,6 @@
 import type { Product } from '@jobcard/domain';
 import { foldForSearch } from '../search';
+import type { CreateTables } from './creates';
 import { bit, required, type Bit, type ClockReading, type SchemaKit } from './parts';
 
 export interface ProductRow {
@@ -19,7 +20,7 @@ export interface ProductRow {
   changedAt: ClockReading;
 }
 
-export interface CatalogueTables {
+export interface CatalogueTables extends CreateTables {
   products: ProductRow;
   stores: { companyId: string; id: string; name: string; changedAt: ClockReading };
 }

@@ -1,3 +1,4 @@
+import { createDigestTable } from '../schema/creates';
 import type { MigrationStep } from '../schema/parts';
 
-export const OFFICE_LISTS: MigrationStep[] = [];
+export const OFFICE_LISTS: MigrationStep[] = [createDigestTable];
