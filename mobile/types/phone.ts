@@ -1,4 +1,4 @@
-import type { Company, User } from '@jobcard/domain';
+import type { Company, Timestamp, User } from '@jobcard/domain';
 import type { CatalogueView, JobView } from './job';
 import type { SyncView } from './sync';
 
@@ -22,6 +22,16 @@ export type SessionView =
   | { phase: 'unreadable' }
   | { phase: 'signed_out'; reason: SignedOutReason; last: Account | null; keptChanges: number }
   | { phase: 'signed_in'; account: Account };
+
+/** An entry of the fault log. It holds no tokens or client details. */
+export interface Fault {
+  /** When it last happened, by the phone's own clock. */
+  at: Timestamp;
+  /** The step that failed. */
+  what: string;
+  cause: string;
+  count: number;
+}
 
 /** Each part keeps its identity until it changes, as does each job. */
 export interface PhoneView {

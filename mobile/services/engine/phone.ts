@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Capture, Drafts } from '../../types/capture';
 import type { PhoneView, SessionView, SignedOutReason } from '../../types/phone';
 import { createCapture } from './capture/capture';
+import { FaultLog } from './faults/faultLog';
 import { createLocalBilling, type LocalBilling } from './localBilling';
 import { createHttp } from './network/http';
 import { normaliseServerUrl, requestSession } from './network/signIn';
@@ -10,7 +11,6 @@ import type { Ports } from './ports';
 import { Refusal } from './refusal';
 import { Session } from './session';
 import { AccountStore, type StoredAccount } from './storage/accountStore';
-import { succeeds } from './succeeds';
 import { Memo } from './views/memo';
 import { EMPTY_VIEW } from './views/emptyView';
 import { Workspace } from './workspace';
@@ -39,6 +39,7 @@ export class Phone {
     now: () => this.now(),
     sync: () => this.syncNow(),
   });
+  readonly faults: FaultLog;
 
   private readonly accounts: AccountStore;
   private readonly listeners = new Set<() => void>();
@@ -51,6 +52,7 @@ export class Phone {
 
   constructor(private readonly ports: Ports) {
     this.accounts = new AccountStore(ports);
+    this.faults = new FaultLog(this.accounts.root, ports.clock, this.notify);
   }
 
   readonly view = (): PhoneView => {
@@ -76,7 +78,8 @@ export class Phone {
   open(): Promise<void> {
     return this.transitions.runExclusive(async () => {
       if (this.session || this.withoutSession.phase === 'signed_out') return;
-      if (!(await succeeds(this.resume()))) this.show({ phase: 'unreadable' });
+      if (!(await this.faults.attempt('Open storage', this.resume()))) this.show({ phase: 'unreadable' });
+      void this.faults.flush();
     });
   }
 
@@ -93,7 +96,7 @@ export class Phone {
         logoFrom: null,
         signedOut: null,
       };
-      if (!(await succeeds(this.admit(stored, tokens)))) {
+      if (!(await this.faults.attempt('Store the sign-in', this.admit(stored, tokens)))) {
         throw new Refusal("The phone's storage cannot be used just now. Nothing was changed; try again.");
       }
     });
@@ -106,7 +109,11 @@ export class Phone {
       const tokens = await this.accounts.readTokens(account).catch(() => null);
       await this.end('signed_out');
       const http = createHttp(account.serverUrl, this.ports, this.closed.signal);
-      if (tokens) void succeeds(http.post('/auth/logout', { refreshToken: tokens.refreshToken }));
+      if (tokens)
+        void this.faults.attempt(
+          'Sign out on the server',
+          http.post('/auth/logout', { refreshToken: tokens.refreshToken }),
+        );
     });
   }
 
@@ -153,14 +160,15 @@ export class Phone {
     const workspace = await this.loadWorkspace(stored, keys);
     await this.accounts.writeTokens(stored.account, tokens);
     // On a full phone the session lasts only for this launch, which still lets its waiting work go.
-    await succeeds(
+    await this.faults.attempt(
+      'Store the account',
       workspace.outbox.mutex.runExclusive(() => workspace.store(() => this.accounts.write(stored))),
     );
     this.begin(workspace, stored, keys);
   }
 
   private async loadWorkspace({ account }: StoredAccount, keys: readonly string[]): Promise<Workspace> {
-    const workspace = new Workspace(this.ports, this.accounts.root, account, this.notify);
+    const workspace = new Workspace(this.ports, this.accounts.root, account, this.faults, this.notify);
     await workspace.load(keys);
     return workspace;
   }
@@ -182,10 +190,15 @@ export class Phone {
     this.session = undefined;
     this.show(signedOut(reason, session.stored, session.workspace));
     await session.close();
-    await succeeds(this.accounts.clearTokens());
+    await this.faults.attempt('Clear the tokens', this.accounts.clearTokens());
     // A launch on a locked phone cannot see that the tokens have gone, and a full phone can still remove a value.
-    if (!(await succeeds(this.accounts.write({ ...session.stored, signedOut: reason }))))
-      await succeeds(this.accounts.forget());
+    if (
+      !(await this.faults.attempt(
+        'Store the sign-out',
+        this.accounts.write({ ...session.stored, signedOut: reason }),
+      ))
+    )
+      await this.faults.attempt('Forget the account', this.accounts.forget());
     this.show(signedOut(reason, session.stored, session.workspace));
   }
 

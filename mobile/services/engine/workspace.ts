@@ -1,5 +1,6 @@
 import type { Account } from '../../types/phone';
 import { EditClock } from './editClock';
+import type { FaultLog } from './faults/faultLog';
 import type { Ports } from './ports';
 import { Refusal } from './refusal';
 import { ownerOf } from './storage/accountStore';
@@ -9,7 +10,7 @@ import { DraftStore } from './storage/drafts';
 import { entryId, isSettled, type Entry, type EntryTest } from './storage/entries';
 import { Outbox } from './storage/outbox';
 import type { NamespacedStore } from './storage/namespacedStore';
-import { succeeds } from './succeeds';
+import { describeWriteFailure } from './storage/writeFailure';
 import { Views } from './views/views';
 
 export const STORAGE_FULL = "The phone's storage is full or cannot be written.";
@@ -26,17 +27,20 @@ export class Workspace {
   /** Outbox values that were damaged and set aside. */
   readonly quarantine: NamespacedStore;
   catalogueReady: Promise<void> = Promise.resolve();
+  /** Why the cache could not be stored, the last time that it could not, in words for the technician. */
+  cacheProblem = '';
 
   constructor(
     readonly ports: Ports,
     root: NamespacedStore,
     account: Account,
+    readonly faults: FaultLog,
     readonly changed: () => void,
   ) {
     const store = root.within(ownerOf(account));
     this.userId = account.user.id;
     this.folder = `${account.user.id}-${stableHash(account.serverUrl).toString(16)}`;
-    this.outbox = new Outbox(store.within('outbox'), ports.files, changed);
+    this.outbox = new Outbox(store.within('outbox'), ports.files, faults, changed);
     this.cache = new Cache(store.within('cache'));
     this.drafts = new DraftStore(store.within('drafts'), (write) =>
       this.outbox.mutex.runExclusive(() => this.store(write)),
@@ -61,7 +65,10 @@ export class Workspace {
       this.changed();
     });
     if (this.quarantine.keysIn(keys).length === 0)
-      void succeeds(this.outbox.mutex.runExclusive(() => this.sweepFiles()));
+      void this.faults.attempt(
+        'Delete unused files',
+        this.outbox.mutex.runExclusive(() => this.sweepFiles()),
+      );
   }
 
   /** Settled work is kept only in case the server is restored, so it gives way to new work. */
@@ -71,16 +78,17 @@ export class Workspace {
   async store<T>(write: () => Promise<T>): Promise<T> {
     try {
       return await this.outbox.writeWithEviction(write, this.isEvictable);
-    } catch {
-      throw new Refusal(`Not saved. ${STORAGE_FULL} Free some space and try again.`);
+    } catch (error) {
+      this.faults.record('Save', error);
+      throw new Refusal(`Not saved. ${describeWriteFailure(error)}`);
     }
   }
 
   /** False if it does not fit. It is then in memory alone, and the next call tries again. */
   async storeCache(): Promise<boolean> {
     const { cache, outbox } = this;
-    if (await succeeds(cache.flush())) return true;
-    return succeeds(
+    if (await this.attemptCacheWrite(cache.flush())) return true;
+    return this.attemptCacheWrite(
       outbox.mutex.runExclusive(() => outbox.writeWithEviction(() => cache.flush(), this.isEvictable)),
     );
   }
@@ -95,16 +103,21 @@ export class Workspace {
       pulledIds.has(entryId(entry)) && !('op' in entry && entry.op.entity === 'client');
     const swap = async (jobId: string): Promise<void> => {
       // The older card must never be read without its entries, or their work would be entered again.
-      const written = await succeeds(cache.jobs.flushRow(jobId));
+      const written = await this.attemptCacheWrite(cache.jobs.flushRow(jobId));
       if (!written) await cache.jobs.invalidateStoredRow(jobId);
       await outbox.drop(jobId, isOnCard);
       if (!written) await cache.jobs.flushRow(jobId);
     };
     for (const jobId of outbox.jobsWith(isOnCard)) {
-      await succeeds(outbox.mutex.runExclusive(() => swap(jobId)));
-      if (await succeeds(cache.flush())) return true;
+      await this.attemptCacheWrite(outbox.mutex.runExclusive(() => swap(jobId)));
+      if (await this.attemptCacheWrite(cache.flush())) return true;
     }
     return false;
+  }
+
+  private attemptCacheWrite(write: Promise<void>): Promise<boolean> {
+    write.catch((error: unknown) => (this.cacheProblem = describeWriteFailure(error)));
+    return this.faults.attempt('Store the cache', write);
   }
 
   /** Removes files that no entry names: a kill can fall between storing a file and its op. */

@@ -1,7 +1,7 @@
 import { jobIdOf } from '@jobcard/domain';
 import { Mutex } from 'async-mutex';
+import type { FaultLog } from '../faults/faultLog';
 import type { FileStorage } from '../ports';
-import { succeeds } from '../succeeds';
 import {
   EMPTY_OUTBOX,
   entriesOf,
@@ -40,6 +40,7 @@ export class Outbox {
   constructor(
     private readonly store: NamespacedStore,
     private readonly files: FileStorage,
+    private readonly faults: FaultLog,
     private readonly onChange: () => void,
   ) {}
 
@@ -70,7 +71,7 @@ export class Outbox {
     if (empty) this.jobs.delete(jobId);
     else this.jobs.set(jobId, next);
     this.changed(jobId);
-    for (const { path } of dropped) await succeeds(this.files.remove(path));
+    for (const { path } of dropped) await this.faults.attempt('Delete a file', this.files.remove(path));
   }
 
   /** Notes what became of entries, by job and id. An entry that has since been replaced is passed over. */
@@ -92,7 +93,10 @@ export class Outbox {
   /** Stores noted outcomes, a job to a turn so that a save never waits behind all of them. */
   async flush(): Promise<void> {
     for (const jobId of [...this.unwritten]) {
-      await succeeds(this.mutex.runExclusive(() => this.commit(jobId, this.of(jobId))));
+      await this.faults.attempt(
+        'Store sync results',
+        this.mutex.runExclusive(() => this.commit(jobId, this.of(jobId))),
+      );
     }
   }
 
@@ -125,7 +129,7 @@ export class Outbox {
         if (evictableJobs) {
           const jobId = evictableJobs.shift();
           if (jobId === undefined) throw error;
-          await succeeds(this.drop(jobId, isEvictable));
+          await this.faults.attempt('Evict confirmed work', this.drop(jobId, isEvictable));
         }
         evictableJobs ??= this.jobsWith(isEvictable);
       }
