@@ -1,4 +1,4 @@
-import type { FileStorage } from '../../../mobile/services/engine/ports';
+import type { FileStorage } from '../../../mobile/services/engine/files/fileStorage';
 import type { Launch } from './launch';
 import type { Writes } from './storage';
 
@@ -49,6 +49,7 @@ export class MemoryFiles {
   port(launch: Launch, writes: Writes): FileStorage {
     return {
       keep: (sourceUri, path) => writes.make(launch, () => this.#keep(sourceUri, path)),
+      read: (path) => launch.call(() => this.documents.get(path) ?? null),
       exists: (path) => launch.call(() => this.documents.has(path)),
       remove: (path) => writes.make(launch, () => void this.documents.delete(path)),
       list: (folder) =>

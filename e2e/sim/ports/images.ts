@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 // Plain blue squares. Decoders ignore what follows an image's end, so a tag there makes each file unique.
 const JPEG = Buffer.from(
   '/9j/2wBDAP//////////////////////////////////////////////////////////////////////////////////////2wBDAf//////////////////////////////////////////////////////////////////////////////////////wAARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAH/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAAAf/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AIAQ/9k=',
@@ -8,5 +10,12 @@ const PNG = Buffer.from(
   'base64',
 );
 
-export const sampleJpeg = (tag: string): Buffer => Buffer.concat([JPEG, Buffer.from(tag)]);
+/** With `bytes`, that much is added ahead of the end marker, differing along its length and by tag. */
+export function sampleJpeg(tag: string, bytes = 0): Buffer {
+  const padding = createHash('shake128', { outputLength: Math.ceil(bytes / 2) })
+    .update(tag)
+    .digest('hex');
+  return Buffer.concat([JPEG.subarray(0, -2), Buffer.from(padding), JPEG.subarray(-2), Buffer.from(tag)]);
+}
+
 export const samplePng = (tag: string): Buffer => Buffer.concat([PNG, Buffer.from(tag)]);

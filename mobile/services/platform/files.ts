@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { ShownFile } from '../../types/platform';
-import type { FileStorage } from '../engine/ports';
+import type { FileStorage } from '../engine/files/fileStorage';
 
 // Resolved at each use, since an update can move the documents folder.
 const fileAt = (path: string): File => new File(Paths.document, path);
@@ -16,6 +16,11 @@ export const files: FileStorage = {
       await new File(sourceUri).copy(file, { overwrite: true });
     }
     return file.size;
+  },
+
+  async read(path) {
+    const file = fileAt(path);
+    return file.exists ? file.bytes() : null;
   },
 
   exists: async (path) => fileAt(path).exists,

@@ -1,5 +1,5 @@
 import type { ShownFile } from '../../types/platform';
-import type { FileStorage } from '../engine/ports';
+import type { FileStorage } from '../engine/files/fileStorage';
 import { browserDatabase, writeDurably } from './browserDatabase';
 
 const read = async (path: string): Promise<Blob | undefined> => (await browserDatabase()).get('files', path);
@@ -9,6 +9,11 @@ export const files: FileStorage = {
     const image = await (await fetch(sourceUri)).blob();
     await writeDurably('files', path, image);
     return image.size;
+  },
+
+  async read(path) {
+    const image = await read(path);
+    return image ? new Uint8Array(await image.arrayBuffer()) : null;
   },
 
   exists: async (path) => (await (await browserDatabase()).count('files', path)) > 0,
