@@ -23,6 +23,27 @@ export const cutShort: Route = async (request, deliver) => {
   return { ...reply, body: reply.body.subarray(0, Math.floor(reply.body.length / 2)) };
 };
 
+/** The link drops when this share of the request's body has reached the server. */
+export const dropMidBody =
+  (fraction: number): Route =>
+  async (request, deliver) => {
+    const breaksAfter = Math.floor((request.body?.length ?? 0) * fraction);
+    if (breaksAfter === 0) return null;
+    request.progress(fraction);
+    await deliver({ ...request, breaksAfter });
+    return null;
+  };
+
+/** The server does the work, and the link drops when this share of its reply has reached the phone. */
+export const dropMidReply =
+  (fraction: number): Route =>
+  async (request, deliver) => {
+    if (request.body) request.progress(1);
+    const { body } = await deliver(request);
+    request.replyProgress(Math.floor(body.length * fraction), body.length);
+    return null;
+  };
+
 /** An error in the server's own form, without the request having reached it. */
 export const refuse =
   (status: number, code = 'refused'): Route =>

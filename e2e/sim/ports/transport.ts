@@ -1,8 +1,11 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import axios, {
   AxiosError,
   CanceledError,
   type AxiosAdapter,
+  type AxiosProgressEvent,
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
@@ -12,6 +15,8 @@ import { isMultipart, MULTIPART_TYPE } from './files';
 
 export interface WireRequest {
   method: string;
+  /** The server's address, such as `https://jobs.example.com`. */
+  origin: string;
   /** With its query. */
   url: string;
   path: string;
@@ -20,6 +25,10 @@ export interface WireRequest {
   body: Buffer | undefined;
   /** Reports that this fraction of the body has left the phone. */
   progress(fraction: number): void;
+  /** Reports that this many bytes of the reply have reached the phone. */
+  replyProgress(loaded: number, total: number): void;
+  /** The connection breaks once the server has this many bytes of the body. */
+  breaksAfter?: number;
 }
 
 export interface WireReply {
@@ -56,9 +65,32 @@ export function withJson(request: WireRequest, value: unknown): WireRequest {
   return { ...request, headers, body: Buffer.from(JSON.stringify(value)) };
 }
 
+/** A body that fails as Node's does when its connection is reset. */
+const brokenBody = (arrived: Buffer): Readable =>
+  Readable.from(
+    (async function* () {
+      yield arrived;
+      await nextTurn();
+      throw Object.assign(new Error('aborted'), { code: 'ECONNRESET' });
+    })(),
+    { objectMode: false },
+  );
+
+/** Nobody hears a broken request's answer, so its handler is given a few turns to keep what it got. */
+async function injectBroken(app: Pick<FastifyInstance, 'inject'>, request: WireRequest): Promise<WireReply> {
+  const { method, url, body = Buffer.alloc(0), breaksAfter } = request;
+  const headers = { ...request.headers, 'content-length': String(body.length) };
+  const options = { method, url, headers, payload: brokenBody(body.subarray(0, breaksAfter)) };
+  await Promise.allSettled([app.inject(options as InjectOptions)]);
+  for (let turn = 0; turn < 5; turn++) await nextTurn();
+  return { status: 0, headers: {}, body: Buffer.alloc(0) };
+}
+
 /** `app` is asked at each request, so that a test can restart or restore the server. */
 export function injectInto(app: () => Pick<FastifyInstance, 'inject'>, clock: VirtualClock): Deliver {
-  return async ({ method, url, headers, body }) => {
+  return async (request) => {
+    if (request.breaksAfter !== undefined) return clock.track(injectBroken(app(), request));
+    const { method, url, headers, body } = request;
     const options = { method, url, headers, payload: body } as InjectOptions;
     const response = await clock.track(Promise.resolve(app().inject(options)));
     return {
@@ -73,12 +105,20 @@ function bytesOf(data: unknown): Buffer | undefined {
   if (data === undefined || data === null) return undefined;
   if (typeof data === 'string') return Buffer.from(data);
   if (data instanceof ArrayBuffer) return Buffer.from(data);
-  if (Buffer.isBuffer(data)) return data;
+  if (data instanceof Uint8Array) return Buffer.from(data.buffer, data.byteOffset, data.byteLength);
   throw new TypeError('A request body must be text or bytes.');
 }
 
+const progressEvent = (loaded: number, total: number): AxiosProgressEvent => ({
+  loaded,
+  total,
+  progress: loaded / total,
+  bytes: 0,
+  lengthComputable: true,
+});
+
 function toWire(config: InternalAxiosRequestConfig, acceptsGzip: boolean): WireRequest {
-  const { pathname, search } = new URL(axios.getUri(config));
+  const { origin, pathname, search } = new URL(axios.getUri(config));
   const body = bytesOf(config.data);
   const headers = Object.fromEntries(
     Object.entries(config.headers.toJSON(true)).map(([name, value]) => [name.toLowerCase(), String(value)]),
@@ -89,14 +129,17 @@ function toWire(config: InternalAxiosRequestConfig, acceptsGzip: boolean): WireR
   const total = body?.length ?? 0;
   return {
     method: (config.method ?? 'get').toUpperCase(),
+    origin,
     url: pathname + search,
     path: pathname,
     headers,
     body,
     progress(progress) {
       const loaded = Math.round(total * progress);
-      config.onUploadProgress?.({ loaded, total, progress, bytes: 0, upload: true, lengthComputable: true });
+      config.onUploadProgress?.({ ...progressEvent(loaded, total), progress, upload: true });
     },
+    replyProgress: (loaded, of) =>
+      config.onDownloadProgress?.({ ...progressEvent(loaded, of), download: true }),
   };
 }
 
