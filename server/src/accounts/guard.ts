@@ -2,7 +2,7 @@ import type { Role, User } from '@jobcard/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { errors } from '../http/errors';
 import { loadCompany } from './company';
-import { holderOf } from './sessions';
+import { holderOf, type Session } from './sessions';
 
 export type Access = 'public' | 'signed-in' | 'manager' | 'admin';
 
@@ -22,6 +22,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Who is calling. Not set on a public route. */
     user: User;
+    session: Session;
   }
   interface FastifyInstance {
     apiRoutes: ApiRoute[];
@@ -46,15 +47,17 @@ async function admit(request: FastifyRequest): Promise<void> {
   if (access === 'public') return;
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw errors.signedOut();
-  request.user = await holderOf(request.server.context, 'accessTokens', token);
+  Object.assign(request, await holderOf(request.server.context, 'accessTokens', token));
   const office = OFFICE_ROLES[access];
   if (office && !office.roles.includes(request.user.role)) throw errors.wrongRole(office.who);
+  if (office && request.session.syncOnly) throw errors.restored();
   if (!worksWhenExpired && !isReading(request.method)) await refuseIfExpired(request);
 }
 
 /** Holds each route of `api` to the access that it declares, before its body is read. */
 export function guardRoutes(api: FastifyInstance): void {
   api.decorateRequest('user');
+  api.decorateRequest('session');
   api.addHook('onRoute', ({ method: methods, url, config }) => {
     const access = config?.access;
     if (!access) throw new Error(`${String(methods)} ${url} must declare config.access.`);

@@ -1,10 +1,10 @@
-import { loginSchema, setPasswordSchema, signUpSchema, trimmedText, type Me } from '@jobcard/domain';
+import { loginSchema, setPasswordSchema, signUpSchema, trimmedText } from '@jobcard/domain';
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 import { LEAN_HEADERS } from '../http/headers';
 import { readBody } from '../http/input';
-import { loadCompany } from './company';
 import { redeemLink } from './links';
+import { loadMe } from './me';
 import { endSession, refreshSession } from './sessions';
 import { signIn } from './signIn';
 import { signUp } from './signUp';
@@ -37,7 +37,7 @@ export async function accountRoutes(app: FastifyInstance): Promise<void> {
     return reply.status(204).send();
   });
 
-  app.get('/me', { config: { access: 'signed-in' } }, async ({ user }): Promise<Me> => {
-    return { user, company: await loadCompany(context.db, user.companyId, context.now()) };
-  });
+  app.get('/me', { config: { access: 'signed-in' } }, async ({ user }) =>
+    loadMe(context.db, user, context.now()),
+  );
 }

@@ -1,9 +1,10 @@
 import { DAY, HOUR, toTimestamp, type LoginReply, type Tokens, type User } from '@jobcard/domain';
-import { userOf } from '../db/schema/accounts';
+import type { Selectable } from 'kysely';
+import { userOf, type SessionRow } from '../db/schema/accounts';
 import type { Database } from '../db/tables';
 import type { Context } from '../http/context';
 import { errors } from '../http/errors';
-import { loadCompany } from './company';
+import { loadMe } from './me';
 import { hashOf, newToken } from './tokens';
 
 const ACCESS_LIFE = HOUR;
@@ -11,22 +12,35 @@ const SESSION_LIFE = 90 * DAY;
 
 type Sessions = Pick<Context, 'db' | 'now' | 'newId'>;
 
+export type Session = Pick<Selectable<SessionRow>, 'tokenHash' | 'syncOnly' | 'phoneId' | 'lastHeardAt'>;
+
 /** Whose token this is. Refuses one that is unknown or has expired, and a deactivated user's. */
 export async function holderOf(
   { db, now }: Pick<Context, 'db' | 'now'>,
   table: 'accessTokens' | 'sessions',
   token: string,
-): Promise<User> {
+): Promise<{ user: User; session: Session }> {
+  const at = toTimestamp(now());
+  const sessionHash =
+    table === 'sessions'
+      ? hashOf(token)
+      : db
+          .selectFrom('accessTokens')
+          .select('sessionHash')
+          .where('tokenHash', '=', hashOf(token))
+          .where('expiresAt', '>', at);
   const row = await db
-    .selectFrom(db.dynamic.table(table).as('token'))
-    .innerJoin('users', 'users.id', 'token.userId')
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['id', 'companyId', 'email', 'fullName', 'role', 'active'])
-    .where('tokenHash', '=', hashOf(token))
-    .where('expiresAt', '>', toTimestamp(now()))
+    .select(['tokenHash', 'syncOnly', 'phoneId', 'lastHeardAt'])
+    .where('tokenHash', '=', sessionHash)
+    .where('expiresAt', '>', at)
     .executeTakeFirst();
   if (!row) throw errors.signedOut();
   if (!row.active) throw errors.deactivated();
-  return userOf(row);
+  const { tokenHash, syncOnly, phoneId, lastHeardAt } = row;
+  return { user: userOf(row), session: { tokenHash, syncOnly, phoneId, lastHeardAt } };
 }
 
 async function grantAccess(
@@ -67,12 +81,12 @@ export async function startSession(context: Sessions, user: User): Promise<Login
     })
     .execute();
   const tokens = await grantAccess(context, user.id, refreshToken);
-  return { ...tokens, user, company: await loadCompany(db, user.companyId, now()) };
+  return { ...tokens, ...(await loadMe(db, user, now())) };
 }
 
 /** The refresh token stays the same, so neither a lost reply nor a restored backup signs a phone out. */
 export async function refreshSession(context: Sessions, refreshToken: string): Promise<Tokens> {
-  const user = await holderOf(context, 'sessions', refreshToken);
+  const { user } = await holderOf(context, 'sessions', refreshToken);
   return context.db.transaction().execute(async (db) => {
     const { numUpdatedRows } = await db
       .updateTable('sessions')

@@ -17,7 +17,11 @@ export interface LostTime {
  */
 export async function afterRestore(db: Database, newId: () => string, lost: LostTime = {}): Promise<void> {
   const days = Math.max(1, Math.ceil((lost.milliseconds ?? 0) / DAY));
-  await startNewEpoch(db, newId, days * JOB_NUMBERS_A_DAY);
+  await startNewEpoch(db, newId);
+  await db
+    .updateTable('companies')
+    .set((row) => ({ lastJobNumber: row('lastJobNumber', '+', days * JOB_NUMBERS_A_DAY) }))
+    .execute();
   for (const { id, lastJobNumber } of lost.lastJobNumbers ?? []) {
     await db
       .updateTable('companies')

@@ -1,37 +1,36 @@
-import type { Database } from './tables';
+import { createHash } from 'node:crypto';
+import type { Timestamp } from '@jobcard/domain';
+import type { Database, Tables } from './tables';
 
 /** Short, since every pull carries it. */
 const epochFrom = (id: string): string => id.slice(-12);
 
-export async function readEpoch(db: Database): Promise<string> {
-  const { epoch } = await db.selectFrom('installation').select('epoch').executeTakeFirstOrThrow();
-  return epoch;
-}
+/** Hashed, since the seed may be one company's id and every company sees the result. */
+export const installationIdFrom = (seed: string): string =>
+  createHash('sha256').update(seed).digest('hex').slice(0, 16);
 
-/** Gives a new database its first epoch. */
+export const readInstallation = (db: Database): Promise<Tables['installation']> =>
+  db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
+
+export const readEpoch = async (db: Database): Promise<string> => (await readInstallation(db)).epoch;
+
+export const lastRestoreAt = async (db: Database): Promise<Timestamp | null> =>
+  (await readInstallation(db)).restoredAt;
+
+/** Gives a new database its id and its first epoch. */
 export async function ensureEpoch(db: Database, newId: () => string): Promise<void> {
+  const seed = newId();
   await db
     .insertInto('installation')
-    .values({ id: 1, epoch: epochFrom(newId()) })
+    .values({ id: 1, epoch: epochFrom(seed), installationId: installationIdFrom(seed) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
-/**
- * For a database just restored from a backup: makes phones send their recent work again, and
- * skips the job numbers that may have been given out since.
- */
-export async function startNewEpoch(
-  db: Database,
-  newId: () => string,
-  skippedJobNumbers: number,
-): Promise<void> {
-  await db.transaction().execute(async (transaction) => {
-    await transaction.deleteFrom('installation').execute();
-    await ensureEpoch(transaction, newId);
-    await transaction
-      .updateTable('companies')
-      .set((row) => ({ lastJobNumber: row('lastJobNumber', '+', skippedJobNumbers) }))
-      .execute();
-  });
+/** Makes phones send their recent work again. */
+export async function startNewEpoch(db: Database, newId: () => string): Promise<void> {
+  await db
+    .updateTable('installation')
+    .set({ epoch: epochFrom(newId()) })
+    .execute();
 }

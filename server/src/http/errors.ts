@@ -24,6 +24,8 @@ export const errors = {
   badLink: (): HttpError =>
     new HttpError(400, 'bad_link', 'This link has been used or has expired. Ask your admin for a new one.'),
   signedOut: (): HttpError => new HttpError(401, 'signed_out', 'Your session has ended. Sign in again.'),
+  restored: (): HttpError =>
+    new HttpError(401, 'signed_out', 'The server was restored from a backup. Sign in again.'),
   wrongPassword: (): HttpError =>
     new HttpError(401, 'wrong_password', 'The e-mail address or the password is wrong.'),
   expired: (): HttpError =>

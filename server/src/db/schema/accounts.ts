@@ -1,4 +1,5 @@
 import type { Role, Timestamp, User } from '@jobcard/domain';
+import type { Generated } from 'kysely';
 import { required, type Bit, type SchemaKit } from './parts';
 
 export interface UserRow {
@@ -13,6 +14,8 @@ export interface UserRow {
   passwordHash: string | null;
   lastSyncAt: Timestamp | null;
   createdAt: Timestamp;
+  /** For an admin, the time of a restored backup after which changes to users were lost, until they have checked. */
+  checkUsersSince: Timestamp | null;
 }
 
 interface TokenRow {
@@ -21,10 +24,21 @@ interface TokenRow {
   expiresAt: Timestamp;
 }
 
+/** The columns from `phoneId` on are null until the session syncs, which makes it a phone. */
+export interface SessionRow extends TokenRow {
+  /** Set when a restore cannot tell whether the session had been ended. */
+  syncOnly: Generated<Bit>;
+  phoneId: string | null;
+  lastHeardAt: Timestamp | null;
+  version: string | null;
+  waiting: number | null;
+  failed: number | null;
+}
+
 export interface AccountTables {
   users: UserRow;
   /** One for each sign-in, named by its refresh token. */
-  sessions: TokenRow;
+  sessions: SessionRow;
   accessTokens: TokenRow & { sessionHash: string };
   /** Invitations and password resets. */
   linkTokens: TokenRow;

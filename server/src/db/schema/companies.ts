@@ -3,7 +3,14 @@ import { required, type ClockReading, type SchemaKit } from './parts';
 
 export interface CompanyTables {
   /** One row. */
-  installation: { id: 1; epoch: string };
+  installation: {
+    id: 1;
+    /** Never changes, whatever the server's address and however often it is restored. */
+    installationId: string;
+    /** Changes with each restore. */
+    epoch: string;
+    restoredAt: Timestamp | null;
+  };
   companies: {
     id: string;
     name: string;

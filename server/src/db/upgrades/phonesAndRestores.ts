@@ -1,3 +1,39 @@
-import type { MigrationStep } from '../schema/parts';
+import { sql } from 'kysely';
+import { installationIdFrom } from '../epoch';
+import type { MigrationStep, SchemaKit } from '../schema/parts';
 
-export const PHONES_AND_RESTORES: MigrationStep[] = [];
+/**
+ * A database and each of its backups must arrive at the same id by themselves. They share their
+ * oldest company, since companies are never deleted; their epochs can differ.
+ */
+async function identifyInstallation({ db, text }: SchemaKit): Promise<void> {
+  const installation = db.schema.alterTable('installation');
+  await installation.addColumn('installationId', text, (column) => column.notNull().defaultTo('')).execute();
+  await installation.addColumn('restoredAt', text).execute();
+  const { rows } = await sql<{ seed: string }>`
+    select coalesce((select id from companies order by "createdAt", id limit 1), epoch) as seed
+    from installation`.execute(db);
+  for (const { seed } of rows) {
+    await sql`update installation set "installationId" = ${installationIdFrom(seed)}`.execute(db);
+  }
+}
+
+async function addPhonesToSessions({ db, text }: SchemaKit): Promise<void> {
+  const sessions = db.schema.alterTable('sessions');
+  for (const name of ['phoneId', 'lastHeardAt', 'version']) await sessions.addColumn(name, text).execute();
+  for (const name of ['waiting', 'failed']) await sessions.addColumn(name, 'integer').execute();
+}
+
+async function addRestoreSafeguards({ db, text }: SchemaKit): Promise<void> {
+  await db.schema
+    .alterTable('sessions')
+    .addColumn('syncOnly', 'integer', (column) => column.notNull().defaultTo(0))
+    .execute();
+  await db.schema.alterTable('users').addColumn('checkUsersSince', text).execute();
+}
+
+export const PHONES_AND_RESTORES: MigrationStep[] = [
+  identifyInstallation,
+  addPhonesToSessions,
+  addRestoreSafeguards,
+];
