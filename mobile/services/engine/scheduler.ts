@@ -1,17 +1,21 @@
 import { MINUTE, SECOND } from '@jobcard/domain';
+import type { SyncFailure } from './network/failure';
 import type { Ports } from './ports';
 import type { SyncResult } from './sync';
 
 const PERIOD = 2 * MINUTE;
 const FIRST_RETRY = 2 * SECOND;
 const LONGEST_RETRY = 5 * MINUTE;
+/** A link that has just carried something is likely to return soon, and only for a few seconds. */
+const QUICK_RETRY = SECOND;
+const QUICK_RETRIES_FOR = MINUTE;
 /** A sync follows a pause in saving, so that a note is not sent at every keystroke... */
 const PAUSE_AFTER_SAVE = 2 * SECOND;
 /** ...but no later than this after the first unsent save. */
 const LONGEST_AFTER_SAVE = 15 * SECOND;
 
 export type SyncKind = 'full' | 'pull';
-type Timer = 'period' | 'retry' | 'pause' | 'sinceSave';
+type Timer = 'period' | 'retry' | 'retryAfter' | 'pause' | 'sinceSave';
 
 /** Decides when to sync, and runs one sync at a time. */
 export class Scheduler {
@@ -19,6 +23,7 @@ export class Scheduler {
   wanted = false;
   private running: Promise<void> | undefined;
   private failures = 0;
+  private progressedAt = -Infinity;
   private lastPulled = true;
   private stopped = false;
   private readonly timers = new Map<Timer, () => void>();
@@ -46,6 +51,11 @@ export class Scheduler {
       this.setTimer('sinceSave', LONGEST_AFTER_SAVE, () => void this.run('full'));
   }
 
+  progressed(): void {
+    this.failures = 0;
+    this.progressedAt = this.ports.clock.elapsed();
+  }
+
   /** Resolves once the sync under way has ended. */
   async stop(): Promise<void> {
     this.stopped = true;
@@ -69,24 +79,39 @@ export class Scheduler {
   private async drain(kind: SyncKind): Promise<void> {
     // Triggers that arrive together make one sync.
     await Promise.resolve();
-    if (kind === 'pull' && !this.wanted && !this.stopped) {
-      const { pulled, again } = await this.attempt('pull');
+    if (kind === 'pull' && !this.wanted && this.mayRun) {
+      const { failure, pulled, again } = await this.attempt('pull');
+      if (failure) this.waitAsAsked(failure);
       if (again || (pulled && !this.lastPulled)) [this.failures, this.wanted] = [0, true];
     }
-    while (this.wanted && !this.stopped) {
+    while (this.wanted && this.mayRun) {
       this.wanted = false;
       this.clearTimers('retry', 'pause', 'sinceSave');
       const { failure, pulled, again } = await this.attempt('full');
       this.wanted ||= again;
       this.lastPulled = pulled;
-      if (failure) this.backOff();
+      if (pulled) this.startPeriod();
+      if (failure) this.backOff(failure);
       else this.failures = 0;
     }
     this.running = undefined;
   }
 
-  private backOff(): void {
-    const longest = Math.min(LONGEST_RETRY, FIRST_RETRY * 2 ** this.failures++);
+  private get mayRun(): boolean {
+    return !this.stopped && !this.timers.has('retryAfter');
+  }
+
+  /** No trigger starts a sync before the server's `Retry-After` is over. */
+  private waitAsAsked({ details: { retryAfter } }: SyncFailure): void {
+    if (retryAfter === undefined) return;
+    const delay = Math.min(LONGEST_RETRY, Math.round(retryAfter * (1 + this.ports.random() / 2)));
+    this.setTimer('retryAfter', delay, () => void this.run('full'));
+  }
+
+  private backOff(failure: SyncFailure): void {
+    this.waitAsAsked(failure);
+    const isQuick = failure.unanswered && this.ports.clock.elapsed() - this.progressedAt < QUICK_RETRIES_FOR;
+    const longest = isQuick ? QUICK_RETRY : Math.min(LONGEST_RETRY, FIRST_RETRY * 2 ** this.failures++);
     // Jitter keeps a fleet of phones from all returning in the same second.
     this.setTimer(
       'retry',

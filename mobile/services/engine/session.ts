@@ -51,9 +51,11 @@ export class Session {
       report: {
         reached: (confirmed) => {
           this.confirmed += confirmed;
+          if (confirmed > 0) this.scheduler.progressed();
           if (this.problem?.kind === 'offline') this.problem = null;
           workspace.changed();
         },
+        progressed: () => this.scheduler.progressed(),
         uploading: (file) => {
           this.uploading = file;
           workspace.changed();
@@ -123,7 +125,7 @@ export class Session {
     // A pull that passes says nothing of why the push failed.
     if (failure || kind === 'full')
       this.problem = failure ? { kind: failure.kind, message: failure.message } : null;
-    this.running = again || this.scheduler.wanted;
+    this.running = (again || this.scheduler.wanted) && !failure?.details.retryAfter;
     if (!this.running) this.confirmed = 0;
     this.workspace.changed();
     return result;

@@ -15,7 +15,7 @@ export interface SyncResult {
 
 type Phase = (result: SyncResult) => Promise<void>;
 
-/** A phase that fails holds up the later ones only when the server is out of reach. */
+/** A phase that fails holds up the later ones only when the server is out of reach, or has asked for a rest. */
 async function runPhases({ workspace }: SyncContext, phases: Phase[]): Promise<SyncResult> {
   const result: SyncResult = { pulled: false, again: false };
   try {
@@ -25,7 +25,7 @@ async function runPhases({ workspace }: SyncContext, phases: Phase[]): Promise<S
       } catch (error) {
         if (error instanceof SessionEnded) throw error;
         const failure = asFailure(error);
-        if (failure.kind === 'offline') return { ...result, failure };
+        if (failure.kind === 'offline' || failure.details.retryAfter) return { ...result, failure };
         result.failure ??= failure;
       }
     }

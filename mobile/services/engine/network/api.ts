@@ -28,7 +28,7 @@ export class Api {
   ) {}
 
   /** Made at the first request, so that a start draws the jobs before it loads axios. */
-  private get http(): AxiosInstance {
+  get http(): AxiosInstance {
     return (this.client ??= this.newClient());
   }
 

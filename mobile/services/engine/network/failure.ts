@@ -7,6 +7,9 @@ interface Details {
   /** Present only when the answer was our own server's. */
   error?: ApiError;
   timedOut?: boolean;
+  /** Milliseconds that the server asked the phone to wait. */
+  retryAfter?: number;
+  cause?: unknown;
 }
 
 /** A request, or a phase of sync, that did not get its answer. */
@@ -16,8 +19,13 @@ export class SyncFailure extends Error implements SyncProblem {
     message: string,
     readonly details: Details = {},
   ) {
-    super(message);
+    super(message, { cause: details.cause });
     this.name = 'SyncFailure';
+  }
+
+  /** The connection failed or broke off. */
+  get unanswered(): boolean {
+    return this.kind === 'offline' && this.details.status === undefined;
   }
 }
 
@@ -44,6 +52,7 @@ export const asFailure = (error: unknown): SyncFailure =>
     : new SyncFailure(
         'phone',
         `Something went wrong on this phone: ${error instanceof Error ? error.message : 'unknown fault'}`,
+        { cause: error },
       );
 
 /** True for a refusal that may be about what was sent, not about the server's state or the session. */

@@ -1,6 +1,7 @@
 import {
   isTimestamp,
   OP_STATUSES,
+  SECOND,
   type ApiError,
   type LoginReply,
   type OutboxOp,
@@ -59,14 +60,25 @@ export function isPullReply(body: unknown): body is PullReply {
   );
 }
 
+/** `Retry-After` is a number of seconds or, from some proxies, a date. */
+function retryAfterIn(headers: AxiosResponse['headers']): number | undefined {
+  const given = String(headers['retry-after']);
+  const wait = /^\d+$/.test(given)
+    ? Number(given) * SECOND
+    : Date.parse(given) - Date.parse(String(headers.date));
+  return wait > 0 ? wait : undefined;
+}
+
 /** The body, if it is the success that was asked for. Otherwise throws a `SyncFailure`. */
 export function bodyOf<T>(
-  { status, data }: AxiosResponse<unknown>,
+  { status, data, headers }: AxiosResponse<unknown>,
   isExpected: (body: unknown) => body is T,
 ): T {
   if (status >= 200 && status < 300 && isExpected(data)) return data;
   const error = status >= 400 ? errorIn(data) : undefined;
-  if (error) throw new SyncFailure('server', error.message, { status, error });
-  if (status >= 500) throw new SyncFailure('server', 'The server is not working just now.', { status });
+  const details = { status, error, retryAfter: retryAfterIn(headers) };
+  if (error) throw new SyncFailure('server', error.message, details);
+  if (status === 429) throw new SyncFailure('server', 'The server is busy just now.', details);
+  if (status >= 500) throw new SyncFailure('server', 'The server is not working just now.', details);
   throw strangeAnswer(status);
 }

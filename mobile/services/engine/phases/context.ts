@@ -13,6 +13,8 @@ export interface SyncContext {
   report: {
     /** The server has answered, and confirmed this many ops or files. */
     reached(confirmed: number): void;
+    /** Part of a long transfer has arrived for good, so a failure is worth retrying at once. */
+    progressed(): void;
     uploading(file: { id: string; fraction: number } | null): void;
     company(company: Company): void;
   };

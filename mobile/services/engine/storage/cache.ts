@@ -18,11 +18,15 @@ export interface CachedJob {
   card: JobCard;
   /** No longer this user's. It is kept while the outbox has anything of it. */
   removed: boolean;
+  /** Removed, and the technician has finished with it. */
+  left?: true;
 }
 
 /** How far this phone has got with the server. */
 export interface Cursor {
   epoch: string | null;
+  /** The server's, as of the last pull. */
+  protocol: number;
   since: string | null;
   /** `since` is a position inside a pull. */
   more: boolean;
@@ -41,7 +45,7 @@ export class Cache {
   readonly stores: Collection<Store>;
   readonly products: Collection<Product>;
   readonly stock: Collection<StockOnHand>;
-  cursor: Cursor = { epoch: null, since: null, more: false, lastSyncAt: null, clock: null };
+  cursor: Cursor = { epoch: null, protocol: 1, since: null, more: false, lastSyncAt: null, clock: null };
   catalogueLoaded = false;
   damaged = false;
   /** A full pull is under way over older rows. Which of them it has confirmed is known only in memory. */
@@ -90,8 +94,15 @@ export class Cache {
     page.products.forEach((product) => this.products.put(product));
     page.stockLevels.forEach((level) => this.stock.put(level));
     if (!page.more) this.dropStale();
-    const { epoch, since, more } = page;
-    this.cursor = { epoch, since, more, clock, lastSyncAt: more ? this.cursor.lastSyncAt : page.serverTime };
+    const { epoch, protocol = 1, since, more } = page;
+    this.cursor = {
+      epoch,
+      protocol,
+      since,
+      more,
+      clock,
+      lastSyncAt: more ? this.cursor.lastSyncAt : page.serverTime,
+    };
   }
 
   /** Rows first, then the cursor: a kill between the two only repeats a page. */
@@ -135,7 +146,7 @@ export class Cache {
   private async loadCursor(keys: readonly string[]): Promise<boolean> {
     if (!this.store.keysIn(keys).includes('cursor')) return true;
     const reading = await this.store.read<Cursor>('cursor', (cursor) => typeof cursor.more === 'boolean');
-    if (!reading.unreadable) this.cursor = reading.value;
+    if (!reading.unreadable) this.cursor = { ...this.cursor, ...reading.value };
     return !reading.unreadable;
   }
 

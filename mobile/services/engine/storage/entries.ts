@@ -29,6 +29,8 @@ export interface Entry {
 
 export interface OpEntry extends Entry {
   op: OutboxOp;
+  /** On a timer's start and stop: the clock's offset when it started, and whether the server has yet to check it. */
+  timer?: { offset: number; unchecked?: true };
 }
 
 export interface FileEntry extends Entry {
@@ -39,6 +41,8 @@ export interface FileEntry extends Entry {
   /** The file's size and checksum at capture. Release 0.1.0 recorded neither. */
   bytes?: number;
   checksum?: string;
+  /** A small signature as a `data:` URI, in case a flat battery cuts its file short. */
+  copy?: string;
 }
 
 /** One storage value, so that a save is a single atomic write. */
