@@ -59,7 +59,7 @@ export default defineConfig(
     files: ['mobile/services/engine/**/*.ts'],
     ignores: TESTS,
     rules: importsOnly(
-      ['@jobcard/domain', 'async-mutex', 'axios', 'fflate', 'reselect', 'yup'],
+      ['@jobcard/domain', 'async-mutex', 'axios', 'crc-32', 'fflate', 'reselect', 'yup'],
       'The engine also runs under Node, so it takes the platform through its ports.',
     ),
   },

@@ -25,6 +25,7 @@ export * from './text/parsed';
 export * from './text/typedDates';
 export * from './text/typedNumbers';
 export * from './text/words';
+export * from './uploads';
 
 // Schemas are exported by name, here and in each folder, so that the phone builds them at first use, not at start.
 export type * from './schemaParts';

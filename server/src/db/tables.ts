@@ -3,6 +3,7 @@ import type { AccountTables } from './schema/accounts';
 import type { CatalogueTables } from './schema/catalogue';
 import type { ClientTables } from './schema/clients';
 import type { CompanyTables } from './schema/companies';
+import type { CreateTables } from './schema/creates';
 import type { FileTables } from './schema/files';
 import type { FormTables } from './schema/forms';
 import type { JobCardTables } from './schema/jobCards';
@@ -25,6 +26,7 @@ export interface Tables
     JobSearchTables,
     SyncTables,
     FileTables,
+    CreateTables,
     ReportTables {}
 
 /** The database, or a transaction on it. */

@@ -83,9 +83,9 @@ export const statusesOf = (results: OpResult[]): string[] => results.map((result
 export const pullPage = (user: Caller, since?: string): Promise<PullReply> =>
   ok(user.get(since === undefined ? '/sync' : `/sync?since=${encodeURIComponent(since)}`));
 
-/** Bytes that start as a JPEG does. */
+/** Bytes that start and end as a JPEG does. */
 export const sampleImage = (tag = 'sample'): Buffer =>
-  Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), Buffer.from(tag)]);
+  Buffer.concat([Buffer.from('ffd8ffda0002', 'hex'), Buffer.from(tag), Buffer.from('ffd9', 'hex')]);
 
 export function uploadFile(user: Caller, jobId: string, id: string, bytes = sampleImage()): Promise<Reply> {
   const form = new FormData();
