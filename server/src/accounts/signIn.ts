@@ -8,10 +8,13 @@ import { startSession } from './sessions';
 
 const period = 15 * MINUTE;
 
-/** The tight limit is on the pair, so that one stranger cannot lock a user out, nor one user a carrier's address. */
-const failureLimits = (email: string, address: string): AttemptLimit[] => [
-  { subject: `sign-in to ${email} from ${address}`, most: 10, period },
-  { subject: `sign-in to ${email}`, most: 50, period },
+/**
+ * The tight limit is on the pair, so that one stranger cannot lock a user out, nor one user a carrier's address.
+ * Failures count against the password that was being guessed, so setting a new one lifts a lock-out.
+ */
+const failureLimits = (email: string, passwordHash: string, address: string): AttemptLimit[] => [
+  { subject: `sign-in to ${email} ${passwordHash} from ${address}`, most: 10, period },
+  { subject: `sign-in to ${email} ${passwordHash}`, most: 50, period },
   { subject: `sign-in from ${address}`, most: 200, period },
 ];
 
@@ -20,13 +23,13 @@ export async function signIn(
   { email, password }: LoginInput,
   address: string,
 ): Promise<LoginReply> {
-  const limits = failureLimits(email, address);
-  await checkAttempts(context, limits);
   const known = await context.db
     .selectFrom('users')
     .selectAll()
     .where('email', '=', email)
     .executeTakeFirst();
+  const limits = failureLimits(email, known?.passwordHash ?? '', address);
+  await checkAttempts(context, limits);
   const isRight = await isRightPassword(password, known?.passwordHash, context.passwordCost);
   // Guesses sent all at once pass the first check together.
   await checkAttempts(context, limits);
