@@ -1,4 +1,4 @@
-import { countOf, MINUTE, toTimestamp } from '@jobcard/domain';
+import { toTimestamp } from '@jobcard/domain';
 import type { Tables } from '../db/tables';
 import type { Context } from '../http/context';
 import { errors } from '../http/errors';
@@ -21,7 +21,7 @@ function holdTo(limits: AttemptLimit[], counts: Tables['attempts'][], uncounted:
     )
     .map(({ resetsAt }) => Date.parse(resetsAt) - now);
   const wait = Math.max(...waits);
-  if (wait > 0) throw errors.tooManyAttempts(countOf(Math.ceil(wait / MINUTE), 'minute'));
+  if (wait > 0) throw errors.tooManyAttempts(wait);
 }
 
 /** Refuses when no attempt is left, and counts nothing. */

@@ -1,6 +1,7 @@
 import type { Role, User } from '@jobcard/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { errors } from '../http/errors';
+import { isReading, queueRequests } from '../http/queues';
 import { loadCompany } from './company';
 import { holderOf, type Session } from './sessions';
 
@@ -34,8 +35,6 @@ const OFFICE_ROLES: Partial<Record<Access, { roles: Role[]; who: string }>> = {
   admin: { roles: ['admin'], who: 'an admin' },
 };
 
-const isReading = (method: string): boolean => method === 'GET' || method === 'HEAD';
-
 /** For a route on which only some edits still work once the subscription has expired. */
 export async function refuseIfExpired({ server, user }: FastifyRequest): Promise<void> {
   const company = await loadCompany(server.context.db, user.companyId, server.context.now());
@@ -54,7 +53,7 @@ async function admit(request: FastifyRequest): Promise<void> {
   if (!worksWhenExpired && !isReading(request.method)) await refuseIfExpired(request);
 }
 
-/** Holds each route of `api` to the access that it declares, before its body is read. */
+/** Holds each route of `api` to the access that it declares, before its body is read, and then to its queue. */
 export function guardRoutes(api: FastifyInstance): void {
   api.decorateRequest('user');
   api.decorateRequest('session');
@@ -67,4 +66,5 @@ export function guardRoutes(api: FastifyInstance): void {
     }
   });
   api.addHook('onRequest', admit);
+  queueRequests(api);
 }

@@ -9,21 +9,24 @@ import { endSession, refreshSession } from './sessions';
 import { signIn } from './signIn';
 import { signUp } from './signUp';
 
+const ANONYMOUS_BODY_BYTES = 16 * 1024;
+
 const sessionSchema = object({ refreshToken: trimmedText(200).required() });
 
 export async function accountRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
-  const open = { config: { access: 'public' } } as const;
+  const open = { config: { access: 'public' }, bodyLimit: ANONYMOUS_BODY_BYTES } as const;
+  const hashing = { ...open, config: { access: 'public', heavy: true } } as const;
 
-  app.post('/auth/signup', open, async (request) =>
+  app.post('/auth/signup', hashing, async (request) =>
     signUp(context, readBody(request, signUpSchema), request.ip),
   );
 
-  app.post('/auth/login', open, async (request) =>
+  app.post('/auth/login', hashing, async (request) =>
     signIn(context, readBody(request, loginSchema), request.ip),
   );
 
-  app.post('/auth/password', open, async (request) => {
+  app.post('/auth/password', hashing, async (request) => {
     const { token, password } = readBody(request, setPasswordSchema);
     return redeemLink(context, token, password);
   });

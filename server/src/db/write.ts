@@ -1,6 +1,7 @@
 import { toTimestamp, type Timestamp } from '@jobcard/domain';
 import { sql } from 'kysely';
 import type { Context } from '../http/context';
+import { KeyedQueue } from '../http/keyedQueue';
 import type { ClockReading } from './schema/parts';
 import type { Database } from './tables';
 
@@ -15,6 +16,9 @@ export interface CompanyWrite {
   newId: () => string;
 }
 
+/** Writes wait here for their company's lock, so that only one of them holds a connection of the pool. */
+const writers = new KeyedQueue(1);
+
 /**
  * Runs a company's writes one at a time, across processes too. The first statement advances the
  * change clock and so locks the company's row until commit: readings are committed in their order,
@@ -27,7 +31,7 @@ export function writeCompany<T>(
   companyId: string,
   work: (write: CompanyWrite) => Promise<T>,
 ): Promise<T> {
-  return context.db.transaction().execute(async (db) => {
+  async function locked(db: Database): Promise<T> {
     const asked = Math.floor(context.now());
     const { changeClock } = await db
       .updateTable('companies')
@@ -38,7 +42,8 @@ export function writeCompany<T>(
     // Read again, since the lock may have been a while coming.
     const now = Math.floor(context.now());
     return work({ db, companyId, changedAt: changeClock, now, at: toTimestamp(now), newId: context.newId });
-  });
+  }
+  return writers.add(companyId, () => context.db.transaction().execute(locked));
 }
 
 /** Several reads that all see the same moment. As above, query only through the `db` given. */

@@ -1,18 +1,16 @@
-import { LIMITS, type ErrorReply } from '@jobcard/domain';
+import { LIMITS, SECOND, type ErrorReply } from '@jobcard/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDiskFull, isStorageUnavailable } from '../db/faults';
-import { errors, HttpError } from './errors';
-
-const megabytes = (bytes: number): string => `${bytes / 1024 / 1024} MB`;
+import { errors, HttpError, sizeInWords, TooManyRequests } from './errors';
 
 function asHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
   if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-    return errors.tooLarge(`A file can be at most ${megabytes(LIMITS.fileBytes)}.`);
+    return errors.tooLarge(`A file can be at most ${sizeInWords(LIMITS.fileBytes)}.`);
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return errors.tooLarge(
-      `This request can be at most ${megabytes(request.routeOptions.bodyLimit)} unzipped.`,
+      `This request can be at most ${sizeInWords(request.routeOptions.bodyLimit)} unzipped.`,
     );
   }
   const { statusCode = 500 } = error;
@@ -22,7 +20,11 @@ function asHttpError(error: FastifyError, request: FastifyRequest): HttpError {
 }
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { statusCode, body } = asHttpError(error, request);
+  const refusal = asHttpError(error, request);
+  const { statusCode, body } = refusal;
+  if (refusal instanceof TooManyRequests) {
+    void reply.header('retry-after', Math.ceil(refusal.waitMilliseconds / SECOND));
+  }
   if (statusCode >= 500) request.log.error({ err: error }, body.message);
   void reply
     .status(statusCode)

@@ -1,4 +1,4 @@
-import { SYNC_ERRORS, type ApiError } from '@jobcard/domain';
+import { countOf, MINUTE, SECOND, SYNC_ERRORS, type ApiError } from '@jobcard/domain';
 
 /** A refusal that the caller is meant to read. Throwing one rolls back the write that it is thrown in. */
 export class HttpError extends Error {
@@ -15,6 +15,20 @@ export class HttpError extends Error {
     return { code: this.code, message: this.message, ...(this.fields && { fields: this.fields }) };
   }
 }
+
+/** A 429, whose reply says in `Retry-After` how long to wait. */
+export class TooManyRequests extends HttpError {
+  constructor(
+    code: string,
+    message: string,
+    readonly waitMilliseconds: number,
+  ) {
+    super(429, code, message);
+  }
+}
+
+export const sizeInWords = (bytes: number): string =>
+  bytes < 1024 * 1024 ? `${bytes / 1024} kB` : `${bytes / 1024 / 1024} MB`;
 
 /** Every error that the API answers with. */
 export const errors = {
@@ -45,8 +59,14 @@ export const errors = {
       'The server was restored from a backup. Send recent work again.',
     ),
   tooLarge: (message: string): HttpError => new HttpError(413, 'too_large', message),
-  tooManyAttempts: (wait: string): HttpError =>
-    new HttpError(429, 'too_many_attempts', `Too many attempts. Try again in ${wait}.`),
+  tooManyAttempts: (wait: number): HttpError =>
+    new TooManyRequests(
+      'too_many_attempts',
+      `Too many attempts. Try again in ${countOf(Math.ceil(wait / MINUTE), 'minute')}.`,
+      wait,
+    ),
+  busy: (limit: string): HttpError =>
+    new TooManyRequests('busy', `You already have ${limit} waiting. Try again shortly.`, 5 * SECOND),
   /** What Fastify itself refuses, such as broken JSON. */
   malformed: (statusCode: number, message: string): HttpError =>
     new HttpError(statusCode, 'bad_request', message),
