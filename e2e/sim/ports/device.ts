@@ -1,5 +1,6 @@
 import type { Ports } from '../../../mobile/services/engine/ports';
 import { phoneClock, type VirtualClock } from './clock';
+import { MemoryDocuments } from './documents';
 import { MemoryFiles } from './files';
 import { Launch } from './launch';
 import type { Random } from './random';
@@ -12,9 +13,11 @@ export class Device {
   readonly storage = new MemoryStorage();
   readonly secrets = new MemorySecrets();
   readonly files = new MemoryFiles();
+  readonly documents = new MemoryDocuments(() => this.clock.now());
   readonly writes = new Writes();
   route: Route = online;
   acceptsGzip = true;
+  onWifi = true;
   /** How far its clock is ahead of true time, in milliseconds. */
   skew = 0;
   /** The virtual milliseconds that a call to storage, secrets or files takes. */
@@ -45,12 +48,15 @@ export class Device {
       storage: this.storage.port(launch, this.writes),
       secrets: this.secrets.port(launch, this.writes),
       files: this.files.port(launch, this.writes),
+      documents: this.documents.port(launch, this.writes),
       clock: phoneClock(
         this.clock,
         () => this.skew,
         () => launch.alive,
       ),
       transport: wireAdapter(send, () => this.acceptsGzip),
+      isOnWifi: () => launch.call(() => this.onWifi),
+      appVersion: '0.2.0',
       newId: this.random.uuid,
       random: this.random.next,
     };

@@ -1,5 +1,6 @@
 export * from './clock';
 export * from './device';
+export * from './documents';
 export * from './files';
 export * from './images';
 export * from './random';
