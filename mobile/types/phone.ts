@@ -16,11 +16,26 @@ export interface Account {
 
 export type SignedOutReason = 'signed_out' | 'session_ended' | 'deactivated';
 
+/** What one user has on this phone that their server has not confirmed. */
+export interface UnsentWork {
+  /** Null if the phone no longer knows it. */
+  fullName: string | null;
+  /** Where they last signed in. */
+  serverUrl: string | null;
+  changes: number;
+}
+
 export type SessionView =
   | { phase: 'opening' }
-  /** Storage could not be read. Nothing has been changed, and `open` tries again. */
-  | { phase: 'unreadable' }
-  | { phase: 'signed_out'; reason: SignedOutReason; last: Account | null; keptChanges: number }
+  /** Storage could not be read, or a newer app wrote it. Nothing has been changed, and `open` tries again. */
+  | { phase: 'unreadable'; reason: 'for_now' | 'newer' }
+  | {
+      phase: 'signed_out';
+      reason: SignedOutReason;
+      last: Account | null;
+      keptChanges: number;
+      unsent: UnsentWork[];
+    }
   | { phase: 'signed_in'; account: Account };
 
 /** An entry of the fault log. It holds no tokens or client details. */
@@ -40,4 +55,7 @@ export interface PhoneView {
   jobs: JobView[];
   catalogue: CatalogueView;
   sync: SyncView;
+  drafts: Readonly<Record<string, string>>;
+  /** Newest first. */
+  faults: readonly Fault[];
 }

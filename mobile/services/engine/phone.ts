@@ -1,7 +1,8 @@
 import { statusAt, type Tokens } from '@jobcard/domain';
 import { Mutex } from 'async-mutex';
+import { lruMemoize } from 'reselect';
 import type { Capture, Drafts } from '../../types/capture';
-import type { PhoneView, SessionView, SignedOutReason } from '../../types/phone';
+import type { Account, PhoneView, SessionView, SignedOutReason } from '../../types/phone';
 import { createCapture } from './capture/capture';
 import { FaultLog } from './faults/faultLog';
 import { createLocalBilling, type LocalBilling } from './localBilling';
@@ -11,7 +12,6 @@ import type { Ports } from './ports';
 import { Refusal } from './refusal';
 import { Session } from './session';
 import { AccountStore, type StoredAccount } from './storage/accountStore';
-import { Memo } from './views/memo';
 import { EMPTY_VIEW } from './views/emptyView';
 import { Workspace } from './workspace';
 
@@ -20,7 +20,13 @@ const signedOut = (reason: SignedOutReason, stored?: StoredAccount, workspace?: 
   reason,
   last: stored?.account ?? null,
   keptChanges: workspace?.views.listing().waiting ?? 0,
+  unsent: [],
 });
+
+const NO_DRAFTS = {};
+
+const hasSameParts = (a: PhoneView, b: PhoneView): boolean =>
+  (Object.keys(a) as (keyof PhoneView)[]).every((part) => a[part] === b[part]);
 
 /** The engine as the app sees it: who is signed in, what to show, and what can be done. */
 export class Phone {
@@ -46,7 +52,11 @@ export class Phone {
   /** Opening, signing in and signing out never overlap. */
   private readonly transitions = new Mutex();
   private readonly closed = new AbortController();
-  private readonly memo = { view: new Memo<PhoneView>(), session: new Memo<SessionView>() };
+  private readonly signedInView = lruMemoize((account: Account): SessionView => ({
+    phase: 'signed_in',
+    account,
+  }));
+  private readonly stableView = lruMemoize((view: PhoneView) => view, hasSameParts);
   private session: Session | undefined;
   private withoutSession: SessionView = { phase: 'opening' };
 
@@ -56,17 +66,19 @@ export class Phone {
   }
 
   readonly view = (): PhoneView => {
-    const { session, memo } = this;
+    const { session } = this;
+    const faults = this.faults.list();
     if (!session)
-      return memo.view.get([this.withoutSession], () => ({ session: this.withoutSession, ...EMPTY_VIEW }));
-    const { account } = session.stored;
-    const view = {
-      session: memo.session.get([account], () => ({ phase: 'signed_in', account })),
-      jobs: session.workspace.views.listing().jobs,
-      catalogue: session.workspace.views.catalogue(),
+      return this.stableView({ ...EMPTY_VIEW, session: this.withoutSession, drafts: NO_DRAFTS, faults });
+    const { views, drafts } = session.workspace;
+    return this.stableView({
+      session: this.signedInView(session.stored.account),
+      jobs: views.listing().jobs,
+      catalogue: views.catalogue(),
       sync: session.view(),
-    };
-    return memo.view.get(Object.values(view), () => view);
+      drafts: drafts.all,
+      faults,
+    });
   };
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -78,7 +90,8 @@ export class Phone {
   open(): Promise<void> {
     return this.transitions.runExclusive(async () => {
       if (this.session || this.withoutSession.phase === 'signed_out') return;
-      if (!(await this.faults.attempt('Open storage', this.resume()))) this.show({ phase: 'unreadable' });
+      if (!(await this.faults.attempt('Open storage', this.resume())))
+        this.show({ phase: 'unreadable', reason: 'for_now' });
       void this.faults.flush();
     });
   }
@@ -123,6 +136,17 @@ export class Phone {
     await this.transitions.waitForUnlock();
   }
 
+  async setPhotosOnWifiOnly(on: boolean): Promise<void> {
+    await this.signedIn().workspace.photoPolicy.setWifiOnly(on);
+    void this.syncNow();
+  }
+
+  /** Sends the photos that wait for Wi-Fi, over any connection. */
+  sendPhotosNow(): Promise<void> {
+    this.session?.workspace.photoPolicy.sendNow();
+    return this.syncNow();
+  }
+
   /** The corrected time. */
   now(): number {
     return this.session?.workspace.clock.now() ?? this.ports.clock.now();
@@ -141,7 +165,7 @@ export class Phone {
   private async resume(): Promise<void> {
     const keys = await this.ports.storage.getAllKeys();
     const reading = await this.accounts.read(keys);
-    if (reading.unreadable === 'for_now') return this.show({ phase: 'unreadable' });
+    if (reading.unreadable === 'for_now') return this.show({ phase: 'unreadable', reason: 'for_now' });
     // Signing in again finds the user's work, which is filed under their id.
     if (reading.unreadable || !reading.value)
       return this.show(signedOut(reading.unreadable ? 'session_ended' : 'signed_out'));

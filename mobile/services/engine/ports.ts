@@ -1,4 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
+import type { FileStorage } from './files/fileStorage';
+
+export type { FileStorage };
 
 /** The part of AsyncStorage that the engine uses. Only a single key's write is atomic. */
 export interface KeyValueStorage {
@@ -16,17 +19,13 @@ export interface SecretStorage {
   clear(): Promise<void>;
 }
 
-/** Images in the documents folder. A path is `folder/name`, relative, since an update can move that folder. */
-export interface FileStorage {
-  /** Copies in a `file:`, `blob:` or `data:` URI, replacing what is there. Resolves with its bytes once stored. */
-  keep(sourceUri: string, path: string): Promise<number>;
-  exists(path: string): Promise<boolean>;
+/** Text files in one folder of the documents folder. A write is neither atomic nor flushed. */
+export interface DocumentStorage {
+  list(): Promise<string[]>;
+  read(name: string): Promise<string | null>;
+  write(name: string, text: string): Promise<void>;
   /** Does nothing if the file has already gone. */
-  remove(path: string): Promise<void>;
-  /** The paths of a folder's files; none if there is no such folder. */
-  list(folder: string): Promise<string[]>;
-  /** A multipart body, `id` then `file`, in the form that this platform's HTTP stack can send. */
-  uploadForm(id: string, path: string, mimeType: string): Promise<unknown>;
+  remove(name: string): Promise<void>;
 }
 
 export interface Clock {
@@ -43,11 +42,16 @@ export interface Ports {
   storage: KeyValueStorage;
   secrets: SecretStorage;
   files: FileStorage;
+  documents?: DocumentStorage;
   clock: Clock;
+  appVersion?: string;
+  /** Without it, every connection counts as Wi-Fi. */
+  isOnWifi?(): Promise<boolean>;
   /** How requests travel. Without one, axios uses the platform's own. */
   transport?: AxiosRequestConfig['adapter'];
   /** The transport zips a text body that is marked `Content-Encoding: gzip`, so the engine must not. */
   transportZips?: boolean;
+  /** A random UUID. Op ids are cut from one, so it must not be counted up. */
   newId(): string;
   /** From 0 to under 1, for jitter. */
   random(): number;

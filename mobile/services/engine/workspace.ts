@@ -1,6 +1,7 @@
 import type { Account } from '../../types/phone';
 import { EditClock } from './editClock';
 import type { FaultLog } from './faults/faultLog';
+import { PhotoPolicy } from './files/photoPolicy';
 import type { Ports } from './ports';
 import { Refusal } from './refusal';
 import { ownerOf } from './storage/accountStore';
@@ -23,6 +24,7 @@ export class Workspace {
   readonly cache: Cache;
   readonly drafts: DraftStore;
   readonly clock: EditClock;
+  readonly photoPolicy = new PhotoPolicy(this);
   readonly views: Views;
   /** Outbox values that were damaged and set aside. */
   readonly quarantine: NamespacedStore;
@@ -42,8 +44,10 @@ export class Workspace {
     this.folder = `${account.user.id}-${stableHash(account.serverUrl).toString(16)}`;
     this.outbox = new Outbox(store.within('outbox'), ports.files, faults, changed);
     this.cache = new Cache(store.within('cache'));
-    this.drafts = new DraftStore(store.within('drafts'), (write) =>
-      this.outbox.mutex.runExclusive(() => this.store(write)),
+    this.drafts = new DraftStore(
+      store.within('drafts'),
+      (write) => this.outbox.mutex.runExclusive(() => this.store(write)),
+      changed,
     );
     this.quarantine = store.within('damaged');
     this.clock = new EditClock(ports.clock);

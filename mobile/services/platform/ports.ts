@@ -1,5 +1,8 @@
 import { Platform } from 'react-native';
 import type { Ports } from '../engine/ports';
+import { appVersion } from './appVersion';
+import { isOnWifi } from './connection';
+import { documents } from './documents';
 import { files } from './files';
 import { newId } from './ids';
 import { secrets } from './secrets';
@@ -9,6 +12,9 @@ export const platformPorts: Ports = {
   storage,
   secrets,
   files,
+  documents,
+  appVersion,
+  isOnWifi,
   clock: {
     now: () => Date.now(),
     elapsed: () => performance.now(),
