@@ -2,18 +2,6 @@ import { isUuid } from '@jobcard/domain';
 import type { FastifyRequest } from 'fastify';
 import { errors } from '../http/errors';
 
-export interface Upload {
-  id: string;
-  bytes: Buffer;
-  contentType: string;
-  extension: string;
-}
-
-const IMAGE_TYPES = [
-  { contentType: 'image/jpeg', extension: 'jpg', start: Buffer.from('ffd8ff', 'hex') },
-  { contentType: 'image/png', extension: 'png', start: Buffer.from('89504e470d0a1a0a', 'hex') },
-];
-
 /** The `id` and `file` of a multipart form. */
 export async function readParts(request: FastifyRequest): Promise<{ id?: unknown; bytes?: Buffer }> {
   const found: { id?: unknown; bytes?: Buffer } = {};
@@ -31,13 +19,16 @@ export async function readParts(request: FastifyRequest): Promise<{ id?: unknown
   return found;
 }
 
-/** A multipart form of `id` and `file`. The image's type is judged by its bytes, never by its name. */
-export async function readUpload(request: FastifyRequest): Promise<Upload> {
-  if (!request.isMultipart()) throw errors.invalid('Send a multipart form with id and file.');
-  const { id, bytes } = await readParts(request);
+export function readFileId(id: unknown): string {
   if (!isUuid(id)) throw errors.invalidField('id', "id must be the photo's or the signature's UUID.");
-  if (!bytes) throw errors.invalidField('file', 'The upload has no file.');
-  const type = IMAGE_TYPES.find(({ start }) => start.equals(bytes.subarray(0, start.length)));
-  if (!type) throw errors.invalidField('file', 'The file must be a JPEG or PNG image.');
-  return { id: id.toLowerCase(), bytes, contentType: type.contentType, extension: type.extension };
+  return id.toLowerCase();
+}
+
+/** A whole file, sent as a multipart form of `id` and `file`. */
+export async function readUpload(request: FastifyRequest): Promise<{ id: string; bytes: Buffer }> {
+  if (!request.isMultipart()) throw errors.invalid('Send a multipart form with id and file.');
+  const parts = await readParts(request);
+  const id = readFileId(parts.id);
+  if (!parts.bytes) throw errors.invalidField('file', 'The upload has no file.');
+  return { id, bytes: parts.bytes };
 }

@@ -1,12 +1,15 @@
-import type { UploadReply, User } from '@jobcard/domain';
-import type { FastifyInstance } from 'fastify';
+import { UPLOAD_PART_TYPE, type UploadReply, type UploadStatus, type User } from '@jobcard/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { errors } from '../http/errors';
 import { LEAN_HEADERS } from '../http/headers';
 import { readId } from '../http/input';
 import { everAssigned } from '../jobs/assignees';
+import type { FileRef } from './admitFile';
 import { readJobImage } from './files';
-import { readUpload } from './readUpload';
+import { readFileId, readUpload } from './readUpload';
+import { beginUpload, continueUpload, uploadState } from './resumable';
 import { storeUpload } from './storeUpload';
+import { describeUpload, isResumable, readByteCount, readCreation, readPart } from './tus';
 
 export async function mediaRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
@@ -19,14 +22,44 @@ export async function mediaRoutes(app: FastifyInstance): Promise<void> {
       .where((job) => job.and({ companyId, id }))
       .execute();
 
-  app.post('/jobs/:id/photos', forPhones, async (request): Promise<UploadReply> => {
+  /** Only a job's present and past assignees may send its files. */
+  async function senderOf(request: FastifyRequest): Promise<Omit<FileRef, 'id'>> {
     const { user } = request;
     const jobId = readId(request, 'job');
     const own = await everAssigned(context.db, user, await assignmentOf(user, jobId));
     if (!own.has(jobId)) throw errors.notFound('job');
-    const upload = await readUpload(request);
-    await storeUpload(context, user, jobId, upload);
-    return { remoteKey: upload.id };
+    return { companyId: user.companyId, jobId, userId: user.id };
+  }
+
+  const fileInPath = async (request: FastifyRequest): Promise<FileRef> => ({
+    ...(await senderOf(request)),
+    id: readFileId((request.params as { file: string }).file),
+  });
+
+  // Handed on as a stream, so that what arrives before a connection breaks can be kept.
+  app.addContentTypeParser(UPLOAD_PART_TYPE, (_request, body, done) => done(null, body));
+
+  app.post('/jobs/:id/photos', forPhones, async (request, reply): Promise<UploadReply | UploadStatus> => {
+    const sender = await senderOf(request);
+    if (!isResumable(request)) {
+      const { id, bytes } = await readUpload(request);
+      await storeUpload(context, { ...sender, id }, bytes);
+      return { remoteKey: id };
+    }
+    const { id, ...declared } = readCreation(request);
+    const state = await beginUpload(context, { ...sender, id }, declared, readPart(request));
+    return describeUpload(reply.status(201).header('location', `/jobs/${sender.jobId}/photos/${id}`), state);
+  });
+
+  // Fastify answers tus's HEAD from this too. Phones use GET, since they trust only a reply with a body.
+  app.get('/jobs/:id/photos/:file', forPhones, async (request, reply) =>
+    describeUpload(reply, await uploadState(context, await fileInPath(request))),
+  );
+
+  app.patch('/jobs/:id/photos/:file', forPhones, async (request, reply) => {
+    const file = await fileInPath(request);
+    const offset = readByteCount(request, 'Upload-Offset');
+    return describeUpload(reply, await continueUpload(context, file, offset, readPart(request)));
   });
 
   app.get('/media/:id', { config: { access: 'signed-in' } }, async (request, reply) => {

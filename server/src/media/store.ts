@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { constants, mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { codeOf } from '../db/faults';
 
 /** Keeps files by keys that the server makes, such as `<company>/<job>/<hash>.jpg`. */
 export interface MediaStore {
   /** Resolves once the bytes would survive a power cut. A reader never sees part of a file. */
   put(key: string, bytes: Buffer): Promise<void>;
   get(key: string): Promise<Buffer | undefined>;
+  /** Writes each chunk as it comes, from this offset on, so that a source which fails loses none of them. */
+  writeAt(key: string, offset: number, chunks: AsyncIterable<Buffer>): Promise<void>;
+  size(key: string): Promise<number | undefined>;
+  /** The names of a folder's files and folders. */
+  list(folder: string): Promise<string[]>;
+  remove(key: string): Promise<void>;
 }
 
 const KEY = /^[\w-]+(\/[\w-]+)*(\.\w+)?$/;
@@ -24,6 +31,12 @@ export async function syncFolder(path: string): Promise<void> {
     await folder.close();
   }
 }
+
+const unlessMissing = <T>(read: Promise<T>): Promise<T | undefined> =>
+  read.catch((error: unknown) => {
+    if (codeOf(error) === 'ENOENT') return undefined;
+    throw error;
+  });
 
 export function diskMedia(folder: string): MediaStore {
   const root = resolve(folder);
@@ -47,14 +60,24 @@ export function diskMedia(folder: string): MediaStore {
       for (let entry = path; entry !== dirname(root); entry = dirname(entry))
         await syncFolder(dirname(entry));
     },
-    async get(key) {
+    get: async (key) => unlessMissing(readFile(pathOf(key))),
+    async writeAt(key, offset, chunks) {
+      const path = pathOf(key);
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      const file = await open(path, constants.O_WRONLY | constants.O_CREAT);
       try {
-        return await readFile(pathOf(key));
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
-        throw error;
+        let position = offset;
+        for await (const chunk of chunks) {
+          await file.write(chunk, 0, chunk.length, position);
+          position += chunk.length;
+        }
+      } finally {
+        await file.close();
       }
     },
+    size: async (key) => (await unlessMissing(stat(pathOf(key))))?.size,
+    list: async (key) => (await unlessMissing(readdir(pathOf(key)))) ?? [],
+    remove: async (key) => rm(pathOf(key), { force: true }),
   };
 }
 
@@ -62,5 +85,22 @@ export function memoryMedia(files = new Map<string, Buffer>()): MediaStore {
   return {
     put: async (key, bytes) => void files.set(key, bytes),
     get: async (key) => files.get(key),
+    async writeAt(key, offset, chunks) {
+      if (!files.has(key)) files.set(key, Buffer.alloc(0));
+      let position = offset;
+      for await (const chunk of chunks) {
+        const before = files.get(key);
+        const end = position + chunk.length;
+        if (before)
+          files.set(key, Buffer.concat([before.subarray(0, position), chunk, before.subarray(end)]));
+        position = end;
+      }
+    },
+    size: async (key) => files.get(key)?.length,
+    async list(folder) {
+      const inside = [...files.keys()].filter((key) => key.startsWith(`${folder}/`));
+      return [...new Set(inside.flatMap((key) => key.slice(folder.length + 1).split('/', 1)))];
+    },
+    remove: async (key) => void files.delete(key),
   };
 }
