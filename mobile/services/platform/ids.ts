@@ -1,4 +1,6 @@
 import 'react-native-get-random-values';
 import { v4 } from 'uuid';
 
-export const newId = (): string => v4();
+export const randomId = (): string => v4();
+
+export const newId = randomId;

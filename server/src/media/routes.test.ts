@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, LIMITS } from '@jobcard/domain';
+import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { ok } from '../testing/caller';
 import { pullPage, sampleImage, startField, uploadFile, type Field } from '../testing/field';
 import { startServer } from '../testing/server';
 import { memoryMedia } from './store';
+
+const PNG = Buffer.from('89504e470d0a1a0a0000000049454e44ae426082', 'hex');
+const imageOf = (length) => sampleImage('x'.repeat(length - sampleImage('').length));
 
 let field: Field;
 let files: Map<string, Buffer>;
@@ -42,11 +46,10 @@ describe('an upload', () => {
     const ops = field.job.wholeCard();
     await field.send(...ops);
     await field.server.advance(31 * DAY);
-    const png = Buffer.from('89504e470d0a1a0a00', 'hex');
-    const { remoteKey } = await ok(upload(ops[3].entityId, png));
+    const { remoteKey } = await ok(upload(ops[3].entityId, PNG));
     expect(await field.detail()).toMatchObject({ signature: { imageKey: remoteKey }, needsReview: false });
     expect(await field.admin.get(`/media/${remoteKey}`)).toMatchObject({
-      bytes: png,
+      bytes: PNG,
       headers: { 'content-type': 'image/png' },
     });
   });
@@ -88,7 +91,7 @@ describe('an upload', () => {
     ['a page of HTML', randomUUID(), Buffer.from('<html></html>'), 400, 'JPEG or PNG'],
     ['an empty file', randomUUID(), Buffer.alloc(0), 400, 'JPEG or PNG'],
     ['an id that is a path', '../photo', sampleImage(), 400, 'UUID'],
-    ['one byte too many', randomUUID(), sampleImage('x'.repeat(LIMITS.fileBytes - 3)), 413, '10 MB'],
+    ['one byte too many', randomUUID(), imageOf(LIMITS.fileBytes + 1), 413, '10 MB'],
   ])('of %s is refused with the reason', async (_what, id, bytes, status, reason) => {
     expect(await upload(id, bytes)).toMatchObject({
       status,
@@ -98,10 +101,27 @@ describe('an upload', () => {
   });
 
   test('of exactly 10 MB is taken', async () => {
-    expect((await upload(randomUUID(), sampleImage('x'.repeat(LIMITS.fileBytes - 4)))).status).toBe(200);
+    expect((await upload(randomUUID(), imageOf(LIMITS.fileBytes))).status).toBe(200);
   });
 
-  test('that is cut short is not stored', async () => {
+  test.each(['jpeg', 'png'])(
+    'of half a %s is refused, and the whole one then takes its id',
+    async (format) => {
+      const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
+      const whole = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'grey', noise } })
+        [format]()
+        .toBuffer();
+      const id = randomUUID();
+      expect(await upload(id, whole.subarray(0, whole.length / 2))).toMatchObject({
+        status: 400,
+        body: { error: { message: expect.stringContaining('cut short') } },
+      });
+      await ok(upload(id, whole));
+      expect((await field.admin.get(`/media/${id}`)).bytes).toEqual(whole);
+    },
+  );
+
+  test('whose form is cut short is not stored', async () => {
     const part = (name: string) => `--b\r\nContent-Disposition: form-data; name=${name}\r\n\r\n`;
     const start = `${part('"id"')}${randomUUID()}\r\n${part('"file"; filename="a.jpg"')}`;
     const body = Buffer.concat([Buffer.from(start), sampleImage('x'.repeat(500))]);
@@ -114,6 +134,25 @@ describe('an upload', () => {
     const ids = Array.from({ length: LIMITS.filesPerJob }, () => randomUUID());
     for (const id of ids) await ok(upload(id));
     expect([(await upload()).status, (await upload(ids[0])).status]).toEqual([413, 200]);
+  });
+
+  test('finds room where a photo was removed, and always for the signature', async () => {
+    const photos = Array.from({ length: LIMITS.filesPerJob + 2 }, () => field.job.photo());
+    await field.send(...photos);
+    const [extra, another] = photos.splice(LIMITS.filesPerJob);
+    for (const photo of photos) await ok(upload(photo.entityId));
+    expect((await upload(extra.entityId)).status).toBe(413);
+    await field.send({ ...photos[0], id: 'removal', op: 'delete', payload: { jobId: field.job.id } });
+    expect([(await upload(extra.entityId)).status, (await upload(another.entityId, PNG)).status]).toEqual([
+      200, 413,
+    ]);
+
+    const aheadOfTheirOps = [];
+    for (let count = 0; count < 6; count++) aheadOfTheirOps.push((await upload(randomUUID(), PNG)).status);
+    expect(aheadOfTheirOps).toEqual([200, 200, 200, 200, 200, 413]);
+    const ops = field.job.wholeCard();
+    await field.send(...ops);
+    expect((await upload(ops[3].entityId, PNG)).status).toBe(200);
   });
 
   test('gets 503 and confirms nothing while the disk is full', async () => {

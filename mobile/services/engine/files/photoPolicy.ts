@@ -38,6 +38,7 @@ export class PhotoPolicy {
   }
 
   async checkConnection(): Promise<void> {
+    if (!this.wifiOnly) return;
     const onWifi = (await this.host.ports.isOnWifi?.()) ?? true;
     if (onWifi === this.onWifi) return;
     this.onWifi = onWifi;

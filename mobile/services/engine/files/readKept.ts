@@ -9,7 +9,8 @@ async function readChecked(files: FileStorage, file: FileEntry): Promise<KeptCon
   if (!content) return { problem: 'The file is no longer on this phone, so it cannot be sent.' };
   const checksum = checksumOf(content);
   // For a file from release 0.1.0, only the server can tell.
-  const isIntact = file.checksum === undefined || (content.length === file.bytes && checksum === file.checksum);
+  const isIntact =
+    file.checksum === undefined || (content.length === file.bytes && checksum === file.checksum);
   return isIntact
     ? { content, checksum }
     : { problem: 'The file was damaged on this phone, perhaps by a flat battery, so it cannot be sent.' };

@@ -31,7 +31,8 @@ export interface OutgoingFile {
   onProgress(fraction: number): void;
 }
 
-const isUploadReply = (body: unknown): body is UploadReply => isRecord(body) && typeof body.remoteKey === 'string';
+const isUploadReply = (body: unknown): body is UploadReply =>
+  isRecord(body) && typeof body.remoteKey === 'string';
 
 const isStatus = (body: unknown): body is UploadStatus =>
   isRecord(body) && typeof body.offset === 'number' && (body.remoteKey === null || isUploadReply(body));
@@ -65,7 +66,10 @@ export class Uploads {
       const { offset } = status;
       // A proxy that buffers requests passes on nothing of a broken one, so parts shrink until one fits.
       if (this.countTry(id, offset) > 1)
-        this.partBytes = Math.max(SMALLEST_PART, Math.floor(Math.min(this.partBytes, content.length - offset) / 4));
+        this.partBytes = Math.max(
+          SMALLEST_PART,
+          Math.floor(Math.min(this.partBytes, content.length - offset) / 4),
+        );
       status = await this.sendPart(file, offset);
       this.partBytes = Math.min(LARGEST_PART, 2 * this.partBytes);
     }
@@ -75,6 +79,7 @@ export class Uploads {
   /** The only kind of upload that a server of release 0.1.0 takes. */
   async sendWhole({ jobId, id, onProgress }: OutgoingFile, form: unknown): Promise<void> {
     this.countTry(id, 0);
+    onProgress(0);
     const response = await this.http().post(`/jobs/${jobId}/photos`, form, {
       headers: { 'Content-Type': 'multipart/form-data' },
       timeout: UPLOAD_DEADLINE,

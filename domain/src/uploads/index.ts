@@ -1,0 +1,2 @@
+export * from './imageFormat';
+export * from './wire';
