@@ -1,10 +1,19 @@
-import type { Client, FormTemplate, JobCard, OutboxOp, Product, Store, Timestamp } from '@jobcard/domain';
+import type {
+  Client,
+  Decision,
+  FormTemplate,
+  JobCard,
+  OutboxOp,
+  Product,
+  Store,
+  Timestamp,
+} from '@jobcard/domain';
 
 /**
  * - `waiting`: saved on the phone, not yet confirmed.
  * - `failed`: refused by the server, or its file has gone. It waits for the technician.
  * - `stalled`: the server breaks on it. It is shown like a failure, and every sync tries it again.
- * - `held`: the office has it, sent for review.
+ * - `held`: the office has it, and a manager has yet to decide.
  */
 export type ItemState = 'waiting' | 'failed' | 'stalled' | 'held';
 
@@ -16,7 +25,16 @@ export type OutboxItem = {
   savedAt: Timestamp;
   state: ItemState;
   lastError: string | null;
+  /** Why a waiting item stays on the phone even with a connection. */
+  waitsFor: string | null;
 } & ({ kind: 'op'; op: OutboxOp } | { kind: 'file'; path: string });
+
+/** Late work that a manager has decided on. */
+export interface DecidedItem {
+  id: string;
+  summary: string;
+  decision: Decision;
+}
 
 /** A photo or signature taken on this phone. Those from other phones have none. */
 export interface LocalFile {
@@ -29,19 +47,28 @@ export type SyncBadge = 'synced' | 'waiting' | 'failed' | 'in_review';
 
 export interface JobView {
   id: string;
-  /** The server's last copy, with this phone's unconfirmed changes replayed on it. */
+  /** The server's last copy, with this phone's unconfirmed changes replayed on it, up to its completion. */
   card: JobCard;
+  /** With what was added after the completion and awaits a manager. The same object if there is none. */
+  cardWithAdditions: JobCard;
   client: Client;
   group: JobGroup;
   badge: SyncBadge;
   /** The office has cancelled or reassigned it. It is listed only for the work that this phone did on it. */
   removed: boolean;
-  /** Whether anything can be captured on it. */
+  /** Whether it can be filled in and signed. A removed job can be, while the technician is busy with it. */
   editable: boolean;
-  /** Its saved changes could not be read: `for_now`, or `damaged` for good (see `setAsideDamaged`). */
-  unreadable: 'for_now' | 'damaged' | null;
+  /** It is finished, and takes additions as late work. */
+  canAdd: boolean;
+  /**
+   * Its saved changes could not be read: `for_now`, `damaged` for good (see `setAsideDamaged`), or
+   * written by a `newer` app.
+   */
+  unreadable: 'for_now' | 'damaged' | 'newer' | null;
   /** Oldest first. */
   outbox: OutboxItem[];
+  /** Oldest first. */
+  decided: DecidedItem[];
   /** By photo or signature id. */
   files: Record<string, LocalFile>;
 }

@@ -1,6 +1,9 @@
-import { toTimestamp, type Timestamp } from '@jobcard/domain';
+import { MINUTE, toTimestamp, type Timestamp } from '@jobcard/domain';
 import type { Clock } from './ports';
 import type { Entry } from './storage/entries';
+
+/** A reply that took longer was read after a sleep, and its time is out of date. */
+const SLOWEST_REPLY = 5 * MINUTE;
 
 /** The last reading of the server's clock. */
 export interface ClockMark {
@@ -13,8 +16,11 @@ export interface ClockMark {
 
 /** The phone's time, corrected by the server's. Between syncs it only moves forward. */
 export class EditClock {
-  private offset = 0;
+  /** What is added to the phone's time. It moves when that is found to have jumped. */
+  offset = 0;
   private latest = { time: 0, elapsed: 0 };
+  /** When the time last ran ahead of `elapsed`, unless the server's has been read since. */
+  private lastGapAt = -Infinity;
 
   constructor(private readonly clock: Clock) {}
 
@@ -26,6 +32,7 @@ export class EditClock {
       mark?.serverTime ?? toTimestamp(0),
     );
     this.latest = { time: Date.parse(reached) + 1, elapsed: this.clock.elapsed() };
+    this.lastGapAt = this.now();
   }
 
   now(): number {
@@ -34,6 +41,7 @@ export class EditClock {
     const atLeast = this.latest.time + Math.floor(elapsed - this.latest.elapsed);
     // The phone's clock was set back. Carrying on from where it was keeps a running timer true.
     if (reading < atLeast) this.offset += atLeast - reading;
+    if (reading > atLeast + MINUTE) this.lastGapAt = reading;
     this.latest = { time: Math.max(reading, atLeast), elapsed };
     return this.latest.time;
   }
@@ -44,11 +52,23 @@ export class EditClock {
     return replaces && replaces > now ? replaces : now;
   }
 
-  /** Forgets whatever the phone's clock has said, however wild. */
-  setBy(serverTime: Timestamp, seq: number): ClockMark {
-    const time = Date.parse(serverTime);
-    this.offset = time - this.clock.now();
-    this.latest = { time, elapsed: this.clock.elapsed() };
+  /**
+   * Whether some of the time since then went unmeasured. A sleep, a restart and a clock that was set
+   * forward all look like this, and only the server's time tells them apart.
+   */
+  hasGapSince(at: Timestamp = toTimestamp(0)): boolean {
+    this.now();
+    return this.lastGapAt > Date.parse(at);
+  }
+
+  /** Forgets whatever the phone's clock has said, however wild. `askedAt` is `now()` before the request. */
+  setBy(serverTime: Timestamp, seq: number, askedAt = this.now()): ClockMark {
+    if (this.now() - askedAt <= SLOWEST_REPLY) {
+      const time = Date.parse(serverTime);
+      this.offset = time - this.clock.now();
+      this.latest = { time, elapsed: this.clock.elapsed() };
+      this.lastGapAt = -Infinity;
+    }
     return { serverTime, offset: this.offset, seq };
   }
 }

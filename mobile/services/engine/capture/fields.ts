@@ -5,12 +5,14 @@ import {
   parseContactField,
   type Answers,
   type Change,
-  type ContactField,
   type JobPayload,
 } from '@jobcard/domain';
+import type { TypedContact } from '../../../types/capture';
 import type { JobView } from '../../../types/phone';
 import { Refusal } from '../refusal';
 import type { Workspace } from '../workspace';
+import type { Plan } from './recorder';
+import { checkNotSigned } from './rows';
 
 // Last-write-wins fields. Each gets an op of its own, so that a later edit replaces exactly that one.
 
@@ -21,40 +23,52 @@ export const jobChange = (job: JobView, payload: JobPayload): Change => ({
   payload,
 });
 
-export function notesChanges({ clock }: Workspace, job: JobView, notes: string): Change[] {
-  if (notes === job.card.notes) return [];
-  return [jobChange(job, { updatedAt: clock.stamp(job.card.notesEditedAt), notes })];
+export function notes({ clock }: Workspace, job: JobView, text: string): Plan | undefined {
+  const card = job.cardWithAdditions;
+  if (text === card.notes) return undefined;
+  return { changes: [jobChange(job, { updatedAt: clock.stamp(card.notesEditedAt), notes: text })] };
 }
 
-export function contactChanges(
+export function addedNote(workspace: Workspace, job: JobView, typed: string): Plan | undefined {
+  const [before, text] = [job.cardWithAdditions.notes, typed.trim()];
+  if (text === '') throw new Refusal('Type a note.', 'text');
+  if (`\n${before}`.endsWith(`\n${text}`)) return undefined;
+  return notes(workspace, job, before.trim() === '' ? text : `${before}\n\n${text}`);
+}
+
+export function contact(
   { clock }: Workspace,
   { id: jobId, card, client }: JobView,
-  typed: Partial<Record<ContactField, string | null>>,
-): Change[] {
-  return CONTACT_FIELDS.flatMap((field): Change[] => {
+  typed: TypedContact,
+  clientId: string = card.clientId,
+): Plan {
+  if (clientId !== card.clientId)
+    throw new Refusal(`Not saved: this was typed for another client. The job is now for ${client.name}.`);
+  const changes = CONTACT_FIELDS.flatMap((field): Change[] => {
     const text = typed[field];
     if (text === undefined) return [];
     const parsed = parseContactField(field, text);
     if (!parsed.ok) throw new Refusal(parsed.message, field);
     if (parsed.value === client[field]) return [];
     const payload = { jobId, updatedAt: clock.stamp(client.contactEditedAt[field]), [field]: parsed.value };
-    return [{ entity: 'client', entityId: card.clientId, op: 'upsert', payload }];
+    return [{ entity: 'client', entityId: clientId, op: 'upsert', payload }];
   });
+  return { changes };
 }
 
-export function answerChanges(
+export function answers(
   { clock, views, ports }: Workspace,
   job: JobView,
   templateId: string,
-  answers: Answers,
-): Change[] {
+  typed: Answers,
+): Plan {
   const form = formsOn(job.card, views.findTemplate).find(({ template }) => template.id === templateId);
   if (!form) throw new Refusal('This form is no longer on the job.');
   const response = job.card.formResponses.find((candidate) => candidate.templateId === templateId);
   const entityId = response?.id ?? ports.newId();
-  return Object.entries(answers)
+  const changes = Object.entries(typed)
     .filter(([key, answer]) => answer !== (ownValue(form.answers, key) ?? null))
-    .map(([key, answer]) => ({
+    .map(([key, answer]): Change => ({
       entity: 'formResponse',
       entityId,
       op: 'upsert',
@@ -66,13 +80,25 @@ export function answerChanges(
         answers: { [key]: answer },
       },
     }));
+  return { changes };
 }
 
-export function captionChanges({ clock }: Workspace, job: JobView, photoId: string, typed: string): Change[] {
-  const photo = job.card.photos.find(({ id }) => id === photoId);
+export function caption(
+  { clock }: Workspace,
+  job: JobView,
+  photoId: string,
+  typed: string,
+): Plan | undefined {
+  const photo = job.cardWithAdditions.photos.find(({ id }) => id === photoId);
   if (!photo) throw new Refusal('This photo has been removed.');
-  const caption = typed || null;
-  if (caption === photo.caption) return [];
-  const payload = { jobId: job.id, takenAt: photo.takenAt, updatedAt: clock.stamp(photo.updatedAt), caption };
-  return [{ entity: 'photo', entityId: photoId, op: 'upsert', payload }];
+  const text = typed || null;
+  if (text === photo.caption) return undefined;
+  checkNotSigned(job, photoId);
+  const payload = {
+    jobId: job.id,
+    takenAt: photo.takenAt,
+    updatedAt: clock.stamp(photo.updatedAt),
+    caption: text,
+  };
+  return { changes: [{ entity: 'photo', entityId: photoId, op: 'upsert', payload }] };
 }

@@ -1,6 +1,7 @@
 import {
   changeProblem,
   describeChange,
+  isCompletion,
   LIMITS,
   merge,
   outgrowsLimit,
@@ -8,20 +9,27 @@ import {
   TOO_MANY_ROWS,
   type Change,
   type Naming,
-  type OutboxOp,
 } from '@jobcard/domain';
 import type { JobView } from '../../../types/phone';
 import { Refusal } from '../refusal';
-import { fieldWritten, withoutCompletion, type FileEntry, type JobOutbox } from '../storage/entries';
+import {
+  fieldWritten,
+  withoutCompletion,
+  type FileEntry,
+  type JobOutbox,
+  type OpEntry,
+} from '../storage/entries';
 import { succeeds } from '../succeeds';
 import type { Workspace } from '../workspace';
 
 /** One job's outbox is one storage value, and Android cannot read back a value of 2 MB. */
 const UNSENT_CHARACTERS_PER_JOB = 600_000;
 
+export type PlannedChange = Change & Pick<OpEntry, 'timer'>;
+
 /** What one save does to a job's outbox. All of it lands in a single write. */
 export interface Plan {
-  changes?: Change[];
+  changes?: PlannedChange[];
   file?: Pick<FileEntry, 'id' | 'kind' | 'summary'> & { sourceUri: string };
   /** Takes entries out, or changes their state, before the changes are added. */
   revise?: (outbox: JobOutbox) => JobOutbox;
@@ -47,20 +55,17 @@ export class Recorder {
 
   /** Saves an edit to a card that is open. It withdraws a completion that was stuck behind a failure. */
   edit(jobId: string, planner: Planner): Promise<void> {
-    return this.save(jobId, (job) => {
-      const plan = planner(job);
-      if (!plan || !(plan.changes?.length || plan.revise)) return undefined;
-      if (!job.editable) {
-        throw new Refusal(
-          job.removed ? 'The office has cancelled or reassigned this job.' : 'This card is closed.',
-        );
-      }
-      const { revise = (outbox) => outbox } = plan;
-      return {
-        ...plan,
-        revise: (outbox) => withoutCompletion(revise(outbox), this.workspace.cache.cursor.epoch),
-      };
-    });
+    return this.save(jobId, (job) => this.asEdit(job, planner(job)));
+  }
+
+  /** Saves an edit, or on a finished card late work, which leaves its completion as it is. */
+  add(jobId: string, planner: Planner): Promise<void> {
+    return this.save(jobId, (job) => (job.canAdd ? planner(job) : this.asEdit(job, planner(job))));
+  }
+
+  /** Saves the change that makes a job. */
+  open(jobId: string, opening: () => Change): Promise<void> {
+    return this.save(jobId, () => ({ changes: [opening()] }));
   }
 
   save(jobId: string, planner: Planner): Promise<void> {
@@ -78,6 +83,21 @@ export class Recorder {
     });
   }
 
+  private asEdit(job: JobView, plan: Plan | undefined): Plan | undefined {
+    if (!plan?.changes?.length) return undefined;
+    if (!job.editable) {
+      const removed = job.removed && !job.canAdd;
+      throw new Refusal(
+        removed ? 'The office has cancelled or reassigned this job.' : 'This card is closed.',
+      );
+    }
+    const { revise = (outbox) => outbox } = plan;
+    return {
+      ...plan,
+      revise: (outbox) => withoutCompletion(revise(outbox), this.workspace.cache.cursor.epoch),
+    };
+  }
+
   private async commit(
     job: JobView,
     { changes = [], file, revise = (outbox) => outbox }: Plan,
@@ -89,7 +109,7 @@ export class Recorder {
       savedAt,
       summary,
     });
-    const ops = this.opsFor(job, changes).map(({ op, summary }) => ({ op, ...entry(summary) }));
+    const ops = this.opsFor(job, changes).map((planned) => ({ ...planned, ...entry(planned.summary) }));
     const files = file
       ? [{ id: file.id, kind: file.kind, path: await this.keepFile(file), ...entry(file.summary) }]
       : [];
@@ -98,8 +118,11 @@ export class Recorder {
     // Worked out afresh for each try, since making room can take entries from this very job.
     const nextOutbox = (): JobOutbox => {
       const kept = revise(workspace.outbox.of(job.id));
-      const standing =
-        fields.size > 0 ? kept.ops.filter(({ op }) => !fields.has(fieldWritten(op) ?? '')) : kept.ops;
+      // An addition never takes the place of something that was signed for.
+      const signedUpTo = kept.ops.map(({ op }) => isCompletion(op)).lastIndexOf(true);
+      const standing = kept.ops.filter(
+        ({ op }, at) => at <= signedUpTo || !fields.has(fieldWritten(op) ?? ''),
+      );
       return {
         ops: [...standing, ...ops],
         files: [...kept.files.filter(({ id }) => id !== file?.id), ...files],
@@ -118,11 +141,11 @@ export class Recorder {
   }
 
   /** Refuses at capture whatever the server would refuse. */
-  private opsFor(job: JobView, changes: Change[]): { op: OutboxOp; summary: string }[] {
+  private opsFor(job: JobView, changes: PlannedChange[]): Pick<OpEntry, 'op' | 'summary' | 'timer'>[] {
     const { userId, views, cache } = this.workspace;
     const { findTemplate } = views;
     const naming: Naming = { findTemplate, productName: (id) => cache.products.get(id)?.name };
-    return changes.map((change) => {
+    return changes.map(({ timer, ...change }) => {
       const read = readOp({ id: `${this.idPrefix}-${++this.opCount}`, ...change });
       if (!read.ok) throw new Refusal(read.message);
       const op = read.value;
@@ -130,7 +153,7 @@ export class Recorder {
       if (problem) throw new Refusal(problem);
       if (outgrowsLimit(job.card, merge(job, op, { userId, findTemplate }).card))
         throw new Refusal(TOO_MANY_ROWS);
-      return { op, summary: describeChange(op, job.card, naming) };
+      return { op, timer, summary: describeChange(op, job.card, naming) };
     });
   }
 

@@ -1,6 +1,7 @@
 import type { JobView, OutboxItem } from '../../../types/phone';
 import { Refusal } from '../refusal';
 import { entryId, keeping, withOutcomes, withoutCompletion } from '../storage/entries';
+import { describeWriteFailure } from '../storage/writeFailure';
 import type { Workspace } from '../workspace';
 import type { Plan } from './recorder';
 import { removal } from './rows';
@@ -8,7 +9,7 @@ import { removal } from './rows';
 const failedItem = (job: JobView, itemId: string): OutboxItem | undefined =>
   job.outbox.find(({ id, lastError }) => id === itemId && lastError !== null);
 
-export function retry(job: JobView, itemId: string): Plan | undefined {
+export function retry(_workspace: Workspace, job: JobView, itemId: string): Plan | undefined {
   // A stalled item is tried by every sync, and keeps its mark so that a discard still voids it.
   if (failedItem(job, itemId)?.state !== 'failed') return undefined;
   return {
@@ -37,12 +38,16 @@ export function discard({ cache }: Workspace, job: JobView, itemId: string): Pla
   };
 }
 
-export function setAsideDamaged({ outbox, quarantine, ports }: Workspace, jobId: string): Promise<void> {
+export function setAsideDamaged(
+  { outbox, quarantine, ports, faults }: Workspace,
+  jobId: string,
+): Promise<void> {
   return outbox.mutex.runExclusive(async () => {
     await outbox.reread();
     if (outbox.unreadable.get(jobId) !== 'damaged') return;
-    await outbox.setAside(jobId, quarantine, `${jobId}/${ports.newId()}`).catch(() => {
-      throw new Refusal('The damaged changes could not be set aside. Free some space and try again.');
+    await outbox.setAside(jobId, quarantine, `${jobId}/${ports.newId()}`).catch((error: unknown) => {
+      faults.record('Set damaged changes aside', error);
+      throw new Refusal(`The damaged changes could not be set aside. ${describeWriteFailure(error)}`);
     });
   });
 }

@@ -1,5 +1,5 @@
 import { LIMITS, quantityProblem, type Change, type JobCard, type RowEntity } from '@jobcard/domain';
-import type { PhotoInput, ProductInput } from '../../../types/capture';
+import type { PartInput, PhotoInput, ProductInput } from '../../../types/capture';
 import type { JobView } from '../../../types/phone';
 import { Refusal } from '../refusal';
 import { keeping } from '../storage/entries';
@@ -13,11 +13,11 @@ function entityOf(card: JobCard, rowId: string): RowEntity | undefined {
   return has(card.photos) ? 'photo' : undefined;
 }
 
-export const wasAdded = (card: JobCard, rowId: string): boolean =>
+export const wasAdded = ({ cardWithAdditions: card }: JobView, rowId: string): boolean =>
   entityOf(card, rowId) !== undefined || card.voidedIds.includes(rowId);
 
 /** Voids a row. Its own failed ops leave the outbox, and a photo that has not gone yet never goes. */
-export function removal({ id: jobId, card }: JobView, rowId: string): Plan | undefined {
+export function removal({ id: jobId, cardWithAdditions: card }: JobView, rowId: string): Plan | undefined {
   const entity = entityOf(card, rowId);
   if (!entity) return undefined;
   return {
@@ -29,23 +29,52 @@ export function removal({ id: jobId, card }: JobView, rowId: string): Plan | und
   };
 }
 
+/** On a finished card, only what was added afterwards can still be changed. */
+export function checkNotSigned(job: JobView, rowId: string): void {
+  if (job.canAdd && entityOf(job.card, rowId))
+    throw new Refusal('The client has signed for this. Only the office can change it.');
+}
+
+export function rowRemoval(_workspace: Workspace, job: JobView, rowId: string): Plan | undefined {
+  checkNotSigned(job, rowId);
+  return removal(job, rowId);
+}
+
 /** A new row, after the void of the one that it corrects. */
 export function addition(job: JobView, change: Change, replaces: string | undefined): Plan {
-  const voided = replaces === undefined ? undefined : removal(job, replaces);
+  if (replaces === undefined) return { changes: [change] };
+  checkNotSigned(job, replaces);
+  const voided = removal(job, replaces);
   return { ...voided, changes: [...(voided?.changes ?? []), change] };
 }
 
 export function productLine({ cache }: Workspace, job: JobView, input: ProductInput): Plan | undefined {
   const { id, productId, storeId, quantity, replaces } = input;
-  if (wasAdded(job.card, id)) return undefined;
+  if (wasAdded(job, id)) return undefined;
   const problem = quantityProblem(quantity);
   if (problem) throw new Refusal(problem, 'quantity');
   if (!cache.stores.get(storeId)) throw new Refusal('Choose a store.', 'storeId');
-  const corrected = job.card.jobProducts.find((line) => line.id === replaces && line.productId === productId);
+  const corrected = job.cardWithAdditions.jobProducts.find(
+    (line) => line.id === replaces && line.productId === productId,
+  );
   const unitPriceCents = (corrected ?? cache.products.get(productId))?.unitPriceCents;
   if (unitPriceCents === undefined) throw new Refusal('Choose a product.', 'productId');
   const payload = { jobId: job.id, productId, storeId, quantity, unitPriceCents };
   return addition(job, { entity: 'jobProduct', entityId: id, op: 'upsert', payload }, replaces);
+}
+
+export function typedPart(_workspace: Workspace, job: JobView, input: PartInput): Plan | undefined {
+  const { id, description, quantity, unitPriceCents, replaces } = input;
+  if (wasAdded(job, id)) return undefined;
+  if (description.trim() === '') throw new Refusal('Describe the part.', 'description');
+  const problem = quantityProblem(quantity);
+  if (problem) throw new Refusal(problem, 'quantity');
+  const payload = { jobId: job.id, description, quantity, unitPriceCents };
+  return addition(
+    job,
+    { entity: 'jobProduct', entityId: id, op: 'upsert', payload } as unknown as Change,
+    replaces,
+  );
 }
 
 export function photo(
@@ -53,8 +82,8 @@ export function photo(
   job: JobView,
   { id, sourceUri, caption }: PhotoInput,
 ): Plan | undefined {
-  if (wasAdded(job.card, id)) return undefined;
-  if (job.card.photos.length >= LIMITS.photosPerJobOnPhone) {
+  if (wasAdded(job, id)) return undefined;
+  if (job.cardWithAdditions.photos.length >= LIMITS.photosPerJobOnPhone) {
     throw new Refusal(`A job can have at most ${LIMITS.photosPerJobOnPhone} photos. Remove one first.`);
   }
   const takenAt = clock.stamp();

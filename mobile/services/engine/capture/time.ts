@@ -1,91 +1,120 @@
 import {
   formatSpan,
-  isOpen,
   MINUTE,
-  normaliseTimestamp,
   overlaps,
-  SECOND,
   spanProblem,
   toTimestamp,
   type Change,
   type TimeEntry,
+  type Timestamp,
 } from '@jobcard/domain';
 import type { TimeInput } from '../../../types/capture';
 import type { JobView } from '../../../types/phone';
 import { Refusal } from '../refusal';
 import type { Workspace } from '../workspace';
-import type { Plan } from './recorder';
+import { clockDuring, jumpSince } from './clockCheck';
+import type { Plan, PlannedChange } from './recorder';
 import { addition, wasAdded } from './rows';
+import {
+  floorToMinute,
+  needsStopTime,
+  ownEntries,
+  runningTimers,
+  stoppedTimers,
+  type OwnEntry,
+  type Timesheet,
+} from './timers';
 
-interface OwnEntry extends TimeEntry {
-  jobNumber: string;
-}
+const MINUTES_AHEAD = 15;
 
-/** The user's time on all their jobs, where it matches. A timer left running on a closed job counts for nothing. */
-function ownEntries({ views, userId }: Workspace, matches: (entry: TimeEntry) => boolean): OwnEntry[] {
-  const found: OwnEntry[] = [];
-  for (const { card, editable } of views.listing().jobs) {
-    for (const entry of card.timeEntries) {
-      const counts = entry.end !== null || (editable && isOpen(card.status));
-      if (counts && entry.userId === userId && matches(entry))
-        found.push({ ...entry, jobNumber: card.number });
-    }
-  }
-  return found;
-}
+export const timesheetOf = ({ views, userId }: Workspace): Timesheet => ({
+  jobs: views.listing().jobs,
+  userId,
+});
 
-const overlapWith = ({ start, end, jobNumber }: OwnEntry): Refusal =>
+const overlapWith = ({ start, end, jobNumber }: OwnEntry, field: string): Refusal =>
   new Refusal(
     end === null
       ? `The timer is running on ${jobNumber}. Stop it first.`
       : `This overlaps your time on ${jobNumber} (${formatSpan(start, end)}).`,
-    'start',
+    field,
   );
 
-const upsert = ({ id, jobId, start, end, billable }: Omit<TimeEntry, 'userId'>): Change => ({
+const upsert = (
+  { id, jobId, start, end, billable }: Omit<TimeEntry, 'userId'>,
+  clockJumpMinutes?: number,
+): Change => ({
   entity: 'timeEntry',
   entityId: id,
   op: 'upsert',
-  payload: { jobId, start, end, billable },
+  payload: { jobId, start, end, billable, ...(clockJumpMinutes && { clockJumpMinutes }) },
 });
 
-const runningOn = ({ card }: JobView, userId: string): TimeEntry[] =>
-  card.timeEntries.filter((entry) => entry.userId === userId && entry.end === null);
+/** Cut to its minute. A time that a correction leaves as it was keeps its seconds. */
+function typedTime(typed: Timestamp, was?: Timestamp | null): Timestamp {
+  const time = Date.parse(typed);
+  return was && Date.parse(was) === time ? was : toTimestamp(floorToMinute(time));
+}
+
+/** Checks a span that was typed, and that it overlaps none of the entries that `count`. */
+function checkSpan(
+  workspace: Workspace,
+  span: { start: Timestamp; end: Timestamp },
+  counts: (other: TimeEntry) => boolean,
+  overlapField: 'start' | 'end',
+): void {
+  const problem = spanProblem(span);
+  if (problem) throw new Refusal(problem, 'end');
+  if (Date.parse(span.end) > workspace.clock.now() + MINUTES_AHEAD * MINUTE)
+    throw new Refusal(`The end cannot be more than ${MINUTES_AHEAD} minutes in the future.`, 'end');
+  const [clash] = ownEntries(timesheetOf(workspace), (entry) => overlaps(entry, span) && counts(entry));
+  if (clash) throw overlapWith(clash, overlapField);
+}
 
 export function manualEntry(workspace: Workspace, job: JobView, input: TimeInput): Plan | undefined {
   const { id, billable, replaces } = input;
-  if (wasAdded(job.card, id)) return undefined;
-  const span = { start: normaliseTimestamp(input.start), end: normaliseTimestamp(input.end) };
-  const problem = spanProblem(span);
-  if (problem) throw new Refusal(problem, 'end');
-  const [clash] = ownEntries(workspace, (entry) => entry.id !== replaces && overlaps(entry, span));
-  if (clash) throw overlapWith(clash);
+  if (wasAdded(job, id)) return undefined;
+  const replaced = job.cardWithAdditions.timeEntries.find((entry) => entry.id === replaces);
+  const span = { start: typedTime(input.start, replaced?.start), end: typedTime(input.end, replaced?.end) };
+  checkSpan(workspace, span, (other) => other.id !== replaces, 'start');
   return addition(job, upsert({ id, jobId: job.id, billable, ...span }), replaces);
 }
 
 export function timerStart(workspace: Workspace, job: JobView, billable: boolean): Plan | undefined {
-  if (runningOn(job, workspace.userId).length > 0) return undefined;
-  const now = workspace.clock.now();
+  if (runningTimers(job, workspace.userId).length > 0) return undefined;
+  const now = floorToMinute(workspace.clock.now());
   let start = toTimestamp(now);
-  const unfinished = ownEntries(workspace, ({ end }) => end === null || end > start);
+  const unfinished = ownEntries(timesheetOf(workspace), ({ end }) => end === null || end > start);
   for (const entry of unfinished.sort((a, b) => Date.parse(a.start) - Date.parse(b.start))) {
-    if (entry.end !== null && (entry.start > start || entry.end <= start)) continue;
-    // An entry that ends a moment from now, as after a clock correction, is simply followed.
-    if (entry.end === null || Date.parse(entry.end) > now + MINUTE) throw overlapWith(entry);
-    start = entry.end;
+    const firstMinute = { start, end: toTimestamp(Date.parse(start) + MINUTE) };
+    if (entry.end !== null && !overlaps(entry, firstMinute)) continue;
+    // An entry that ends a few minutes from now is simply followed.
+    if (entry.end === null || Date.parse(entry.end) >= now + MINUTES_AHEAD * MINUTE)
+      throw overlapWith(entry, 'start');
+    start = toTimestamp(Math.ceil(Date.parse(entry.end) / MINUTE) * MINUTE);
   }
-  return { changes: [upsert({ id: workspace.ports.newId(), jobId: job.id, start, end: null, billable })] };
+  const started = upsert({ id: workspace.ports.newId(), jobId: job.id, start, end: null, billable });
+  return { changes: [{ ...started, timer: { offset: workspace.clock.offset } }] };
 }
 
-/** Ends the user's timers on a job: now, never before their start, and never inside a later entry. */
-export function timerStops(workspace: Workspace, job: JobView): Change[] {
-  const now = workspace.clock.now();
-  return runningOn(job, workspace.userId).map((timer) => {
-    const later = ownEntries(workspace, (entry) => entry.end !== null && entry.start > timer.start);
-    const end = later.reduce(
-      (earliest, { start }) => (start < earliest ? start : earliest),
-      toTimestamp(Math.max(now, Date.parse(timer.start) + SECOND)),
-    );
-    return upsert({ ...timer, end });
-  });
+function stopOf(workspace: Workspace, stopped: TimeEntry): PlannedChange {
+  const timer = clockDuring(workspace, stopped.jobId, stopped.id);
+  return { ...upsert(stopped, jumpSince(timer.offset, workspace.clock)), timer };
+}
+
+/** Ends the user's timers on a job as the screens show them at `now`. */
+export function timerStops(workspace: Workspace, job: JobView, now: number): PlannedChange[] {
+  if (runningTimers(job, workspace.userId).some((timer) => needsStopTime(timer, now)))
+    throw new Refusal('The timer has been running for a long time. When did you stop?', 'end');
+  return stoppedTimers(timesheetOf(workspace), job, now).map((stopped) => stopOf(workspace, stopped));
+}
+
+/** With `typedEnd`, it ends the user's oldest timer on the job at that time. */
+export function timerStop(workspace: Workspace, job: JobView, typedEnd?: Timestamp): Plan | undefined {
+  const [timer] = runningTimers(job, workspace.userId);
+  if (!timer) return undefined;
+  if (typedEnd === undefined) return { changes: timerStops(workspace, job, workspace.clock.now()) };
+  const stopped = { ...timer, end: typedTime(typedEnd) };
+  checkSpan(workspace, stopped, (other) => other.end !== null, 'end');
+  return { changes: [stopOf(workspace, stopped)] };
 }

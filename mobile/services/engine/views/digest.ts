@@ -1,26 +1,34 @@
-import { isCompletion, type OutboxOp } from '@jobcard/domain';
-import type { ItemState, LocalFile, OutboxItem } from '../../../types/phone';
+import { isCompletion } from '@jobcard/domain';
+import type { DecidedItem, ItemState, LocalFile, OutboxItem } from '../../../types/phone';
 import {
   entriesOf,
   entryId,
   isConfirmed,
-  isRefused,
   isSettled,
   type FileEntry,
   type JobOutbox,
   type OpEntry,
 } from '../storage/entries';
-import { lazily } from './memo';
+
+/** What decides whether an entry has gone, or can go. */
+export interface Delivery {
+  epoch: string | null;
+  /** Why an entry stays on the phone even with a connection. */
+  waitsFor(entry: OpEntry | FileEntry): string | null;
+}
 
 /** What a job's outbox means for the screen. */
 export interface Digest {
+  jobId: string;
+  ops: OpEntry[];
   /** The ops whose effect may not be in the cached card yet. */
   unsettled: OpEntry[];
   /** Those of them that edit the client. */
   contactOps: OpEntry[];
-  items(): OutboxItem[];
-  /** How many items there are: those that wait, and those that the office holds. */
-  listed: number;
+  /** The other ops that the cached card lacks, because they await a manager. */
+  inReview: OpEntry[];
+  items: OutboxItem[];
+  decided: DecidedItem[];
   files: Record<string, LocalFile>;
   waiting: number;
   failed: number;
@@ -28,60 +36,65 @@ export interface Digest {
   completionBlocked: boolean;
 }
 
-/** A refused completion leaves the card in progress. Any other refused change stays in view on it. */
-export const showsOnCard = (entry: OpEntry): boolean => !(isRefused(entry) && isCompletion(entry.op));
-
 function stateOf(entry: OpEntry | FileEntry, epoch: string | null): ItemState | undefined {
-  if (isConfirmed(entry, epoch)) return entry.receipt?.held && 'held';
-  if (!entry.failure) return 'waiting';
-  return entry.failure.stalled ? 'stalled' : 'failed';
+  const { receipt, failure } = entry;
+  if (isConfirmed(entry, epoch)) return receipt?.held && !receipt.decision ? 'held' : undefined;
+  if (!failure) return 'waiting';
+  return failure.stalled ? 'stalled' : 'failed';
 }
 
-function itemsOf(jobId: string, outbox: JobOutbox, epoch: string | null): OutboxItem[] {
+function itemsOf(outbox: JobOutbox, { epoch, waitsFor }: Delivery, jobId: string): OutboxItem[] {
   return entriesOf(outbox)
     .sort((a, b) => a.seq - b.seq)
     .flatMap((entry): OutboxItem[] => {
       const state = stateOf(entry, epoch);
       if (!state) return [];
-      const { summary, savedAt, failure } = entry;
       const item = {
         id: entryId(entry),
         jobId,
-        summary,
-        savedAt,
+        summary: entry.summary,
+        savedAt: entry.savedAt,
         state,
-        lastError: failure?.message ?? null,
+        lastError: entry.failure?.message ?? null,
+        waitsFor: state === 'waiting' ? waitsFor(entry) : null,
       };
       return [
-        'op' in entry ? { ...item, kind: 'op', op: entry.op } : { ...item, kind: 'file', path: entry.path },
+        'op' in entry ? { kind: 'op', op: entry.op, ...item } : { kind: 'file', path: entry.path, ...item },
       ];
     });
 }
+
+const decidedOf = (ops: OpEntry[], epoch: string | null): DecidedItem[] =>
+  ops.flatMap((entry) => {
+    const decision = isConfirmed(entry, epoch) && entry.receipt?.decision;
+    return decision ? [{ id: entry.op.id, summary: entry.summary, decision }] : [];
+  });
 
 function localFile(file: FileEntry, epoch: string | null): LocalFile {
   const unsent = file.failure ? 'failed' : 'pending';
   return { path: file.path, uploadState: isConfirmed(file, epoch) ? 'done' : unsent };
 }
 
-export function digestOf(jobId: string, outbox: JobOutbox, epoch: string | null): Digest {
-  const states = entriesOf(outbox).map((entry) => stateOf(entry, epoch));
-  const count = (...wanted: ItemState[]): number =>
-    states.filter((state) => state && wanted.includes(state)).length;
-  const failed = count('failed', 'stalled');
-  const waiting = failed + count('waiting');
-  const unconfirmed = outbox.ops.filter((entry) => !isConfirmed(entry, epoch));
-  const has = (matches: (op: OutboxOp, failed: boolean) => boolean): boolean =>
-    unconfirmed.some(({ op, failure }) => matches(op, failure !== undefined));
-  const unsettled = outbox.ops.filter((entry) => !isSettled(entry, epoch));
+function isCompletionBlocked(unconfirmed: OpEntry[]): boolean {
+  const firstFailed = unconfirmed.findIndex(({ op, failure }) => failure && !isCompletion(op));
+  return firstFailed >= 0 && unconfirmed.slice(firstFailed).some(({ op }) => isCompletion(op));
+}
+
+export function digestOf(outbox: JobOutbox, delivery: Delivery, jobId: string): Digest {
+  const [{ ops }, { epoch }] = [outbox, delivery];
+  const items = itemsOf(outbox, delivery, jobId);
+  const unsettled = ops.filter((entry) => !isSettled(entry, epoch));
   return {
+    jobId,
+    ops,
     unsettled,
     contactOps: unsettled.filter(({ op }) => op.entity === 'client'),
-    items: lazily(() => itemsOf(jobId, outbox, epoch)),
-    listed: waiting + count('held'),
+    inReview: ops.filter((entry) => isSettled(entry, epoch) && stateOf(entry, epoch) === 'held'),
+    items,
+    decided: decidedOf(ops, epoch),
     files: Object.fromEntries(outbox.files.map((file) => [file.id, localFile(file, epoch)])),
-    waiting,
-    failed,
-    completionBlocked:
-      has((op) => isCompletion(op)) && has((op, hasFailed) => hasFailed && !isCompletion(op)),
+    waiting: items.filter(({ state }) => state !== 'held').length,
+    failed: items.filter(({ state }) => state === 'failed' || state === 'stalled').length,
+    completionBlocked: isCompletionBlocked(ops.filter((entry) => !isConfirmed(entry, epoch))),
   };
 }

@@ -12,5 +12,8 @@ export const EMPTY_VIEW: Omit<PhoneView, 'session'> = {
     failed: 0,
     lastSyncAt: null,
     cacheDamaged: false,
+    dataUsed: 0,
+    photosOnWifiOnly: false,
+    photosAwaitingWifi: 0,
   },
 };

@@ -1,30 +1,20 @@
 import {
   blankCard,
+  isCompletion,
+  isFinished,
   isOpen,
   merge,
   toTimestamp,
   type Client,
   type JobCard,
+  type JobState,
   type JobStatus,
   type MergeContext,
 } from '@jobcard/domain';
 import type { JobGroup, JobView, SyncBadge } from '../../../types/phone';
 import type { CachedJob } from '../storage/cache';
-import type { JobOutbox, OpEntry } from '../storage/entries';
-import type { Unreadable } from '../storage/namespacedStore';
-import { showsOnCard, type Digest } from './digest';
-import { lazily } from './memo';
-
-export interface JobSources {
-  id: string;
-  /** Absent when the cache was damaged. The work on the job stays in view all the same. */
-  cached: CachedJob | undefined;
-  client: Client | undefined;
-  outbox: JobOutbox;
-  digest: Digest;
-  unreadable: Unreadable | null;
-  context: MergeContext;
-}
+import { isRefused, type OpEntry } from '../storage/entries';
+import type { Digest } from './digest';
 
 const UNKNOWN_CLIENT: Client = {
   id: '',
@@ -39,63 +29,86 @@ const UNKNOWN_CLIENT: Client = {
   deleted: false,
 };
 
-function unknownCard({ id, outbox, context }: JobSources): JobCard {
-  const scheduledAt = outbox.ops[0]?.savedAt ?? toTimestamp(0);
-  const plan = {
-    id,
-    number: 'Job',
-    clientId: '',
-    assigneeId: context.userId,
-    description: '',
-    templateIds: [],
-  };
-  return blankCard({ ...plan, scheduledAt }, scheduledAt);
+function unknownCard({ jobId: id, ops }: Digest, assigneeId: string): JobCard {
+  const scheduledAt = ops[0]?.savedAt ?? toTimestamp(0);
+  const plan = { id, number: 'Job', clientId: '', assigneeId, description: '', templateIds: [], scheduledAt };
+  return blankCard(plan, scheduledAt);
 }
 
-function groupOf(status: JobStatus, digest: Digest, gone: boolean): JobGroup {
-  if (gone) return 'done';
-  if (status === 'scheduled' || status === 'in_progress') return status;
-  return digest.waiting > 0 ? 'pending_sync' : 'done';
+/** A refused completion leaves the card in progress. Any other refused change stays in view on it. */
+const showsOnCard = (entry: OpEntry): boolean => !(isRefused(entry) && isCompletion(entry.op));
+
+/** Replays ops on a card. Those that would change it once it is finished are set aside as additions. */
+function replay(
+  { card, client }: JobState,
+  entries: OpEntry[],
+  context: MergeContext,
+): { card: JobCard; additions: OpEntry[] } {
+  const additions: OpEntry[] = [];
+  for (const entry of entries.filter(showsOnCard)) {
+    const merged = merge({ card, client }, entry.op, context);
+    if (isFinished(card.status) && merged.changed) additions.push(entry);
+    else card = merged.card;
+  }
+  return { card, additions };
 }
 
-function badgeOf({ digest, unreadable }: JobSources): SyncBadge {
-  if (digest.failed > 0 || unreadable) return 'failed';
-  if (digest.waiting > 0) return 'waiting';
-  return digest.listed > 0 ? 'in_review' : 'synced';
+function groupOf(status: JobStatus, { waiting }: Digest, closedToUser: boolean): JobGroup {
+  if (status === 'scheduled' || status === 'in_progress') return closedToUser ? 'done' : status;
+  return waiting > 0 ? 'pending_sync' : 'done';
 }
 
-/** Undefined for a job that is no longer this user's and has nothing of theirs to show. */
-export function jobViewOf(sources: JobSources): JobView | undefined {
-  const { id, cached, outbox, digest, unreadable, context } = sources;
+function badgeOf({ failed, waiting, items }: Digest): SyncBadge {
+  if (failed > 0) return 'failed';
+  if (waiting > 0) return 'waiting';
+  return items.length > 0 ? 'in_review' : 'synced';
+}
+
+/**
+ * Undefined for a job that is no longer this user's and has nothing of theirs to show. `cached` is
+ * absent when the cache was damaged, and the work on the job stays in view all the same.
+ */
+export function jobViewOf(
+  digest: Digest,
+  cached: CachedJob | undefined,
+  client: Client | undefined = UNKNOWN_CLIENT,
+  unreadable: JobView['unreadable'],
+  context: MergeContext,
+): JobView | undefined {
   const current = cached !== undefined && !cached.removed;
-  if (!current && digest.listed === 0 && !unreadable) return undefined;
-
-  const client = sources.client ?? UNKNOWN_CLIENT;
-  const base = cached?.card ?? unknownCard(sources);
+  const base = cached?.card ?? unknownCard(digest, context.userId);
   // No newer copy of a removed job will come, so all of this phone's work on it is replayed.
-  const replayed = (current ? digest.unsettled : outbox.ops).filter(showsOnCard);
-  const replay = (entries: OpEntry[]): JobCard =>
-    entries.reduce((state, { op }) => merge({ card: state, client }, op, context).card, base);
-  // The list needs only each job's status, so a start replays a whole card only for the rows in view.
-  const { status } = replay(replayed.filter(({ op }) => op.entity === 'job' && op.payload.status));
-  const card = lazily(() => replay(replayed));
-  const gone = !current && digest.waiting === 0 && !unreadable;
-  const open = isOpen(status) || (digest.completionBlocked && isOpen(base.status));
+  const { card, additions } = replay(
+    { card: base, client },
+    current ? digest.unsettled : digest.ops,
+    context,
+  );
 
+  const open = isOpen(card.status) || (digest.completionBlocked && isOpen(base.status));
+  const busy = digest.waiting > 0 || (card.status === 'in_progress' && digest.ops.length > 0);
+  const workable = cached !== undefined && open && (current || (busy && !cached.left));
+  // A card that left the phone finished did so because its week was over, and takes its decisions with it.
+  const hasNews = digest.items.length > 0 || (digest.decided.length > 0 && isOpen(base.status));
+  if (!current && !workable && !unreadable && !hasNews) return undefined;
+
+  const cardWithAdditions = (current && !open ? [...digest.inReview, ...additions] : additions).reduce(
+    (before, { op }) => merge({ card: before, client }, op, context).card,
+    card,
+  );
   return {
-    id,
-    get card() {
-      return card();
-    },
+    id: digest.jobId,
+    // A blocked completion has to be signed again, and the client then signs for the additions too.
+    card: open ? cardWithAdditions : card,
+    cardWithAdditions,
     client,
-    group: groupOf(status, digest, gone),
-    badge: badgeOf(sources),
+    group: groupOf(card.status, digest, cached !== undefined && !workable),
+    badge: unreadable ? 'failed' : badgeOf(digest),
     removed: cached?.removed ?? false,
-    editable: cached !== undefined && open && !gone && !unreadable,
+    editable: workable && !unreadable,
+    canAdd: cached !== undefined && !open && isFinished(card.status) && !unreadable,
     unreadable,
-    get outbox() {
-      return digest.items();
-    },
+    outbox: digest.items,
+    decided: digest.decided,
     files: digest.files,
   };
 }

@@ -8,7 +8,7 @@ import { loadJobDetail } from '../../jobs/detail';
 import { readJobImage } from '../../media/files';
 import { jobCardPdf } from './jobCardPdf';
 
-const OFFICE = { config: { access: 'manager', worksWhenExpired: true } } as const;
+const OFFICE = { config: { access: 'manager', worksWhenExpired: true, heavy: true } } as const;
 
 async function readLogo({ db, media }: Context, companyId: string): Promise<Buffer | undefined> {
   const { logoKey } = await db
