@@ -3,6 +3,8 @@ import type { PhoneView } from '../../../types/phone';
 /** What there is to show while nobody is signed in. */
 export const EMPTY_VIEW: Omit<PhoneView, 'session'> = {
   jobs: [],
+  drafts: {},
+  faults: [],
   catalogue: { loaded: false, products: new Map(), stores: [], onHand: new Map(), templates: [] },
   sync: {
     running: false,
