@@ -1,6 +1,7 @@
 import { LIMITS, type Company } from '@jobcard/domain';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
+import { lruMemoize } from 'reselect';
 import type { Account, SignedOutReason, SyncProblem, SyncProgress, SyncView } from '../../types/phone';
 import { Recorder } from './capture/recorder';
 import { Api } from './network/api';
@@ -11,19 +12,23 @@ import type { SyncContext } from './phases/context';
 import { Scheduler, type SyncKind } from './scheduler';
 import type { AccountStore, StoredAccount } from './storage/accountStore';
 import { pullOnly, sync, type SyncResult } from './sync';
-import { succeeds } from './succeeds';
-import { Memo } from './views/memo';
 import type { Workspace } from './workspace';
+
+const isSameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /** One sign-in: the user's workspace, and the syncing of it. */
 export class Session {
   readonly recorder: Recorder;
   readonly scheduler: Scheduler;
+  readonly api: Api;
+  private onPulled = (): void => undefined;
+  /** Resolves when this session has first pulled. */
+  readonly firstPull = new Promise<void>((resolve) => (this.onPulled = resolve));
   private readonly closed = new AbortController();
   private readonly context: SyncContext;
   private readonly accountWrites = new Mutex();
   private readonly logoFetches = new Mutex();
-  private readonly syncView = new Memo<SyncView>();
+  private readonly stableView = lruMemoize((view: SyncView) => view, isSameJson);
   private running = false;
   private confirmed = 0;
   private uploading: SyncProgress['uploading'] = null;
@@ -41,11 +46,12 @@ export class Session {
         read: () => accounts.readTokens(account),
         write: (tokens) => accounts.writeTokens(account, tokens),
       });
+    this.api = new Api(newClient, workspace.ports.transportZips);
     this.scheduler = new Scheduler(workspace.ports, (kind) => this.attempt(kind));
     this.recorder = new Recorder(workspace, () => this.scheduler.afterSave());
     this.context = {
       workspace,
-      api: new Api(newClient, workspace.ports.transportZips),
+      api: this.api,
       batchSize: LIMITS.opsPerBatch,
       awaitingPull: new Set(),
       report: {
@@ -67,22 +73,20 @@ export class Session {
 
   view(): SyncView {
     const { running, confirmed: done, uploading, problem } = this;
-    const { cache, views } = this.workspace;
+    const { cache, views, photoPolicy } = this.workspace;
     const { waiting, failed } = views.listing();
-    const { lastSyncAt } = cache.cursor;
-    return this.syncView.get(
-      [running, done, uploading, problem, waiting, failed, lastSyncAt, cache.damaged],
-      () => {
-        const total = done + waiting - failed;
-        const progress = running && total > 0 ? { done, total, uploading } : null;
-        return { running, progress, problem, waiting, failed, lastSyncAt, cacheDamaged: cache.damaged };
-      },
-    );
+    const total = done + waiting - failed;
+    return this.stableView({
+      ...{ running, problem, waiting, failed },
+      progress: running && total > 0 ? { done, total, uploading } : null,
+      lastSyncAt: cache.cursor.lastSyncAt,
+      cacheDamaged: cache.damaged,
+      photosOnWifiOnly: photoPolicy.wifiOnly,
+    });
   }
 
   async keepCompany(company: Company): Promise<void> {
-    if (JSON.stringify(company) !== JSON.stringify(this.stored.account.company))
-      await this.keepAccount({ company });
+    if (!isSameJson(company, this.stored.account.company)) await this.keepAccount({ company });
   }
 
   /** Stops syncing, and resolves when nothing of this session can write any more. */
@@ -94,10 +98,13 @@ export class Session {
       await mutex.waitForUnlock();
   }
 
-  private async keepAccount(fields: Partial<Account>, logoFrom = this.stored.logoFrom): Promise<void> {
+  async keepAccount(fields: Partial<Account>, logoFrom = this.stored.logoFrom): Promise<void> {
     this.stored = { ...this.stored, logoFrom, account: { ...this.stored.account, ...fields } };
     this.workspace.changed();
-    await succeeds(this.accountWrites.runExclusive(() => this.accounts.write(this.stored)));
+    await this.workspace.faults.attempt(
+      'Store the account',
+      this.accountWrites.runExclusive(() => this.accounts.write(this.stored)),
+    );
   }
 
   private async fetchLogo(): Promise<void> {
@@ -106,7 +113,7 @@ export class Session {
       if (logoUrl === this.stored.logoFrom || this.closed.signal.aborted) return;
       await this.keepAccount({ logoUri: logoUrl && (await this.context.api.image(logoUrl)) }, logoUrl);
     };
-    await succeeds(this.logoFetches.runExclusive(fetch));
+    await this.workspace.faults.attempt('Fetch the logo', this.logoFetches.runExclusive(fetch));
   }
 
   private async attempt(kind: SyncKind): Promise<SyncResult> {
@@ -122,6 +129,8 @@ export class Session {
       result = { failure: asFailure(error), pulled: false, again: false };
     }
     const { failure, again } = result;
+    if (result.pulled) this.onPulled();
+    if (failure && !failure.unanswered) this.workspace.faults.record('Sync', failure);
     // A pull that passes says nothing of why the push failed.
     if (failure || kind === 'full')
       this.problem = failure ? { kind: failure.kind, message: failure.message } : null;

@@ -4,6 +4,7 @@ import { gzipSync, strFromU8, strToU8 } from 'fflate';
 import { strangeAnswer } from './failure';
 import { DEADLINE } from './http';
 import { answersEvery, bodyOf, isPullReply, isUploadReply } from './replies';
+import { Uploads } from './uploads';
 
 /** Below this, gzip's own header costs about what it saves. */
 const GZIP_FROM = 400;
@@ -20,6 +21,7 @@ function withStockApart(page: PullReply): PullReply {
 
 /** The routes that sync calls. Each resolves only with a well-formed success. */
 export class Api {
+  readonly uploads = new Uploads(() => this.http);
   private client: AxiosInstance | undefined;
 
   constructor(
