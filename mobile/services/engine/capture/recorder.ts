@@ -2,7 +2,6 @@ import {
   changeProblem,
   describeChange,
   isCompletion,
-  LIMITS,
   merge,
   outgrowsLimit,
   readOp,
@@ -11,15 +10,9 @@ import {
   type Naming,
 } from '@jobcard/domain';
 import type { JobView } from '../../../types/phone';
+import { keepFile, type CapturedFile } from '../files/keepFile';
 import { Refusal } from '../refusal';
-import {
-  fieldWritten,
-  withoutCompletion,
-  type FileEntry,
-  type JobOutbox,
-  type OpEntry,
-} from '../storage/entries';
-import { succeeds } from '../succeeds';
+import { fieldWritten, withoutCompletion, type JobOutbox, type OpEntry } from '../storage/entries';
 import type { Workspace } from '../workspace';
 
 /** One job's outbox is one storage value, and Android cannot read back a value of 2 MB. */
@@ -30,7 +23,7 @@ export type PlannedChange = Change & Pick<OpEntry, 'timer'>;
 /** What one save does to a job's outbox. All of it lands in a single write. */
 export interface Plan {
   changes?: PlannedChange[];
-  file?: Pick<FileEntry, 'id' | 'kind' | 'summary'> & { sourceUri: string };
+  file?: CapturedFile & { summary: string };
   /** Takes entries out, or changes their state, before the changes are added. */
   revise?: (outbox: JobOutbox) => JobOutbox;
 }
@@ -110,9 +103,7 @@ export class Recorder {
       summary,
     });
     const ops = this.opsFor(job, changes).map((planned) => ({ ...planned, ...entry(planned.summary) }));
-    const files = file
-      ? [{ id: file.id, kind: file.kind, path: await this.keepFile(file), ...entry(file.summary) }]
-      : [];
+    const files = file ? [{ ...(await keepFile(workspace, file)), ...entry(file.summary) }] : [];
     const fields = new Set(ops.flatMap(({ op }) => fieldWritten(op) ?? []));
 
     // Worked out afresh for each try, since making room can take entries from this very job.
@@ -135,7 +126,11 @@ export class Recorder {
       }
       await workspace.store(() => workspace.outbox.commit(job.id, nextOutbox()));
     } catch (error) {
-      for (const { path } of files) await succeeds(workspace.ports.files.remove(path));
+      for (const { path } of files)
+        await workspace.faults.attempt(
+          'Delete a file that was not saved',
+          workspace.ports.files.remove(path),
+        );
       throw error;
     }
   }
@@ -155,14 +150,5 @@ export class Recorder {
         throw new Refusal(TOO_MANY_ROWS);
       return { op, timer, summary: describeChange(op, job.card, naming) };
     });
-  }
-
-  private async keepFile({ id, kind, sourceUri }: NonNullable<Plan['file']>): Promise<string> {
-    const { workspace } = this;
-    const path = `${workspace.folder}/${id}.${kind === 'photo' ? 'jpg' : 'png'}`;
-    const bytes = await workspace.store(() => workspace.ports.files.keep(sourceUri, path));
-    if (bytes > 0 && bytes <= LIMITS.fileBytes) return path;
-    await succeeds(workspace.ports.files.remove(path));
-    throw new Refusal(bytes > 0 ? 'The image is over 10 MB.' : 'The image is empty. Try again.');
   }
 }
