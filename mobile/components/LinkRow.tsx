@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { List } from 'react-native-paper';
 import { shared } from '../constants/sharedStyles';
-import { TONES, TOUCH_TARGET, type Tone } from '../constants/theme';
+import { TONES, type Tone } from '../constants/theme';
 import { Glyph, type GlyphName } from './Glyph';
 
 interface Props {
@@ -17,29 +17,25 @@ interface Props {
 export function LinkRow({ icon, tone = 'neutral', title, detail, onPress }: Props): ReactElement {
   const { ink, wash } = TONES[tone];
   return (
-    <TouchableRipple
+    <List.Item
       role="button"
       aria-label={detail ? `${title}, ${detail}` : title}
+      title={title}
+      titleNumberOfLines={0}
+      titleStyle={detail ? shared.strong : undefined}
+      description={detail}
+      descriptionStyle={{ color: ink }}
+      left={() => <Glyph name={icon} colour={ink} size={24} />}
+      right={() => <Glyph name="chevron-right" size={24} />}
       borderless
       onPress={() => onPress()}
-      style={[shared.card, tone === 'danger' && { borderColor: ink, backgroundColor: wash }]}
-    >
-      <View style={styles.link}>
-        <Glyph name={icon} colour={ink} size={24} />
-        <View style={shared.fill}>
-          <Text variant={detail ? 'titleMedium' : 'bodyLarge'}>{title}</Text>
-          {detail && (
-            <Text variant="bodyMedium" style={{ color: ink }}>
-              {detail}
-            </Text>
-          )}
-        </View>
-        <Glyph name="chevron-right" size={24} />
-      </View>
-    </TouchableRipple>
+      style={[shared.card, styles.link, tone === 'danger' && { borderColor: ink, backgroundColor: wash }]}
+      containerStyle={styles.centred}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TOUCH_TARGET, padding: 12 },
+  link: { paddingLeft: 12, paddingRight: 12 },
+  centred: { alignItems: 'center' },
 });

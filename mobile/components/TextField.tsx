@@ -1,8 +1,8 @@
-import { PALETTE } from '@jobcard/domain';
+import { PALETTE, TYPE_SCALE } from '@jobcard/domain';
 import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { useController, type FieldValues, type UseControllerProps } from 'react-hook-form';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text, TextInput, type TextInputProps } from 'react-native-paper';
+import { HelperText, Text, TextInput, type TextInputProps } from 'react-native-paper';
 import { shared } from '../constants/sharedStyles';
 import { TOUCH_TARGET } from '../constants/theme';
 import { RevealContext } from './Page';
@@ -19,9 +19,9 @@ export function FieldLabel({ label, required }: { label: string; required?: bool
 export function FieldMessage({ message }: { message: string | null | undefined }): ReactElement | null {
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="bodyMedium" style={shared.danger}>
+    <HelperText role="alert" aria-live="polite" type="error" padding="none" style={styles.message}>
       {message}
-    </Text>
+    </HelperText>
   );
 }
 
@@ -87,6 +87,7 @@ export function FormText<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
+  message: { fontSize: TYPE_SCALE.small, paddingVertical: 0 },
   line: { flexDirection: 'row', alignItems: 'center' },
   input: { backgroundColor: PALETTE.surface },
   oneLine: { height: TOUCH_TARGET + 2 },

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useFrontSelector } from '../hooks/useFrontSelector';
 import { useAppSelector } from '../store/hooks';
 import { selectJob } from '../store/jobsSlice';
 import type { JobView } from '../types/phone';
@@ -20,7 +19,7 @@ interface Props {
 /** A job's screen, which a sync may leave without its job. */
 export function WithJob({ jobId, needsCatalogue, children }: Props): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const job = useFrontSelector((state) => selectJob(state, jobId));
+  const job = useAppSelector((state) => selectJob(state, jobId));
   const loading = useAppSelector((state) => Boolean(needsCatalogue) && !state.catalogue.loaded);
   if (job && !loading) return children(job);
   return (

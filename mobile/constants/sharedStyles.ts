@@ -1,5 +1,6 @@
 import { PALETTE, RADII } from '@jobcard/domain';
 import { StyleSheet } from 'react-native';
+import { FONTS } from './fonts';
 import { SIDE_MARGIN } from './theme';
 
 export const shared = StyleSheet.create({
@@ -19,6 +20,7 @@ export const shared = StyleSheet.create({
   },
   padded: { padding: 14 },
   ruled: { borderTopWidth: 1, borderTopColor: PALETTE.hairline },
+  strong: { fontFamily: FONTS.semiBold },
   muted: { color: PALETTE.mutedText },
   danger: { color: PALETTE.danger },
   centred: { textAlign: 'center' },

@@ -72,24 +72,16 @@ export function RootStack(): ReactElement {
         {signedIn ? (
           <Stack.Group navigationKey={userId}>
             <Stack.Screen name="MyJobs" component={MyJobsScreen} />
-            <Stack.Screen
-              name="JobCard"
-              getComponent={() => JobCardScreen}
-              getId={({ params }) => params.jobId}
-            />
-            <Stack.Screen name="Contact" getComponent={() => ContactScreen} />
-            <Stack.Screen name="TimeEntry" getComponent={() => TimeEntryScreen} />
-            <Stack.Screen name="ProductLine" getComponent={() => ProductLineScreen} />
-            <Stack.Screen name="FormFill" getComponent={() => FormFillScreen} />
-            <Stack.Screen name="Photo" getComponent={() => PhotoScreen} />
+            <Stack.Screen name="JobCard" component={JobCardScreen} getId={({ params }) => params.jobId} />
+            <Stack.Screen name="Contact" component={ContactScreen} />
+            <Stack.Screen name="TimeEntry" component={TimeEntryScreen} />
+            <Stack.Screen name="ProductLine" component={ProductLineScreen} />
+            <Stack.Screen name="FormFill" component={FormFillScreen} />
+            <Stack.Screen name="Photo" component={PhotoScreen} />
             {/* A signature that starts at the left edge must not swipe the screen away. */}
-            <Stack.Screen
-              name="SignOff"
-              getComponent={() => SignOffScreen}
-              options={{ gestureEnabled: false }}
-            />
-            <Stack.Screen name="Outbox" getComponent={() => OutboxScreen} />
-            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="SignOff" component={SignOffScreen} options={{ gestureEnabled: false }} />
+            <Stack.Screen name="Outbox" component={OutboxScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false }} />

@@ -9,7 +9,7 @@ import { SaveFooter } from '../components/SaveFooter';
 import { FormText } from '../components/TextField';
 import { WithJob } from '../components/WithJob';
 import { shared } from '../constants/sharedStyles';
-import { useKeptForm } from '../hooks/useKeptForm';
+import { useDraftForm } from '../hooks/useDraftForm';
 import { useLeaveSaved } from '../hooks/useLeaveSaved';
 import { useAppDispatch } from '../store/hooks';
 import { capture } from '../store/jobsSlice';
@@ -36,7 +36,7 @@ function ContactForm({ job }: { job: JobView }): ReactElement {
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
   const { contactName, phone, email, name } = job.client;
-  const { form, initial, busy, error, submit, discardDraft } = useKeptForm<Contact>({
+  const { form, initial, busy, error, submit, discardDraft } = useDraftForm<Contact>({
     draftKey: DRAFT_KEYS.contact(job.id),
     schema,
     initial: () => ({ contactName: contactName ?? '', phone: phone ?? '', email: email ?? '' }),

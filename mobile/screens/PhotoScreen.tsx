@@ -6,7 +6,7 @@ import { ConfirmDialog } from '../components/ConfirmDialog';
 import { EmptyState } from '../components/EmptyState';
 import { IconAction } from '../components/IconAction';
 import { Footer } from '../components/Page';
-import { SelfSavingText } from '../components/SelfSavingText';
+import { AutosaveText } from '../components/AutosaveText';
 import { StoredImage } from '../components/StoredImage';
 import { UploadBadge } from '../components/UploadBadge';
 import { WithJob } from '../components/WithJob';
@@ -64,7 +64,7 @@ function FullPhoto({ job, photoId }: { job: JobView; photoId: string }): ReactEl
             />
           )}
         </View>
-        <SelfSavingText
+        <AutosaveText
           label="Caption"
           numberOfLines={2}
           maxLength={LIMITS.captionLength}

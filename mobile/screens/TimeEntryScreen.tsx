@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
+import { ChoiceItem } from '../components/ChoiceItem';
 import { DayField } from '../components/DayField';
 import { DraftNotice } from '../components/DraftNotice';
 import { Heading } from '../components/Heading';
 import { Notice } from '../components/Notice';
-import { OptionRow } from '../components/OptionRow';
 import { Page } from '../components/Page';
 import { SaveFooter } from '../components/SaveFooter';
 import { FieldLabel, FormText } from '../components/TextField';
 import { WithJob } from '../components/WithJob';
 import { DIGITS } from '../constants/keypads';
 import { shared } from '../constants/sharedStyles';
-import { useKeptForm } from '../hooks/useKeptForm';
+import { useDraftForm } from '../hooks/useDraftForm';
 import { useLeaveSaved } from '../hooks/useLeaveSaved';
 import { newId } from '../services/platform/ids';
 import { useAppDispatch } from '../store/hooks';
@@ -45,11 +45,11 @@ function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'time
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
   const now = (): number => dispatch(readNow());
-  const { form, busy, error, submit, discardDraft } = useKeptForm<Values>({
+  const { form, busy, error, submit, discardDraft } = useDraftForm<Values>({
     draftKey: DRAFT_KEYS.time(job.id, corrects?.id),
     schema: timeSchema,
     context: { original: corrects },
-    isSpent: ({ id }) => hasRow(job.card, id ?? ''),
+    isSaved: ({ id }) => hasRow(job.card, id ?? ''),
     initial: () => ({
       id: newId(),
       billable: corrects?.billable ?? true,
@@ -139,13 +139,13 @@ function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'time
           </View>
         </View>
         <View>
-          <OptionRow
+          <ChoiceItem
             role="checkbox"
             label="Ended after midnight"
             checked={values.endsNextDay}
             onPress={() => change({ endsNextDay: !values.endsNextDay })}
           />
-          <OptionRow
+          <ChoiceItem
             role="checkbox"
             label="Billable"
             checked={values.billable}

@@ -9,7 +9,7 @@ import type { Phone } from '../services/engine';
 import { catalogueReducer } from './catalogueSlice';
 import { jobsReducer } from './jobsSlice';
 import { launchReducer } from './launchSlice';
-import { viewChanged } from './mirror';
+import { mirrorOf, viewChanged } from './mirror';
 import { sessionReducer } from './sessionSlice';
 import { syncReducer } from './syncSlice';
 
@@ -19,6 +19,7 @@ const reducer = combineReducers({
   jobs: jobsReducer,
   catalogue: catalogueReducer,
   sync: syncReducer,
+  drafts: mirrorOf('drafts'),
 });
 
 export type RootState = ReturnType<typeof reducer>;

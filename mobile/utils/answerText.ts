@@ -42,12 +42,12 @@ function completeAnswer(field: FormField, text: string): Parsed<Answer> {
   );
 }
 
-export const answersSchema = (fields: FormField[]): AnyObjectSchema =>
-  object(
-    Object.fromEntries(
-      fields.map((field, index) => [inputName(index), typedText((text) => completeAnswer(field, text))]),
-    ),
-  );
+/** With `completing`, required answers must also be there. */
+export function answersSchema(fields: FormField[], completing: boolean): AnyObjectSchema {
+  const parse = completing ? completeAnswer : answerOfText;
+  const rules = fields.map((field, index) => [inputName(index), typedText((text) => parse(field, text))]);
+  return object(Object.fromEntries(rules));
+}
 
 /** `4 of 6 answered` */
 export function formProgress({ template: { fields }, answers }: CardForm): string {

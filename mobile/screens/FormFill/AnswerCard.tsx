@@ -1,34 +1,34 @@
 import { PALETTE, type FormField } from '@jobcard/domain';
 import { memo, useEffect } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Revealed } from '../../components/Revealed';
 import { SaveMark } from '../../components/SaveMark';
 import { shared } from '../../constants/sharedStyles';
 import { TONES } from '../../constants/theme';
-import { useSelfSaving } from '../../hooks/useSelfSaving';
+import { useAutosave } from '../../hooks/useAutosave';
 import { useAppDispatch } from '../../store/hooks';
 import { capture } from '../../store/jobsSlice';
 import { answerOfText } from '../../utils/answerText';
 import { DRAFT_KEYS } from '../../utils/draftKeys';
 import { AnswerInput } from './AnswerInput';
 
-interface Props extends Pick<UseFormReturn, 'control' | 'setValue'> {
+interface Props {
   jobId: string;
   templateId: string;
   field: FormField;
   name: string;
   stored: string;
   editable: boolean;
-  showMissing: boolean;
   scrollTo: boolean;
 }
 
 export const AnswerCard = memo(function AnswerCard(props: Props) {
-  const { jobId, templateId, field, name, stored, editable, showMissing, scrollTo } = props;
+  const { jobId, templateId, field, name, stored, editable, scrollTo } = props;
   const dispatch = useAppDispatch();
-  const input = useSelfSaving({
-    stored,
+  const { setValue, clearErrors } = useFormContext();
+  const { field: input, fieldState } = useController<Record<string, string>>({ name });
+  const autosave = useAutosave({
     draftKey: DRAFT_KEYS.answer(jobId, templateId, field.key),
     isFinished: (text) => answerOfText(field, text).ok,
     save(text) {
@@ -39,19 +39,34 @@ export const AnswerCard = memo(function AnswerCard(props: Props) {
     },
   });
 
-  const { control, setValue } = props;
-  const { fieldState } = useController({ control, name, defaultValue: input.text });
-  // Half-typed text is not yet wrong, and an empty answer is not missing until Complete has been tried.
-  const judged = showMissing || (!input.typing && input.status.state === 'unfinished');
+  // A sync can bring an answer from another phone.
+  const outdated = autosave.followsCard && input.value !== stored;
   useEffect(() => {
-    if (judged) setValue(name, input.text, { shouldValidate: true });
-  }, [input.text, judged, name, setValue]);
-  const error = judged ? fieldState.error?.message : undefined;
+    if (outdated) setValue(name, stored, { shouldValidate: true });
+  }, [name, outdated, setValue, stored]);
+
+  function type(text: string): void {
+    clearErrors(name);
+    input.onChange(text);
+    autosave.type(text);
+  }
+
+  function blur(): void {
+    input.onBlur();
+    autosave.blur();
+  }
 
   return (
-    <Revealed when={scrollTo} style={[shared.card, styles.answer, error !== undefined && styles.wrong]}>
-      <AnswerInput field={field} input={input} error={error} editable={editable} />
-      <SaveMark input={input} />
+    <Revealed when={scrollTo} style={[shared.card, styles.answer, fieldState.invalid && styles.wrong]}>
+      <AnswerInput
+        field={field}
+        value={input.value}
+        error={fieldState.error?.message}
+        editable={editable}
+        onChangeText={type}
+        onBlur={blur}
+      />
+      <SaveMark status={autosave.status} onRetry={() => autosave.commit(input.value)} />
     </Revealed>
   );
 });

@@ -1,18 +1,19 @@
 import type { FormField } from '@jobcard/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ChoiceItem } from '../../components/ChoiceItem';
 import { DayField } from '../../components/DayField';
-import { OptionRow } from '../../components/OptionRow';
 import { FieldLabel, FieldMessage, TextField } from '../../components/TextField';
 import { DIGITS_AND_SIGNS } from '../../constants/keypads';
 import { shared } from '../../constants/sharedStyles';
-import type { SelfSaving } from '../../hooks/useSelfSaving';
 
 interface Props {
   field: FormField;
-  input: SelfSaving;
+  value: string;
   error: string | undefined;
   editable: boolean;
+  onChangeText(text: string): void;
+  onBlur(): void;
 }
 
 const YES_AND_NO = [
@@ -21,32 +22,31 @@ const YES_AND_NO = [
 ];
 
 /** The control for one of the six kinds of field. */
-export function AnswerInput({ field, input, error, editable }: Props): ReactElement {
+export function AnswerInput({ field, ...input }: Props): ReactElement {
   const { label, required, type } = field;
-  const typed = {
-    label,
-    required,
-    error,
-    editable,
-    value: input.text,
-    onChangeText: input.type,
-    onBlur: input.blur,
-  };
+  const { error, editable } = input;
+  const typed = { label, required, ...input };
   const tapped = { invalid: Boolean(error), disabled: !editable };
+
+  /** A tap is a whole edit, so it is saved and validated at once. */
+  function pick(text: string): void {
+    input.onChangeText(text);
+    input.onBlur();
+  }
 
   if (type === 'text') return <TextField multiline {...typed} />;
   if (type === 'number') return <TextField keyboardType={DIGITS_AND_SIGNS} autoComplete="off" {...typed} />;
-  if (type === 'date') return <DayField onPick={input.commit} {...typed} />;
+  if (type === 'date') return <DayField onPick={pick} {...typed} />;
   if (type === 'check') {
-    const ticked = input.text === 'true';
+    const ticked = input.value === 'true';
     return (
       <View>
-        <OptionRow
+        <ChoiceItem
           role="checkbox"
           label={label}
           required={required}
           checked={ticked}
-          onPress={() => input.commit(String(!ticked))}
+          onPress={() => pick(String(!ticked))}
           {...tapped}
         />
         <FieldMessage message={error} />
@@ -61,15 +61,15 @@ export function AnswerInput({ field, input, error, editable }: Props): ReactElem
       <FieldLabel label={label} required={required} />
       <View style={type === 'yesno' && shared.row}>
         {options.map((option) => {
-          const checked = option.text === input.text;
+          const checked = option.text === input.value;
           return (
-            <OptionRow
+            <ChoiceItem
               key={option.text}
               role="radio"
               label={option.label}
               checked={checked}
               // An optional answer is taken back by tapping it again.
-              onPress={() => input.commit(checked && !required ? '' : option.text)}
+              onPress={() => pick(checked && !required ? '' : option.text)}
               style={type === 'yesno' && shared.fill}
               {...tapped}
             />

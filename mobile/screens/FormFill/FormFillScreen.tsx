@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { formsOn, ownValue, type CardForm } from '@jobcard/domain';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,88 +9,89 @@ import { Heading } from '../../components/Heading';
 import { Page } from '../../components/Page';
 import { WithJob } from '../../components/WithJob';
 import { shared } from '../../constants/sharedStyles';
-import { useFrontSelector } from '../../hooks/useFrontSelector';
 import { selectFindTemplate } from '../../store/catalogueSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectJob } from '../../store/jobsSlice';
 import type { JobView } from '../../types/phone';
-import type { Routes, ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../../types/routes';
 import { answersSchema, formProgress, inputName, textOfAnswer } from '../../utils/answerText';
+import { DRAFT_KEYS } from '../../utils/draftKeys';
 import { canCapture } from '../../utils/jobRows';
 import { AnswerCard } from './AnswerCard';
 
-const HINT = (
-  <Text variant="bodyMedium" style={shared.muted}>
-    Each answer saves itself. Those marked <Text style={shared.danger}>*</Text> are required.
-  </Text>
-);
-
-function Answers({
-  job,
-  form,
-  missingKey,
-}: {
+interface Props {
   job: JobView;
   form: CardForm;
   missingKey?: string;
-}): ReactElement {
+}
+
+function Answers({ job, form, missingKey }: Props): ReactElement {
   const { template, answers } = form;
-  const [resolver] = useState(() => yupResolver(answersSchema(template.fields)));
-  const { control, setValue } = useForm({ resolver });
+  const drafts = useAppSelector((state) => state.drafts);
+  const inputs = template.fields.map((field, index) => ({
+    field,
+    name: inputName(index),
+    stored: textOfAnswer(field, ownValue(answers, field.key)),
+  }));
+  // An empty answer is not an error until Complete has been tried.
+  const completing = missingKey !== undefined;
+  const methods = useForm({
+    mode: 'onBlur',
+    resolver: useMemo(() => yupResolver(answersSchema(template.fields, completing)), [template, completing]),
+    defaultValues: Object.fromEntries(
+      inputs.map(({ field, name, stored }) => [
+        name,
+        drafts[DRAFT_KEYS.answer(job.id, template.id, field.key)] ?? stored,
+      ]),
+    ),
+  });
+  const { trigger } = methods;
+  useEffect(() => void trigger(), [trigger]);
+
   return (
-    <>
+    <FormProvider {...methods}>
       <Heading title={template.name} detail={`${job.card.number} · ${formProgress(form)}`} />
-      {canCapture(job) && HINT}
-      {template.fields.map((field, index) => (
+      {canCapture(job) && (
+        <Text variant="bodyMedium" style={shared.muted}>
+          Each answer saves itself. Those marked <Text style={shared.danger}>*</Text> are required.
+        </Text>
+      )}
+      {inputs.map((input) => (
         <AnswerCard
-          key={field.key}
-          control={control}
-          setValue={setValue}
+          key={input.name}
           jobId={job.id}
           templateId={template.id}
-          field={field}
-          name={inputName(index)}
-          stored={textOfAnswer(field, ownValue(answers, field.key))}
           editable={canCapture(job)}
-          showMissing={missingKey !== undefined}
-          scrollTo={missingKey === field.key}
+          scrollTo={missingKey === input.field.key}
+          {...input}
         />
       ))}
-    </>
+    </FormProvider>
   );
 }
 
-function FormOnJob({ jobId, templateId, missingKey }: Routes['FormFill']): ReactElement {
-  const job = useFrontSelector((state) => selectJob(state, jobId));
+export function FormFillScreen({ navigation, route }: ScreenProps<'FormFill'>): ReactElement {
+  const { jobId, templateId, missingKey } = route.params;
   const findTemplate = useAppSelector(selectFindTemplate);
-  const form = job && formsOn(job.card, findTemplate).find(({ template }) => template.id === templateId);
-  if (job && form)
-    return <Answers key={form.template.version} job={job} form={form} missingKey={missingKey} />;
+  const done = <ActionButton label="Done" onPress={() => navigation.isFocused() && navigation.goBack()} />;
   return (
-    <EmptyState
-      roomy
-      icon="format-list-checks"
-      title="This form is no longer needed"
-      advice="The office has taken it off the job."
-    />
-  );
-}
-
-export function FormFillScreen({ navigation, route: { params } }: ScreenProps<'FormFill'>): ReactElement {
-  // The form follows its job by itself, so that a save does not draw the page around it again.
-  const page = useMemo(
-    () => (
-      <Page
-        footer={<ActionButton label="Done" onPress={() => navigation.isFocused() && navigation.goBack()} />}
-      >
-        <FormOnJob {...params} />
-      </Page>
-    ),
-    [navigation, params],
-  );
-  return (
-    <WithJob jobId={params.jobId} needsCatalogue>
-      {() => page}
+    <WithJob jobId={jobId} needsCatalogue>
+      {(job) => {
+        const form = formsOn(job.card, findTemplate).find(({ template }) => template.id === templateId);
+        return (
+          <Page footer={done}>
+            {form ? (
+              <Answers key={form.template.version} job={job} form={form} missingKey={missingKey} />
+            ) : (
+              <EmptyState
+                roomy
+                icon="format-list-checks"
+                title="This form is no longer needed"
+                advice="The office has taken it off the job."
+              />
+            )}
+          </Page>
+        );
+      }}
     </WithJob>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SelfSavingText } from '../../components/SelfSavingText';
+import { AutosaveText } from '../../components/AutosaveText';
 import { useAppDispatch } from '../../store/hooks';
 import { capture } from '../../store/jobsSlice';
 import type { JobView } from '../../types/phone';
@@ -11,7 +11,7 @@ export function NotesTab({ job }: { job: JobView }): ReactElement | null {
   const open = canCapture(job);
   if (job.card.status === 'scheduled' && !job.card.notes) return null;
   return (
-    <SelfSavingText
+    <AutosaveText
       label="Work notes"
       placeholder={open ? 'What you found, and what you did' : 'No notes'}
       numberOfLines={6}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Skeleton } from '../../components/Skeleton';
@@ -7,18 +7,11 @@ import { useAppSelector } from '../../store/hooks';
 import type { JobView } from '../../types/phone';
 import type { Navigation } from '../../types/routes';
 import { canCapture } from '../../utils/jobRows';
-import { prepareSearch } from '../../utils/productSearch';
 import { CardRows } from './CardRows';
 
 export function ProductsTab({ job }: { job: JobView }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { loaded, products, stores } = useAppSelector((state) => state.catalogue);
-  useEffect(() => {
-    if (!loaded) return;
-    // Once the tab is drawn, and while the thumb is on its way to Add product.
-    const timer = setTimeout(() => prepareSearch(products), 50);
-    return () => clearTimeout(timer);
-  }, [loaded, products]);
   if (!loaded) return <Skeleton cards={1} />;
 
   const { id: jobId, card } = job;

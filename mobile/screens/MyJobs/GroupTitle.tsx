@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Badge, TouchableRipple } from 'react-native-paper';
 import { Glyph } from '../../components/Glyph';
 import { SectionTitle } from '../../components/Heading';
 import { shared } from '../../constants/sharedStyles';
@@ -19,9 +19,9 @@ export function GroupTitle({ title, count, fold }: Props): ReactElement {
   const line = (
     <View style={[shared.row, fold ? styles.foldable : styles.plain]}>
       <SectionTitle>{title}</SectionTitle>
-      <Text variant="labelMedium" style={[styles.count, { backgroundColor: brand, color: onBrand }]}>
+      <Badge style={[shared.strong, { backgroundColor: brand, color: onBrand, alignSelf: 'center' }]}>
         {count}
-      </Text>
+      </Badge>
       <View style={shared.fill} />
       {fold && <Glyph name={fold.open ? 'chevron-up' : 'chevron-down'} size={24} />}
     </View>
@@ -42,12 +42,4 @@ export function GroupTitle({ title, count, fold }: Props): ReactElement {
 const styles = StyleSheet.create({
   plain: { marginTop: 4 },
   foldable: { minHeight: TOUCH_TARGET },
-  count: {
-    minWidth: 20,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: 10,
-    overflow: 'hidden',
-    textAlign: 'center',
-  },
 });

@@ -9,7 +9,6 @@ import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
 import { SubscriptionNotice } from '../../components/SubscriptionNotice';
 import { shared } from '../../constants/sharedStyles';
-import { useFrontSelector } from '../../hooks/useFrontSelector';
 import { useNow } from '../../hooks/useNow';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useSyncRequest } from '../../hooks/useSyncRequest';
@@ -81,7 +80,7 @@ function NoJobs(): ReactElement {
 }
 
 export function MyJobsScreen({ navigation }: ScreenProps<'MyJobs'>): ReactElement {
-  const jobs = useFrontSelector((state) => state.jobs);
+  const jobs = useAppSelector((state) => state.jobs);
   const today = localDate(toTimestamp(useNow(MINUTE)));
   const { syncing, sync } = useSyncRequest();
   const [doneShown, setDoneShown] = useState(false);

@@ -45,7 +45,7 @@ interface Props {
   now: number;
 }
 
-function WaysOut({
+function FailureActions({
   item,
   editable,
   signedOff,
@@ -55,7 +55,7 @@ function WaysOut({
   const { busy, error, run } = useAttempt();
   const [discarding, setDiscarding] = useState(false);
   const correct = editable ? correctionOf(item) : undefined;
-  const button = { mode: 'outlined', compact: true, style: styles.way } as const;
+  const button = { mode: 'outlined', compact: true, style: styles.action } as const;
 
   async function retry(): Promise<void> {
     await dispatch(capture('retry', item.jobId, item.id));
@@ -129,7 +129,7 @@ export const OutboxRow = memo(function OutboxRow({ item, last, now, ...job }: Pr
           </Text>
         </View>
       </View>
-      {isFailure(item) && <WaysOut item={item} {...job} />}
+      {isFailure(item) && <FailureActions item={item} {...job} />}
     </View>
   );
 });
@@ -151,5 +151,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.control,
   },
-  way: { flexGrow: 1 },
+  action: { flexGrow: 1 },
 });

@@ -28,7 +28,7 @@ interface Row {
   last?: boolean;
 }
 
-const firstThose = <T,>(all: T[], urgent: (one: T) => boolean): T[] => [
+const urgentFirst = <T,>(all: T[], urgent: (one: T) => boolean): T[] => [
   ...all.filter(urgent),
   ...all.filter((one) => !urgent(one)),
 ];
@@ -36,9 +36,9 @@ const firstThose = <T,>(all: T[], urgent: (one: T) => boolean): T[] => [
 /** By job, with whatever needs the technician at the top. */
 function rowsOf(jobs: JobView[]): Row[] {
   const listed = jobs.filter((job) => job.outbox.length > 0 || job.unreadable);
-  return firstThose(listed, (job) => job.badge === 'failed').flatMap((job) => [
+  return urgentFirst(listed, (job) => job.badge === 'failed').flatMap((job) => [
     { key: job.id, job },
-    ...firstThose(job.outbox, isFailure).map((item, index, items) => ({
+    ...urgentFirst(job.outbox, isFailure).map((item, index, items) => ({
       key: item.id,
       job,
       item,
@@ -86,7 +86,7 @@ function Top(): ReactElement {
   );
 }
 
-function NothingWaits(): ReactElement {
+function EmptyOutbox(): ReactElement {
   return (
     <EmptyState
       roomy
@@ -125,7 +125,7 @@ export function OutboxScreen(): ReactElement {
         onRefresh={sync}
         contentContainerStyle={[shared.page, styles.joined]}
         ListHeaderComponent={Top}
-        ListEmptyComponent={NothingWaits}
+        ListEmptyComponent={EmptyOutbox}
       />
       <Footer>
         <ActionButton label="Sync now" icon="sync" busy={syncing} onPress={sync} />

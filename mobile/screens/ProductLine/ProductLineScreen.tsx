@@ -5,21 +5,21 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { object, string } from 'yup';
 import { ActionButton } from '../../components/ActionButton';
+import { ChoiceItem } from '../../components/ChoiceItem';
 import { DraftNotice } from '../../components/DraftNotice';
 import { Heading } from '../../components/Heading';
 import { IconAction } from '../../components/IconAction';
-import { OptionRow } from '../../components/OptionRow';
 import { Page } from '../../components/Page';
 import { SaveFooter } from '../../components/SaveFooter';
 import { FieldLabel, FieldMessage, FormText } from '../../components/TextField';
 import { WithJob } from '../../components/WithJob';
 import { DIGITS } from '../../constants/keypads';
 import { shared } from '../../constants/sharedStyles';
-import { useKeptForm } from '../../hooks/useKeptForm';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useLeaveSaved } from '../../hooks/useLeaveSaved';
 import { stockKey } from '../../services/engine';
 import { newId } from '../../services/platform/ids';
-import { offerDraft, readDraft } from '../../store/draftThunks';
+import { offerDraft } from '../../store/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { capture } from '../../store/jobsSlice';
 import type { JobView } from '../../types/phone';
@@ -42,12 +42,13 @@ function LineForm({ job, corrects }: { job: JobView; corrects?: Correction<'jobP
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
   const { products, stores, onHand } = useAppSelector((state) => state.catalogue);
-  const { form, busy, error, submit, discardDraft } = useKeptForm<Values>({
+  const lastStoreId = useAppSelector((state) => state.drafts[DRAFT_KEYS.lastStore]);
+  const { form, busy, error, submit, discardDraft } = useDraftForm<Values>({
     draftKey: DRAFT_KEYS.product(job.id, corrects?.id),
     schema,
-    isSpent: ({ id }) => hasRow(job.card, id ?? ''),
+    isSaved: ({ id }) => hasRow(job.card, id ?? ''),
     initial() {
-      const wanted = corrects?.storeId ?? dispatch(readDraft(DRAFT_KEYS.lastStore));
+      const wanted = corrects?.storeId ?? lastStoreId;
       // Among several stores none is guessed, since the wrong one would lose the stock.
       const store = stores.length === 1 ? stores[0] : stores.find(({ id }) => id === wanted);
       const quantity = String(corrects?.quantity ?? 1);
@@ -123,7 +124,7 @@ function LineForm({ job, corrects }: { job: JobView; corrects?: Correction<'jobP
           <FieldLabel label="Store" />
           <FieldMessage message={errors.storeId?.message} />
           {stores.map((store) => (
-            <OptionRow
+            <ChoiceItem
               key={store.id}
               role="radio"
               label={store.name}

@@ -1,5 +1,5 @@
 import { isFinished, SECOND } from '@jobcard/domain';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
@@ -11,8 +11,7 @@ import { WithJob } from '../../components/WithJob';
 import { shared } from '../../constants/sharedStyles';
 import { useNow } from '../../hooks/useNow';
 import { selectFindTemplate } from '../../store/catalogueSlice';
-import { readDraft } from '../../store/draftThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectAccount } from '../../store/sessionSlice';
 import type { JobView } from '../../types/phone';
 import type { Navigation, ScreenProps } from '../../types/routes';
@@ -22,12 +21,10 @@ import { SignatureForm } from './SignatureForm';
 import { Summary } from './Summary';
 
 function SignOff({ job }: { job: JobView }): ReactElement {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation<Navigation>();
   const findTemplate = useAppSelector(selectFindTemplate);
   const userId = useAppSelector((state) => selectAccount(state)?.user.id);
-  // Drafts are not in the store, so they are read again on coming back, and with each tick.
-  useIsFocused();
+  const drafts = useAppSelector((state) => state.drafts);
   const now = useNow(SECOND);
 
   const timers = job.card.timeEntries.filter((entry) => entry.end === null && entry.userId === userId);
@@ -35,7 +32,7 @@ function SignOff({ job }: { job: JobView }): ReactElement {
     timers.includes(entry) ? stoppedAt(entry, now) : entry,
   );
   const card = { ...job.card, timeEntries };
-  const obstacles = obstaclesTo(job, card, findTemplate, (key) => dispatch(readDraft(key)) !== undefined);
+  const obstacles = obstaclesTo(job, card, findTemplate, (key) => key in drafts);
   const heading = <Heading title="Sign-off" detail={`${card.number} · ${job.client.name}`} />;
   const summary = <Summary card={card} timing={timers.length > 0} />;
 

@@ -11,7 +11,7 @@ import { SignaturePad } from '../../components/SignaturePad';
 import { FieldLabel, FieldMessage, FormText } from '../../components/TextField';
 import { shared } from '../../constants/sharedStyles';
 import { useBrand } from '../../hooks/useBrand';
-import { useKeptForm } from '../../hooks/useKeptForm';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { newId } from '../../services/platform/ids';
 import { useAppDispatch } from '../../store/hooks';
 import { completeJob } from '../../store/jobsSlice';
@@ -38,7 +38,7 @@ export function SignatureForm({ job, children }: { job: JobView; children: React
   const [drawing, setDrawing] = useState<Drawing>();
   const [touching, setTouching] = useState(false);
   const [tried, setTried] = useState(false);
-  const { form, busy, error, submit } = useKeptForm({
+  const { form, busy, error, submit } = useDraftForm({
     draftKey: DRAFT_KEYS.signer(job.id),
     schema,
     initial: () => ({ signerName: '' }),

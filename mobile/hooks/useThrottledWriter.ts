@@ -4,13 +4,13 @@ import { AppState } from 'react-native';
 /** Counted from the first unsaved key and not the last, so steady typing is saved too. */
 const WRITE_AFTER_MS = 500;
 
-export interface SteadyWriter {
+export interface ThrottledWriter {
   /** Replaces any write that has not begun. */
   schedule(write: () => Promise<void>): void;
   flush(): Promise<void>;
 }
 
-function createWriter(): SteadyWriter {
+function createWriter(): ThrottledWriter {
   let next: (() => Promise<void>) | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let writing = Promise.resolve();
@@ -31,7 +31,7 @@ function createWriter(): SteadyWriter {
 }
 
 /** Runs writes one at a time: soon after they are scheduled, and at once on leaving the screen or the app. */
-export function useSteadyWriter(): SteadyWriter {
+export function useThrottledWriter(): ThrottledWriter {
   const [writer] = useState(createWriter);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => void writer.flush());

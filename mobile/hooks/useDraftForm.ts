@@ -9,11 +9,11 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';
-import { offerDraft, readDraft } from '../store/draftThunks';
-import { useAppDispatch } from '../store/hooks';
+import { offerDraft } from '../store/draftThunks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { fieldOf, messageOf } from '../utils/failures';
 import { useAttempt } from './useAttempt';
-import { useSteadyWriter } from './useSteadyWriter';
+import { useThrottledWriter } from './useThrottledWriter';
 
 interface Options<Values> {
   draftKey: string;
@@ -21,10 +21,10 @@ interface Options<Values> {
   context?: object;
   initial(): Values;
   /** True for a draft that was saved just before the app was killed. */
-  isSpent?(draft: Partial<Values>): boolean;
+  isSaved?(draft: Partial<Values>): boolean;
 }
 
-export interface KeptForm<Values extends FieldValues> {
+export interface DraftForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** The values that the form began with, before any draft. */
   initial: Values;
@@ -38,22 +38,23 @@ export interface KeptForm<Values extends FieldValues> {
 }
 
 /** A form with a Save button, whose half-typed values survive leaving it and a restart. */
-export function useKeptForm<Values extends FieldValues>(options: Options<Values>): KeptForm<Values> {
-  const { draftKey, schema, context, isSpent } = options;
+export function useDraftForm<Values extends FieldValues>(options: Options<Values>): DraftForm<Values> {
+  const { draftKey, schema, context, isSaved } = options;
   const dispatch = useAppDispatch();
-  const writer = useSteadyWriter();
+  const writer = useThrottledWriter();
   const { busy, error, run } = useAttempt();
+  const stored = useAppSelector((state) => state.drafts[draftKey]);
   const [initial] = useState(options.initial);
   const [draft, setDraft] = useState(() => {
-    const kept = JSON.parse(dispatch(readDraft(draftKey)) ?? '{}') as Partial<Values>;
-    return Object.keys(kept).some((name) => name !== 'id') && !isSpent?.(kept) ? kept : undefined;
+    const kept = JSON.parse(stored ?? '{}') as Partial<Values>;
+    return Object.keys(kept).some((name) => name !== 'id') && !isSaved?.(kept) ? kept : undefined;
   });
   const defaultValues = { ...initial, ...draft } as DefaultValues<Values>;
   const form = useForm<Values>({ defaultValues, context, resolver: yupResolver(schema) as Resolver<Values> });
 
   useEffect(() => {
     const keep = ({ values }: { values: Values }): void => {
-      // Only what was changed, so that an old draft hides nothing newer. The id marks a spent one.
+      // Only what was changed, so that an old draft hides nothing newer. The id is for `isSaved`.
       const changed = Object.entries(values).filter(
         ([name, value]) => name === 'id' || value !== initial[name],
       );

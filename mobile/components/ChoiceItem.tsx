@@ -1,0 +1,59 @@
+import { PALETTE } from '@jobcard/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Checkbox, List, RadioButton, type ListItemProps } from 'react-native-paper';
+
+type Props = Pick<ListItemProps, 'disabled' | 'style'> & {
+  role: 'checkbox' | 'radio';
+  label: string;
+  detail?: string;
+  checked: boolean;
+  onPress(): void;
+  required?: boolean;
+  invalid?: boolean;
+};
+
+/** In place of Paper's `Checkbox.Item` and `RadioButton.Item`, which do not tell a browser that they are checked. */
+export function ChoiceItem({
+  label,
+  detail,
+  checked,
+  required,
+  invalid,
+  style,
+  ...item
+}: Props): ReactElement {
+  const mark = {
+    status: checked ? 'checked' : 'unchecked',
+    uncheckedColor: invalid ? PALETTE.danger : undefined,
+    tabIndex: -1,
+  } as const;
+  return (
+    <List.Item
+      title={required ? `${label} *` : label}
+      titleNumberOfLines={0}
+      description={detail}
+      aria-label={[label, detail, required && 'required'].filter(Boolean).join(', ')}
+      aria-checked={checked}
+      aria-invalid={invalid}
+      left={() => (
+        <View aria-hidden style={styles.mark}>
+          {item.role === 'radio' ? (
+            <RadioButton.Android value={label} {...mark} />
+          ) : (
+            <Checkbox.Android {...mark} />
+          )}
+        </View>
+      )}
+      style={[styles.item, style]}
+      contentStyle={styles.words}
+      {...item}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingVertical: 0, paddingRight: 0 },
+  mark: { alignSelf: 'center', marginLeft: -6, pointerEvents: 'none' },
+  words: { paddingLeft: 6 },
+});
