@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../App';
 import { createPhone, type Phone } from '../services/engine';
+import { documents } from '../services/platform/documents';
 import { platformPorts } from '../services/platform/ports';
 import { freshServer, server } from './cannedServer';
 import { resetSensors } from './sensors';
@@ -13,12 +14,17 @@ import { resetSensors } from './sensors';
 let engine: Phone;
 const storeItem = AsyncStorage.setItem.getMockImplementation();
 
+async function clearStorage(): Promise<void> {
+  await AsyncStorage.clear();
+  for (const name of await documents.list()) await documents.remove(name);
+}
+
 beforeEach(async () => {
   Object.assign(server, freshServer());
   resetSensors();
   AsyncStorage.setItem.mockImplementation(storeItem);
   AppState.addEventListener.mockClear();
-  await AsyncStorage.clear();
+  await clearStorage();
 });
 afterEach(() => engine?.close());
 
@@ -90,11 +96,15 @@ export async function setAppState(status: 'active' | 'background'): Promise<void
 /** Ends the app with no chance to write anything more. */
 export async function kill(): Promise<void> {
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const copies = await Promise.all(
+    (await documents.list()).map(async (name) => [name, await documents.read(name)]),
+  );
   screen.unmount();
   await engine.close();
   await settle();
-  await AsyncStorage.clear();
+  await clearStorage();
   await AsyncStorage.multiSet(stored);
+  for (const [name, text] of copies) await documents.write(name, text);
 }
 
 export async function killAndRelaunch(): Promise<void> {
