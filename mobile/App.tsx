@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppFrame } from './components/AppFrame';
+import { CrashBoundary } from './components/CrashBoundary';
+import { SyncTriggers } from './components/SyncTriggers';
 import { FONT_FILES } from './constants/fonts';
 import { RootStack } from './navigation/RootStack';
 import type { Phone } from './services/engine';
@@ -21,11 +23,14 @@ export function App({ engine = phone }: { engine?: Phone }): ReactElement {
 
   return (
     <Provider store={store}>
+      <SyncTriggers />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
         {canDraw && (
           <AppFrame>
-            <RootStack />
+            <CrashBoundary>
+              <RootStack />
+            </CrashBoundary>
           </AppFrame>
         )}
       </SafeAreaProvider>

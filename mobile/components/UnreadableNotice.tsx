@@ -12,6 +12,14 @@ export function UnreadableNotice({ job }: { job: JobView }): ReactElement | null
   const dispatch = useAppDispatch();
   const [asking, setAsking] = useState(false);
   if (job.unreadable === null) return null;
+  if (job.unreadable === 'newer') {
+    return (
+      <Notice
+        tone="danger"
+        message="A newer version of the app saved this job's changes, so this version leaves them untouched. Update the app to see and send them. Do not uninstall it."
+      />
+    );
+  }
   if (job.unreadable === 'for_now') {
     return (
       <Notice

@@ -6,12 +6,12 @@ import { toast } from '../utils/toast';
 import { useAttempt } from './useAttempt';
 
 /** A sync that the technician asked for. Only one that fails gets a toast. */
-export function useSyncRequest(): { syncing: boolean; sync(): void } {
+export function useSyncRequest(start = syncNow): { syncing: boolean; sync(): void } {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const { busy, run } = useAttempt();
   async function request(): Promise<void> {
-    await dispatch(syncNow());
+    await dispatch(start());
     const { problem } = store.getState().sync;
     if (problem) toast('danger', problem.message);
   }

@@ -9,8 +9,9 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { PhotoRecovery } from '../components/PhotoRecovery';
 import { SyncStrip } from '../components/SyncStrip';
 import { TopBar } from '../components/TopBar';
@@ -22,14 +23,12 @@ import { OpeningScreen } from '../screens/OpeningScreen';
 import { OutboxScreen } from '../screens/Outbox/OutboxScreen';
 import { PhotoScreen } from '../screens/PhotoScreen';
 import { ProductLineScreen } from '../screens/ProductLine/ProductLineScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignOffScreen } from '../screens/SignOff/SignOffScreen';
 import { TimeEntryScreen } from '../screens/TimeEntryScreen';
-import { watchForSync } from '../services/platform/syncPrompts';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppSelector } from '../store/hooks';
 import { selectAccount } from '../store/sessionSlice';
-import { syncNow } from '../store/syncSlice';
 import type { Routes } from '../types/routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -48,16 +47,10 @@ const BROWSER_HISTORY: LinkingOptions<Routes> = {
 };
 
 export function RootStack(): ReactElement {
-  const dispatch = useAppDispatch();
   const root = useNavigationContainerRef<Routes>();
   const phase = useAppSelector((state) => state.session.phase);
-  const serverUrl = useAppSelector((state) => selectAccount(state)?.serverUrl);
   const userId = useAppSelector((state) => selectAccount(state)?.user.id);
   const signedIn = phase === 'signed_in';
-
-  useEffect(() => {
-    if (signedIn && serverUrl) return watchForSync(serverUrl, () => void dispatch(syncNow()));
-  }, [dispatch, serverUrl, signedIn]);
 
   if (phase === 'opening' || phase === 'unreadable') return <OpeningScreen />;
   return (
@@ -68,7 +61,10 @@ export function RootStack(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       {signedIn && <SyncStrip onPress={() => root.navigate('Outbox', undefined, { pop: true })} />}
-      <Stack.Navigator screenOptions={OWN_HEADER}>
+      <Stack.Navigator
+        screenOptions={OWN_HEADER}
+        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      >
         {signedIn ? (
           <Stack.Group navigationKey={userId}>
             <Stack.Screen name="MyJobs" component={MyJobsScreen} />

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ActionButton } from '../components/ActionButton';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
+import { ShareLogButton } from '../components/ShareLogButton';
 import { Skeleton } from '../components/Skeleton';
 import { useAttempt } from '../hooks/useAttempt';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -18,7 +19,13 @@ const OBSTACLES = {
     title: 'This browser cannot keep work safely',
     advice: 'Open the app at an https:// address, in an up-to-date browser that allows site data.',
   },
-  unreadable: {
+  newer: {
+    icon: 'update',
+    title: 'Update the app to open your work',
+    advice:
+      'A newer version of Job Card saved what is on this phone, so this version leaves it untouched. Install the newer one over it. Do not uninstall the app.',
+  },
+  for_now: {
     icon: 'database-alert-outline',
     title: "This phone's storage cannot be read",
     advice:
@@ -30,9 +37,11 @@ const OBSTACLES = {
 export function OpeningScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const blocked = useAppSelector((state) => state.launch);
-  const unreadable = useAppSelector((state) => state.session.phase === 'unreadable');
+  const unreadable = useAppSelector(({ session }) =>
+    session.phase === 'unreadable' ? session.reason : null,
+  );
   const { busy, run } = useAttempt();
-  const obstacle = unreadable ? 'unreadable' : blocked;
+  const obstacle = unreadable ?? blocked;
   return (
     <Page
       footer={
@@ -41,7 +50,13 @@ export function OpeningScreen(): ReactElement {
         )
       }
     >
-      {obstacle ? <EmptyState roomy {...OBSTACLES[obstacle]} /> : <Skeleton cards={4} />}
+      {obstacle ? (
+        <EmptyState roomy {...OBSTACLES[obstacle]}>
+          {obstacle === 'for_now' && <ShareLogButton />}
+        </EmptyState>
+      ) : (
+        <Skeleton cards={4} />
+      )}
     </Page>
   );
 }

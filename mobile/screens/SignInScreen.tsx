@@ -17,7 +17,7 @@ import { useAttempt } from '../hooks/useAttempt';
 import { builtInServerUrl, checkedServerUrl } from '../services/serverAddress';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectAccount, signIn } from '../store/sessionSlice';
-import type { SessionView, SignedOutReason } from '../types/phone';
+import type { SessionView, SignedOutReason, UnsentWork } from '../types/phone';
 import { fieldOf, messageOf } from '../utils/failures';
 
 const schema = loginSchema.shape({ serverUrl: string().defined() });
@@ -30,27 +30,30 @@ const REASONS: Record<SignedOutReason, string> = {
   deactivated: 'Your account has been deactivated. Ask your admin to reactivate it.',
 };
 
-function whySignedOut(session: SessionView): string {
+/** The address is named only where it is not the one on the form. */
+function describeUnsent({ fullName, serverUrl, changes }: UnsentWork, shownUrl: string): string {
+  const where = serverUrl && serverUrl !== shownUrl ? ` to the server that was at ${serverUrl}` : '';
+  return `${countOf(changes, 'change')} ${changes === 1 ? 'is' : 'are'} kept on this phone, to be sent when ${fullName ?? 'another user'} signs in${where}.`;
+}
+
+function whySignedOut(session: SessionView, shownUrl: string): string {
   if (session.phase !== 'signed_out') return '';
-  const { reason, keptChanges, last } = session;
-  const kept =
-    keptChanges > 0 && last
-      ? `${countOf(keptChanges, 'change')} ${keptChanges === 1 ? 'is' : 'are'} kept on this phone, to be sent when ${last.user.fullName} signs in.`
-      : '';
-  return `${REASONS[reason]} ${kept}`.trim();
+  const unsent = session.unsent.map((work) => describeUnsent(work, shownUrl));
+  return [REASONS[session.reason], ...unsent].join(' ').trim();
 }
 
 export function SignInScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const last = useAppSelector(selectAccount);
-  const why = useAppSelector((state) => whySignedOut(state.session));
   const { busy, error, run } = useAttempt();
   const [passwordShown, setPasswordShown] = useState(false);
   const builtIn = builtInServerUrl();
+  const serverUrl = builtIn ?? last?.serverUrl ?? '';
+  const why = useAppSelector((state) => whySignedOut(state.session, serverUrl));
   const { control, handleSubmit, setError, setFocus } = useForm<LoginInput & { serverUrl: string }>({
     resolver: yupResolver(schema),
     defaultValues: {
-      serverUrl: builtIn ?? last?.serverUrl ?? '',
+      serverUrl,
       email: last?.user.email ?? '',
       password: '',
     },

@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Phone } from '../services/engine';
 import { catalogueReducer } from './catalogueSlice';
+import { faultsReducer } from './faultsSlice';
 import { jobsReducer } from './jobsSlice';
 import { launchReducer } from './launchSlice';
 import { mirrorOf, viewChanged } from './mirror';
@@ -20,6 +21,7 @@ const reducer = combineReducers({
   catalogue: catalogueReducer,
   sync: syncReducer,
   drafts: mirrorOf('drafts'),
+  faults: faultsReducer,
 });
 
 export type RootState = ReturnType<typeof reducer>;

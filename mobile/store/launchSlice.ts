@@ -24,7 +24,7 @@ export const launch = (): AppThunk => async (dispatch, _getState, phone) => {
   dispatch(blocked(null));
   await phone.open();
   // Every other trigger works without it.
-  await prepareBackground().catch((error: unknown) => console.warn('No background work:', error));
+  await phone.faults.attempt('Register the background task', prepareBackground());
 };
 
 export const reopen = (): AppThunk => (_dispatch, _getState, phone) => phone.open();

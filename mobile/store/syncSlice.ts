@@ -7,3 +7,11 @@ export const syncNow = (): AppThunk => (_dispatch, _getState, phone) => phone.sy
 
 /** The time, corrected by the server's clock. */
 export const readNow = (): AppThunk<number> => (_dispatch, _getState, phone) => phone.now();
+
+export const setPhotosOnWifiOnly =
+  (on: boolean): AppThunk =>
+  (_dispatch, _getState, phone) =>
+    phone.setPhotosOnWifiOnly(on);
+
+/** Syncs, with the photos that were waiting for Wi-Fi. */
+export const sendPhotosNow = (): AppThunk => (_dispatch, _getState, phone) => phone.sendPhotosNow();

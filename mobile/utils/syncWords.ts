@@ -20,3 +20,10 @@ export function syncStatus({ progress, problem, waiting, failed }: SyncView): Sy
   if (failedWords) return { kind: 'failed', text: `${failedWords} – tap to put right` };
   return problem && { kind: 'failed', text: `Sync failed – ${waitingWords}` };
 }
+
+/** `About 240 kB`, in the decimal units that data is sold in. */
+export function formatData(bytes: number): string {
+  if (bytes === 0) return 'None';
+  const kilobytes = Math.ceil(bytes / 1000);
+  return `About ${kilobytes < 1000 ? `${kilobytes} kB` : `${(kilobytes / 1000).toFixed(1)} MB`}`;
+}

@@ -127,6 +127,7 @@ export const OutboxRow = memo(function OutboxRow({ item, last, now, ...job }: Pr
           <Text variant="bodyMedium" style={{ color: ink }}>
             {`${percent === null ? label : `Uploading ${percent}%`} · saved ${formatAge(item.savedAt, now)}`}
           </Text>
+          {item.waitsFor && <Text variant="bodyMedium">{item.waitsFor}</Text>}
         </View>
       </View>
       {isFailure(item) && <FailureActions item={item} {...job} />}

@@ -10,6 +10,7 @@ import { Heading } from '../../components/Heading';
 import { Footer } from '../../components/Page';
 import { SyncSummary } from '../../components/SyncSummary';
 import { UnreadableNotice } from '../../components/UnreadableNotice';
+import { WaitingPhotosNotice } from '../../components/WaitingPhotosNotice';
 import { shared } from '../../constants/sharedStyles';
 import { useBrand } from '../../hooks/useBrand';
 import { useNow } from '../../hooks/useNow';
@@ -82,6 +83,7 @@ function Top(): ReactElement {
       <View style={[shared.card, shared.padded]}>
         <SyncSummary />
       </View>
+      <WaitingPhotosNotice />
     </View>
   );
 }

@@ -2,16 +2,18 @@ import { countOf } from '@jobcard/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { ActionButton } from '../components/ActionButton';
-import { ConfirmDialog } from '../components/ConfirmDialog';
-import { Fact } from '../components/Fact';
-import { Heading, SectionTitle } from '../components/Heading';
-import { Page } from '../components/Page';
-import { SyncSummary } from '../components/SyncSummary';
-import { shared } from '../constants/sharedStyles';
-import { useSyncRequest } from '../hooks/useSyncRequest';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectAccount, signOut } from '../store/sessionSlice';
+import { ActionButton } from '../../components/ActionButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Fact } from '../../components/Fact';
+import { Heading, SectionTitle } from '../../components/Heading';
+import { Page } from '../../components/Page';
+import { SyncSummary } from '../../components/SyncSummary';
+import { shared } from '../../constants/sharedStyles';
+import { useSyncRequest } from '../../hooks/useSyncRequest';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectAccount, signOut } from '../../store/sessionSlice';
+import { DataUse } from './DataUse';
+import { FaultLog } from './FaultLog';
 
 const SECTION = [shared.card, shared.padded, shared.stack];
 
@@ -51,12 +53,20 @@ export function SettingsScreen(): ReactElement | null {
         <ActionButton label="Sync now" icon="sync" busy={syncing} onPress={sync} />
       </View>
       <View style={SECTION}>
+        <SectionTitle>Data</SectionTitle>
+        <DataUse />
+      </View>
+      <View style={SECTION}>
         <SectionTitle>Account</SectionTitle>
         <Fact label="Name" value={user.fullName} />
         <Fact label="E-mail" value={user.email} />
         <Fact label="Company" value={company.name} />
         <Fact label="Server" value={serverUrl} />
         <ActionButton label="Sign out" icon="logout" mode="outlined" onPress={() => setSigningOut(true)} />
+      </View>
+      <View style={SECTION}>
+        <SectionTitle>Fault log</SectionTitle>
+        <FaultLog />
       </View>
       <View style={SECTION}>
         <SectionTitle>What this app collects</SectionTitle>
