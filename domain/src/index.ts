@@ -1,10 +1,18 @@
 export * from './accounts';
 export * from './card/completion';
+export * from './card/differences';
+export * from './card/flags';
 export * from './card/forms';
 export * from './card/hours';
+export * from './card/names';
+export * from './card/proof';
+export * from './card/size';
 export * from './card/status';
+export * from './card/stored';
+export * from './card/summary';
 export * from './card/totals';
 export * from './card/types';
+export * from './changes';
 export * from './dates';
 export * from './design';
 export * from './isRecord';
@@ -15,10 +23,7 @@ export * from './office';
 export * from './records';
 export * from './stock';
 export * from './subscription';
-export * from './sync/describe';
-export * from './sync/judge';
-export * from './sync/lastWrite';
-export * from './sync/merge';
+export * from './sync/lean';
 export * from './sync/wire';
 export * from './text/contact';
 export * from './text/parsed';
@@ -39,4 +44,15 @@ export {
   trimmedText,
   uuidText,
 } from './schemaParts';
-export { claimedJobId, readOp } from './sync/readOp';
+export { isCompletion, jobIdOf, ROW_ENTITIES } from './changes';
+export type {
+  Change,
+  Entity,
+  JobPayload,
+  OutboxOp,
+  Payloads,
+  RowEntity,
+  SignedFor,
+  Upsert,
+  Void,
+} from './changes';

@@ -74,9 +74,12 @@ export type Checked<T> =
   { ok: true; value: T } | { ok: false; message: string; fields: Record<string, string> };
 
 /** Cleans a value by its schema, or gives the first message for each field that is wrong. */
-export function check<T>(schema: Schema<T>, value: unknown): Checked<T> {
+export function check<T>(schema: Schema<T>, value: unknown, { abortEarly = false } = {}): Checked<T> {
   try {
-    return { ok: true, value: schema.validateSync(shapedFor(schema, value), { abortEarly: false }) };
+    return {
+      ok: true,
+      value: schema.validateSync(shapedFor(schema, value), { abortEarly, disableStackTrace: true }),
+    };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const problems = error.inner.length > 0 ? error.inner : [error];

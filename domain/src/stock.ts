@@ -11,18 +11,15 @@ export interface StockChange {
   deltaThousandths: number;
 }
 
-/** One change for each line that a completed card gained or lost. On completion, `before` is empty. */
+/** One change for each catalogue line that a completed card gained or lost. On completion, `before` is empty. */
 export function stockChanges(before: JobProduct[], after: JobProduct[]): StockChange[] {
   const onlyIn = (lines: JobProduct[], others: JobProduct[], sign: number): StockChange[] => {
     const otherIds = new Set(others.map((line) => line.id));
-    return lines
-      .filter((line) => !otherIds.has(line.id))
-      .map(({ id, storeId, productId, quantity }) => ({
-        lineId: id,
-        storeId,
-        productId,
-        deltaThousandths: sign * toThousandths(quantity),
-      }));
+    return lines.flatMap(({ id, storeId, productId, quantity }) =>
+      otherIds.has(id) || storeId === null || productId === null
+        ? []
+        : { lineId: id, storeId, productId, deltaThousandths: sign * toThousandths(quantity) },
+    );
   };
   return [...onlyIn(before, after, 1), ...onlyIn(after, before, -1)];
 }

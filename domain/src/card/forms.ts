@@ -10,6 +10,17 @@ export type FindTemplate = (id: string, version?: number) => FormTemplate | unde
 export const ownValue = <T>(record: Record<string, T>, key: string): T | undefined =>
   Object.prototype.hasOwnProperty.call(record, key) ? record[key] : undefined;
 
+export const UNKNOWN_FORM = "This form is not one of your company's.";
+
+const fieldsByKey = new WeakMap<FormTemplate, Map<string, FormField>>();
+
+export function fieldOn(template: FormTemplate | undefined, key: string): FormField | undefined {
+  if (!template) return undefined;
+  if (!fieldsByKey.has(template))
+    fieldsByKey.set(template, new Map(template.fields.map((field) => [field.key, field])));
+  return fieldsByKey.get(template)?.get(key);
+}
+
 const ANSWER_RULES: Record<
   FormField['type'],
   [wanted: string, fits: (answer: Answer, field: FormField) => boolean]
@@ -38,7 +49,7 @@ export function answerProblem(field: FormField, answer: Answer): string | undefi
 
 export function answersProblem(template: FormTemplate, answers: Answers): string | undefined {
   for (const [key, answer] of Object.entries(answers)) {
-    const field = template.fields.find((candidate) => candidate.key === key);
+    const field = fieldOn(template, key);
     const problem = field ? answerProblem(field, answer) : `${template.name} has no field "${key}".`;
     if (problem) return problem;
   }
@@ -69,6 +80,10 @@ export interface CardForm {
   /** The required fields that stand in the way of completion. */
   missing: FormField[];
 }
+
+/** A form that nobody has answered is shown as empty, never as done. */
+export const isBlankForm = ({ template, answers }: Pick<CardForm, 'template' | 'answers'>): boolean =>
+  !template.fields.some((field) => isAnswered(field, ownValue(answers, field.key)));
 
 /**
  * A card's forms, each on its pinned version. A form that the office attached after Start, or took

@@ -18,6 +18,3 @@ export const isOpenTo = (card: Pick<JobCard, 'status' | 'assigneeId'>, userId: s
 
 /** `JC-00042` */
 export const formatJobNumber = (sequence: number): string => `JC-${String(sequence).padStart(5, '0')}`;
-
-export const formatLocation = (lat: number | null, lng: number | null): string =>
-  lat === null || lng === null ? 'location not captured' : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -2,9 +2,11 @@ import { lineAmountCents, vatOnCents } from '../money';
 import { billableHours } from './hours';
 import type { JobCard, JobProduct, Rates } from './types';
 
-export interface BillLine {
+type Priced = Pick<JobProduct, 'quantity' | 'unitPriceCents'>;
+
+export interface BillLine<Line = JobProduct> {
   /** Null for labour. */
-  product: JobProduct | null;
+  product: Line | null;
   quantity: number;
   unitPriceCents: number;
   amountCents: number;
@@ -19,10 +21,10 @@ export interface Totals {
   totalCents: number;
 }
 
-export interface Bill {
+export interface Bill<Line = JobProduct> {
   rates: Rates;
   /** Labour, if there is any, then each product line. */
-  lines: BillLine[];
+  lines: BillLine<Line>[];
   totals: Totals;
 }
 
@@ -30,15 +32,20 @@ export interface Bill {
 export const lacksHourlyRate = ({ rates, totals }: Bill): boolean =>
   rates.hourlyRateCents === 0 && totals.billableHours > 0;
 
-/** The one calculation behind every screen, PDF and CSV. A completed card uses its own copy of the rates. */
-export function billFor(card: Pick<JobCard, 'timeEntries' | 'jobProducts' | 'rates'>, current: Rates): Bill {
-  const { hourlyRateCents, vatRate } = card.rates ?? current;
-  const hours = billableHours(card.timeEntries);
-  const lines: BillLine[] = [];
+/** A completed card uses its own copy of the rates. */
+export const billFor = (card: Pick<JobCard, 'timeEntries' | 'jobProducts' | 'rates'>, current: Rates): Bill =>
+  billOf({ billableHours: billableHours(card.timeEntries), lines: card.jobProducts }, card.rates ?? current);
+
+/** The one calculation behind every screen, PDF and CSV. A part with no price yet counts as nothing. */
+export function billOf<Line extends Priced>(
+  { billableHours: hours, lines: products }: { billableHours: number; lines: Line[] },
+  { hourlyRateCents, vatRate }: Rates,
+): Bill<Line> {
+  const lines: BillLine<Line>[] = [];
   let subtotalCents = 0;
   let vatCents = 0;
 
-  const addLine = (product: JobProduct | null, quantity: number, unitPriceCents: number): void => {
+  const addLine = (product: Line | null, quantity: number, unitPriceCents: number): void => {
     const amountCents = lineAmountCents(quantity, unitPriceCents);
     subtotalCents += amountCents;
     // Each line takes what it adds to the VAT on the running subtotal, so no cent is left over.
@@ -47,7 +54,7 @@ export function billFor(card: Pick<JobCard, 'timeEntries' | 'jobProducts' | 'rat
     lines.push({ product, quantity, unitPriceCents, amountCents, vatCents: share });
   };
   if (hours > 0) addLine(null, hours, hourlyRateCents);
-  for (const line of card.jobProducts) addLine(line, line.quantity, line.unitPriceCents);
+  for (const line of products) addLine(line, line.quantity, line.unitPriceCents ?? 0);
 
   return {
     rates: { hourlyRateCents, vatRate },

@@ -1,4 +1,4 @@
-import type { Answers, Timestamp } from '../records';
+import type { Answers, Client, Product, Timestamp } from '../records';
 
 export const JOB_STATUSES = ['scheduled', 'in_progress', 'completed', 'invoiced', 'cancelled'] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];
@@ -11,15 +11,24 @@ export interface TimeEntry {
   /** Null while the timer runs. */
   end: Timestamp | null;
   billable: boolean;
+  /** How far the phone's clock jumped while this was timed. */
+  clockJumpMinutes?: number;
 }
+
+export type ProductName = Pick<Product, 'name' | 'sku' | 'unit'>;
 
 export interface JobProduct {
   id: string;
   jobId: string;
-  productId: string;
-  storeId: string;
+  /** Null, as is the store, for a part that is not in the catalogue. That has a description. */
+  productId: string | null;
+  storeId: string | null;
+  description?: string;
   quantity: number;
-  unitPriceCents: number;
+  /** Null until a manager prices a typed part. */
+  unitPriceCents: number | null;
+  /** Set once the card is finished, so that renaming the product leaves it alone. */
+  keptName?: ProductName;
 }
 
 export interface FormResponse {
@@ -36,7 +45,9 @@ export interface Photo {
   id: string;
   jobId: string;
   caption: string | null;
+  /** For a photo from the gallery, only when it was added. */
   takenAt: Timestamp;
+  source?: 'gallery';
   updatedAt: Timestamp;
   /** Null until the file has reached the server. */
   remoteKey: string | null;
@@ -76,6 +87,9 @@ export interface JobCard extends JobPlan {
   startLng: number | null;
   completeLat: number | null;
   completeLng: number | null;
+  /** The radius of each GPS stamp in metres, where the phone gave it. */
+  startAccuracy?: number;
+  completeAccuracy?: number;
   notes: string;
   notesEditedAt: Timestamp | null;
   /** Template id to the version pinned at Start. */
@@ -89,6 +103,8 @@ export interface JobCard extends JobPlan {
   voidedIds: string[];
   /** Copied by the server on completion, so that totals never drift. */
   rates: Rates | null;
+  /** Set once the card is finished, so that renaming the client leaves it alone. */
+  keptClient?: Pick<Client, 'name' | 'address'>;
   /** When the server last changed the job. */
   updatedAt: Timestamp;
 }

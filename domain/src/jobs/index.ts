@@ -1,3 +1,3 @@
 export * from './replies';
 export type * from './inputs';
-export { jobPatchSchema, jobSchema, reviewSchema } from './inputs';
+export { jobPatchSchema, jobSchema, liftRecoveredSchema, reviewSchema } from './inputs';

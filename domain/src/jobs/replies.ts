@@ -1,7 +1,10 @@
+import type { Difference } from '../card/differences';
+import type { ReviewFlag } from '../card/flags';
+import type { SignedSummary } from '../card/summary';
 import type { Totals } from '../card/totals';
-import type { JobCard, JobProduct, TimeEntry } from '../card/types';
+import type { JobCard, JobProduct, JobStatus, ProductName, Rates, TimeEntry } from '../card/types';
+import type { Change, OutboxOp } from '../changes';
 import type { Client, FormTemplate, Timestamp } from '../records';
-import type { Change, OutboxOp } from '../sync/wire';
 
 /** Something that a person did or sent, in words. */
 export interface JobEvent {
@@ -37,29 +40,63 @@ export interface HistoryEntry extends JobEvent {
   op: OutboxOp | null;
 }
 
-export interface ReviewFlag {
-  kind: 'overlap' | 'unsigned_lines';
-  message: string;
+/** What the client signed for, beside a bill. */
+export interface SignedComparison {
+  summary: SignedSummary;
+  totals: Totals;
+  /** How the bill differs. Empty when it is as signed. */
+  differences: Difference[];
 }
 
-export interface JobDetail extends JobCard {
+/** A card's bill, with its ids put in words. */
+export interface NamedBill {
+  status: JobStatus;
+  /** On a finished card, with the name and address that it kept. */
   client: Client;
   assigneeName: string;
   timeEntries: (TimeEntry & { userName: string })[];
-  jobProducts: (JobProduct & { sku: string; name: string; unit: string; storeName: string })[];
+  jobProducts: (JobProduct & ProductName & { storeName: string })[];
+  totals: Totals;
+  /** Null until the card is signed off, and for one that was signed off on release 0.1.0's server. */
+  signed: SignedComparison | null;
+}
+
+/** The card as Accept would leave it. For an invoiced job, the follow-up that its late work would make. */
+export interface ReviewPreview extends NamedBill {
+  rates: Rates;
+  /** The job's flags, and those that the late work would raise. */
+  flags: ReviewFlag[];
+  /** For a call-out whose client is new: those on the list that may be the same one, likeliest first. */
+  clientMatches: Client[];
+}
+
+/** A job that may have been invoiced between a backup and its restore. */
+export interface RecoveredJob {
+  id: string;
+  number: string;
+  clientName: string;
+  completedAt: Timestamp | null;
+  totalCents: number;
+  reviewVersion: number;
+}
+
+export interface JobDetail extends Omit<JobCard, keyof NamedBill>, NamedBill {
   /** Every version that the card's forms are shown on. */
   templates: FormTemplate[];
   needsReview: boolean;
-  /** Rises whenever held work or a flag arrives. */
+  /** Rises whenever what there is to review changes. */
   reviewVersion: number;
   heldOps: HeldOp[];
   flags: ReviewFlag[];
-  /** Oldest first. */
+  /** Null unless it needs review. */
+  review: ReviewPreview | null;
+  /** The latest entries, oldest first. */
   history: HistoryEntry[];
-  totals: Totals;
+  /** Where there are earlier entries, `GET /jobs/{id}/history?after=` takes this. */
+  earlierHistory?: string;
 }
 
-/** A manager's edit to a completed card's time or products, applied all or not at all. */
+/** A manager's edit to a card's time or products, applied all or not at all. */
 export interface CorrectionInput {
   changes: Change[];
 }

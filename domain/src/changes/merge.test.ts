@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { templateFinder } from '../card/forms';
 import { SAMPLE_IDS, sampleCard, sampleClient, sampleId, sampleTemplate } from '../samples';
-import { merge } from './merge';
+import { merge } from './apply';
 
 const { job: jobId, template: templateId } = SAMPLE_IDS;
 const at = (minute) => new Date(Date.UTC(2027, 0, 5, 6, minute)).toISOString();

@@ -1,3 +1,4 @@
+import type { JobCard } from '../card/types';
 import type { Answer, Timestamp } from '../records';
 
 export interface Stamped<T extends Answer> {
@@ -19,7 +20,18 @@ export interface MergeLog {
   /** False when nothing that a person can see has changed. */
   changed: boolean;
   lost: LostValue[];
+  /** Why a row did not take the change's values: it had been removed, or its first values stand. */
+  ignored?: 'voided' | 'overruled';
 }
+
+export function edited(card: JobCard, log: MergeLog, fields: Partial<JobCard>): { card: JobCard } {
+  log.changed = true;
+  return { card: { ...card, ...fields } };
+}
+
+/** A time in the future counts as the time of arrival. */
+export const editTime = (claimed: Timestamp, { arrivedAt }: { arrivedAt?: Timestamp }): Timestamp =>
+  arrivedAt !== undefined && claimed > arrivedAt ? arrivedAt : claimed;
 
 function isLost(loser: Answer, winner: Answer): boolean {
   if (loser === null || loser === '' || loser === winner) return false;

@@ -1,0 +1,13 @@
+export * from './apply';
+export { UNNUMBERED } from './callOut';
+export { signedRowIds, type CompletionPart, type SignedFor } from './completion';
+export { mergeContact } from './contact';
+export type { JobPayload } from './jobOp';
+export type * from './kind';
+export type * from './kinds';
+export { byKind } from './kinds';
+export type * from './lastWrite';
+export * from './queries';
+export * from './readOp';
+export { removalOf, ROW_ENTITIES, type RowEntity, type Void } from './removal';
+export * from './moving';

@@ -1,0 +1,45 @@
+import { boolean, object } from 'yup';
+import { describeTime, spanProblem } from '../card/hours';
+import type { TimeEntry } from '../card/types';
+import { checkedNumber, timestampText } from '../schemaParts';
+import { id, isUpsertOf, moment, nothing } from './fields';
+import type { ChangeKind, UpsertOf } from './kind';
+import { edited } from './lastWrite';
+import { isVoided, noteOverruled, replacing } from './rows';
+
+export const timeEntry: ChangeKind<UpsertOf<'timeEntry', Omit<TimeEntry, 'id' | 'userId'>>> = {
+  matches: isUpsertOf('timeEntry'),
+  schema: object({
+    jobId: id,
+    start: moment,
+    end: timestampText().nullable().defined(),
+    billable: boolean().strict().required(),
+    clockJumpMinutes: checkedNumber((minutes) =>
+      Number.isSafeInteger(minutes) ? undefined : 'clockJumpMinutes must be a whole number.',
+    ),
+  }).test((span, { createError }) => {
+    const message = spanProblem(span);
+    return !message || createError({ message });
+  }),
+  protocol: ({ payload }) => (payload.clockJumpMinutes === undefined ? 1 : 2),
+  references: () => ({ row: 'timeEntry' }),
+  office: true,
+  problem({ card }, { entityId, payload: { end } }, { actor }) {
+    if (end === null) return actor === 'office' ? 'A time entry from the office needs an end.' : undefined;
+    const running = card.timeEntries.find((entry) => entry.end === null && entry.id === entityId);
+    return running && spanProblem({ start: running.start, end });
+  },
+  // The first values stand, except that a timer gets its end once.
+  merge({ card }, { entityId, payload }, { userId }, log) {
+    if (isVoided(card, entityId, log)) return {};
+    const entry = card.timeEntries.find((candidate) => candidate.id === entityId);
+    if (!entry)
+      return edited(card, log, { timeEntries: [...card.timeEntries, { id: entityId, ...payload, userId }] });
+    const stops = entry.end === null && payload.end !== null && payload.end > entry.start;
+    const standing = stops ? { ...payload, ...entry, end: payload.end } : entry;
+    noteOverruled(standing, payload, log);
+    return stops ? edited(card, log, { timeEntries: replacing(card.timeEntries, entry, standing) }) : {};
+  },
+  replaces: nothing,
+  describe: ({ payload }) => ({ summary: describeTime(payload) }),
+};
