@@ -1,117 +1,146 @@
 import {
   billFor,
+  billOf,
+  clientOn,
+  differencesBetween,
   formsOn,
-  merge,
+  lineName,
+  signedSummary,
+  withFileKeys,
   type HeldOp,
-  type HistoryEntry,
+  type JobCard,
   type JobDetail,
-  type JobEvent,
-  type JobState,
-  type Naming,
+  type NamedBill,
+  type ReviewPreview,
 } from '@jobcard/domain';
-import { loadCompany } from '../accounts/company';
-import { loadClients } from '../clients/clients';
-import { inChunks } from '../db/chunks';
-import { cardOf } from '../db/schema/jobs';
 import type { Database } from '../db/tables';
-import { errors } from '../http/errors';
-import type { StoredEvent } from './history';
-import { describeOp } from './opEvents';
+import { hasUnlistedClient } from './clientChanges';
+import { likelyMatches } from './clientMatches';
+import { settle } from './consequences';
+import { lateWorkOn } from './followUp';
+import { arrivedFileIds, eventShower, loadHistory, loadUserNames } from './historyPages';
 import { loadReferences } from './references';
-import { loadHeldOps, loadJobRows, type SentOp } from './unitOfWork';
+import { acceptHeld } from './review';
+import { cardAsSigned, loadSignedCard, type SignedCard } from './signedCards';
+import { openJob, stateOf, type JobDraft, type UnitOfWork } from './unitOfWork';
 
-type ShowEvent = (by: Pick<JobEvent, 'userId' | 'at'>, event: StoredEvent) => JobEvent;
+const HISTORY_SHOWN = 200;
 
-/** Each op is put in words against the card as the earlier ones would leave it. */
-function showHeld(held: SentOp[], start: JobState, naming: Naming, show: ShowEvent): HeldOp[] {
-  let state = start;
-  return held.map((sent) => {
-    const shown = { ...sent.op, ...show(sent, describeOp(sent.op, state.card, naming)) };
-    state = merge(state, sent.op, { userId: sent.userId, findTemplate: naming.findTemplate });
-    return shown;
-  });
+async function namedBill(
+  unit: UnitOfWork,
+  card: JobCard,
+  signed: SignedCard | undefined,
+): Promise<NamedBill> {
+  const { references, scope } = unit;
+  const state = stateOf(unit, { card });
+  const rates = card.rates ?? unit.rates;
+  const nameOf = await loadUserNames(scope, [
+    card.assigneeId,
+    ...card.timeEntries.map(({ userId }) => userId),
+  ]);
+  return {
+    status: card.status,
+    client: clientOn(card, state.client),
+    assigneeName: nameOf(card.assigneeId),
+    timeEntries: card.timeEntries.map((entry) => ({ ...entry, userName: nameOf(entry.userId) })),
+    jobProducts: card.jobProducts.map((line) => {
+      return {
+        ...line,
+        ...lineName(line, references),
+        storeName: references.storeNames.get(line.storeId ?? '') ?? '',
+      };
+    }),
+    totals: billFor(card, rates).totals,
+    signed: !signed
+      ? null
+      : {
+          summary: signed.summary,
+          totals: billOf(signed.summary, rates).totals,
+          differences: differencesBetween(
+            signed.summary,
+            signedSummary(state, references),
+            references.findTemplate,
+          ),
+        },
+  };
 }
 
-async function loadUserNames(
-  db: Database,
-  companyId: string,
-  ids: string[],
-): Promise<(id: string) => string> {
-  const users = await inChunks(new Set(ids), (chunk) =>
-    db
-      .selectFrom('users')
-      .select(['id', 'fullName'])
-      .where('companyId', '=', companyId)
-      .where('id', 'in', chunk)
-      .execute(),
+const UNREVIEWED = { needsReview: false, heldOps: [], flags: [], review: null };
+
+async function detailOf(
+  unit: UnitOfWork,
+  { row }: JobDraft,
+  card: JobCard,
+  signed?: SignedCard,
+): Promise<JobDetail> {
+  const templates = formsOn(card, unit.references.findTemplate).map((form) => form.template);
+  const bill = await namedBill(unit, card, signed);
+  return { ...card, ...bill, templates, ...UNREVIEWED, reviewVersion: row.reviewVersion, history: [] };
+}
+
+/** Runs Accept in memory, so that what the manager is shown is what Accept would do. */
+async function previewReview(
+  unit: UnitOfWork,
+  job: JobDraft,
+  signed: SignedCard | undefined,
+): Promise<Pick<JobDetail, keyof typeof UNREVIEWED>> {
+  const { held, flags } = job.stored;
+  const events = (await acceptHeld(unit, job)).flatMap((event, at) =>
+    held[at] ? { ...event, ...held[at] } : [],
   );
-  const names = new Map(users.map(({ id, fullName }) => [id, fullName]));
-  return (id) => names.get(id) ?? '';
+  await settle(unit, job);
+  const show = await eventShower(unit.scope, events);
+  const isFollowUp = job.card.status === 'invoiced' && held.length > 0;
+  const card = isFollowUp ? lateWorkOn(job) : job.card;
+  const review: ReviewPreview = {
+    ...(await namedBill(unit, card, isFollowUp ? undefined : (signed ?? job.signed))),
+    rates: card.rates ?? unit.rates,
+    flags: job.flags,
+    clientMatches: hasUnlistedClient(unit, job)
+      ? await likelyMatches(unit.scope, stateOf(unit, job).client)
+      : [],
+  };
+  return {
+    needsReview: true,
+    heldOps: events.map((event): HeldOp => ({ ...event.op, ...show(event) })),
+    flags,
+    review,
+  };
 }
 
 /** Call it inside `readTogether` or a write, so that the card, its held ops and its `reviewVersion` agree. */
 export async function loadJobDetail(db: Database, companyId: string, jobId: string): Promise<JobDetail> {
-  const [row] = await loadJobRows(db, companyId, [jobId]);
-  const [client] = await loadClients(db, companyId, row ? [row.clientId] : []);
-  if (!row || !client) throw errors.notFound('job');
-  const card = cardOf(row);
-  const ofJob = { companyId, jobId };
-  const held = await loadHeldOps(db, companyId, jobId);
-  const flags = await db
-    .selectFrom('reviewFlags')
-    .select(['kind', 'message'])
-    .where((flag) => flag.and(ofJob))
-    .orderBy('changedAt')
-    .orderBy('position')
-    .execute();
-  const history = await db
-    .selectFrom('history')
-    .select(['kind', 'userId', 'at', 'event'])
-    .where((entry) => entry.and(ofJob))
-    .orderBy('changedAt')
-    .orderBy('position')
-    .execute();
-  const files = await db
-    .selectFrom('files')
-    .select('id')
-    .where((file) => file.and(ofJob))
-    .execute();
-  const references = await loadReferences(
-    db,
-    companyId,
-    [card],
-    held.map(({ op }) => op),
-  );
-  const people = [...card.timeEntries, ...held, ...history].map(({ userId }) => userId);
-  const nameOf = await loadUserNames(db, companyId, [card.assigneeId, ...people]);
-  const rates = card.rates ?? (await loadCompany(db, companyId, 0));
-
-  const show: ShowEvent = ({ userId, at }, { summary, detail, fileId }) => ({
-    userId,
-    userName: nameOf(userId),
-    at,
-    summary,
-    detail: detail ?? null,
-    imageKey: files.find((file) => file.id === fileId)?.id ?? null,
-  });
+  const { unit, job } = await openJob({ db, companyId }, jobId);
+  const signed = await loadSignedCard(unit.scope, jobId);
+  const history = await loadHistory(unit.scope, jobId, HISTORY_SHOWN);
   return {
-    ...card,
-    client,
-    assigneeName: nameOf(card.assigneeId),
-    timeEntries: card.timeEntries.map((entry) => ({ ...entry, userName: nameOf(entry.userId) })),
-    jobProducts: card.jobProducts.map((line) => {
-      const { sku = '', name = '', unit = '' } = references.products.get(line.productId) ?? {};
-      return { ...line, sku, name, unit, storeName: references.storeNames.get(line.storeId) ?? '' };
-    }),
-    templates: formsOn(card, references.findTemplate).map((form) => form.template),
-    needsReview: row.needsReview === 1,
-    reviewVersion: row.reviewVersion,
-    heldOps: showHeld(held, { card, client }, references, show),
-    flags,
-    history: history.map((entry): HistoryEntry & Pick<StoredEvent, 'row'> => {
-      const event = JSON.parse(entry.event) as StoredEvent;
-      return { kind: entry.kind, ...show(entry, event), op: event.op ?? null, row: event.row };
-    }),
-    totals: billFor(card, rates).totals,
+    ...(await detailOf(unit, job, job.card, signed)),
+    ...(job.row.needsReview === 1 && (await previewReview(unit, job, signed))),
+    history: history.items,
+    earlierHistory: history.next,
   };
+}
+
+/** The job as its client signed it. Undefined where that is not known. */
+export async function loadSignedDetail(
+  db: Database,
+  companyId: string,
+  jobId: string,
+): Promise<JobDetail | undefined> {
+  const { unit, job } = await openJob({ db, companyId }, jobId);
+  const signed = await loadSignedCard(unit.scope, jobId);
+  if (!signed || signed.summary.client.id === '') return undefined;
+  const card = cardAsSigned(signed);
+  // Only the job's own client lends its contact details, since a summary can name any id.
+  const { client } = stateOf(unit, job);
+  const contact = card.clientId !== client.id && {
+    contactName: null,
+    phone: null,
+    email: null,
+    accountCode: null,
+  };
+  unit.storedClients.set(card.clientId, { ...client, ...contact, id: card.clientId });
+  unit.references = await loadReferences(db, companyId, [card], []);
+  const imageIds = [...card.photos, ...(card.signature ? [card.signature] : [])].map(({ id }) => id);
+  return detailOf(unit, job, withFileKeys(card, await arrivedFileIds(unit.scope, imageIds)), signed);
 }

@@ -1,9 +1,12 @@
 import {
-  describeChange,
+  blankCard,
+  describeFully,
   excerpt,
-  formatAnswer,
   isFinished,
-  type Change,
+  isOpen,
+  merge,
+  referencesOf,
+  type Actor,
   type JobCard,
   type LostValue,
   type Merged,
@@ -13,74 +16,75 @@ import {
 import type { CardRow, NewEvent, StoredEvent } from './history';
 import type { SentOp } from './unitOfWork';
 
-const isCutShort = (text: string): boolean => text.trim() !== excerpt(text);
+const LONGEST_SUMMARY = 400;
 
-/** The whole of what a summary only quotes. */
-function wholeText(change: Change, { findTemplate }: Naming): string | undefined {
-  if (change.op === 'delete') return undefined;
-  if (change.entity === 'formResponse') {
-    const { templateId, templateVersion, answers } = change.payload;
-    const fields = findTemplate(templateId, templateVersion)?.fields ?? [];
-    const lines = Object.entries(answers).flatMap(([key, answer]) => {
-      const field = fields.find((candidate) => candidate.key === key);
-      const text = formatAnswer(field, answer);
-      return isCutShort(text) ? `${field?.label ?? key}: ${text}` : [];
-    });
-    return lines.join('\n') || undefined;
-  }
-  const text =
-    change.entity === 'job' ? change.payload.notes : change.entity === 'photo' && change.payload.caption;
-  return text && isCutShort(text) ? text : undefined;
+function rowOn({ timeEntries, jobProducts, photos }: JobCard, id: string): CardRow | undefined {
+  const isIt = (row: CardRow): boolean => row.id === id;
+  return timeEntries.find(isIt) ?? jobProducts.find(isIt) ?? photos.find(isIt);
 }
-
-const rowOn = (card: JobCard, id: string): CardRow | undefined =>
-  [card.timeEntries, card.jobProducts, card.photos].flat().find((row) => row.id === id);
 
 /** An op in words, with everything that it carried or removed. `card` is the card before it. */
-export const describeOp = (op: OutboxOp, card: JobCard, naming: Naming): StoredEvent => ({
-  summary: describeChange(op, card, naming),
-  detail: wholeText(op, naming),
-  fileId: op.entity === 'photo' || op.entity === 'signature' ? op.entityId : undefined,
-  op,
-  row: op.op === 'delete' ? rowOn(card, op.entityId) : undefined,
-});
-
-export const describeLost = ({ field, value, fileId }: LostValue): StoredEvent => ({
-  summary: `${field}, not kept: ${excerpt(value)}`,
-  detail: isCutShort(value) ? value : undefined,
-  fileId,
-});
-
-/** True when a row kept its first values against those of this change. */
-export function wasOverruled(change: Change, card: JobCard): boolean {
-  if (change.op === 'delete' || (change.entity !== 'timeEntry' && change.entity !== 'jobProduct'))
-    return false;
-  const rows: CardRow[] = change.entity === 'timeEntry' ? card.timeEntries : card.jobProducts;
-  const row: Record<string, unknown> = { ...rows.find(({ id }) => id === change.entityId) };
-  return Object.entries(change.payload).some(([field, value]) => value !== null && row[field] !== value);
+export function describeOp(op: OutboxOp, card: JobCard, naming: Naming): StoredEvent {
+  const { summary, detail } = describeFully(op, card, naming);
+  return {
+    summary: summary.length > LONGEST_SUMMARY ? excerpt(summary, LONGEST_SUMMARY) : summary,
+    detail,
+    fileId: referencesOf(op).row === 'photo' ? op.entityId : undefined,
+    op,
+    row: op.op === 'delete' ? rowOn(card, op.entityId) : undefined,
+  };
 }
 
-/** What a phone's op adds to history: the card's milestones, and whatever of the op the card does not show. */
+/** One entry for all that an op lost, so that history grows no faster than the ops do. */
+function describeLost(lost: LostValue[]): StoredEvent {
+  const [first] = lost;
+  if (!first || lost.length > 1) {
+    const detail = lost.map(({ field, value }) => `${field.slice(0, 30)}: ${value}`).join('\n');
+    return { summary: `${lost.length} values, not kept`, detail };
+  }
+  const { field, value, fileId } = first;
+  const quoted = excerpt(value);
+  return {
+    summary: `${field}, not kept: ${quoted}`,
+    detail: value.trim() === quoted ? undefined : value,
+    fileId,
+  };
+}
+
+/** What a change adds to history: the card's milestones, the office's edits, and whatever the card does not show. */
 export function eventsOf(
   { op, userId }: SentOp,
+  actor: Actor,
   before: JobCard,
-  merged: Merged,
+  { card, client, changed, lost, ignored }: Merged,
   naming: Naming,
 ): NewEvent[] {
-  const { card } = merged;
-  const events: NewEvent[] = merged.lost.map((lost) => ({ kind: 'lost', userId, ...describeLost(lost), op }));
-  const add = (kind: NewEvent['kind'], word: (summary: string) => string): void => {
+  const events: NewEvent[] = [];
+  const add = (
+    kind: NewEvent['kind'],
+    word: (summary: string) => string,
+    more?: Partial<StoredEvent>,
+  ): void => {
     const event = describeOp(op, before, naming);
-    events.push({ kind, userId, ...event, summary: word(event.summary) });
+    events.push({ kind, userId, ...event, summary: word(event.summary), ...more });
   };
+  const isRemoval = card.voidedIds !== before.voidedIds;
+  if (actor === 'office' && changed) {
+    add(isOpen(card.status) ? 'edited' : 'corrected', (summary) => {
+      if (card.notes !== before.notes) return 'Notes edited in the office';
+      return isRemoval ? summary : `${rowOn(before, op.entityId) ? 'Changed' : 'Added'}: ${summary}`;
+    });
+  } else if (isRemoval) {
+    add('voided', (summary) => summary);
+  }
+  if (lost.length > 0) events.push({ kind: 'lost', userId, ...describeLost(lost), op });
   if (before.startedAt === null && card.startedAt !== null) add('started', () => 'Job started');
   if (!isFinished(before.status) && isFinished(card.status)) add('completed', () => 'Job completed');
-  if (op.op === 'delete') {
-    if (merged.changed) add('voided', (summary) => summary);
-  } else if (card.voidedIds.includes(op.entityId)) {
-    add('voided', (summary) => `Arrived after it was removed: ${summary}`);
-  } else if (wasOverruled(op, card)) {
-    add('lost', (summary) => `Not kept, since the first values stand: ${summary}`);
+  if (ignored) {
+    const alone = merge({ card: blankCard(card, card.updatedAt), client }, op, { userId, ...naming });
+    const asSent = { row: rowOn(alone.card, op.entityId) };
+    if (ignored === 'voided') add('voided', (summary) => `Arrived after it was removed: ${summary}`, asSent);
+    else add('lost', (summary) => `Not kept, since the first values stand: ${summary}`, asSent);
   }
   return events;
 }

@@ -1,36 +1,27 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
-  blankCard,
   formatJobNumber,
   formatMoment,
   isOpen,
-  merge,
   STATUS_LABELS,
   type JobCard,
   type JobInput,
   type JobPatch,
   type JobPlan,
 } from '@jobcard/domain';
-import { loadClients } from '../clients/clients';
 import { insertAll } from '../db/chunks';
-import { insertJobs } from '../db/schema/jobCards';
-import { cardColumns, phoneWindowEnd } from '../db/schema/jobs';
 import type { CompanyWrite } from '../db/write';
 import { errors, type HttpError } from '../http/errors';
+import { refuseChangedRepeat } from '../repeatedCreates';
+import { changeClient, chosenClient } from './clientChanges';
+import { editInOffice, requireEditable } from './corrections';
 import { historyRows, type StoredEvent } from './history';
-import { describeLost } from './opEvents';
-import { loadTemplates } from './references';
+import { addJobs } from './newJobs';
+import { loadForms } from './references';
 import { saveUnitOfWork } from './save';
-import { loadJobRows, openJob, stateOf, type JobDraft, type UnitOfWork } from './unitOfWork';
+import { loadJobRows, openJob, type JobDraft, type UnitOfWork } from './unitOfWork';
 
-type PlanEdit = Partial<Omit<JobPlan, 'id' | 'number'>>;
-
-async function chosenClient({ db, companyId }: CompanyWrite, id: string): Promise<string> {
-  const [client] = await loadClients(db, companyId, [id]);
-  if (!client || client.deleted)
-    throw errors.invalidField('clientId', 'There is no such client. Choose another.');
-  return client.name;
-}
+type PlanEdit = Partial<Omit<JobPlan, 'id' | 'number' | 'clientId'>>;
 
 async function chosenAssignee({ db, companyId }: CompanyWrite, id: string): Promise<string> {
   const user = await db
@@ -43,41 +34,27 @@ async function chosenAssignee({ db, companyId }: CompanyWrite, id: string): Prom
 }
 
 async function checkChosenForms({ db, companyId }: CompanyWrite, ids: string[]): Promise<void> {
-  const templates = await loadTemplates(db, companyId, ids);
+  const templates = await loadForms(
+    db,
+    companyId,
+    ids.map((id) => ({ id })),
+  );
   if (ids.every((id) => templates.some((template) => template.id === id && !template.archived))) return;
   throw errors.invalidField('templateIds', 'One of these forms does not exist or is archived.');
 }
 
 /** Gives the job's id. A repeat of an id creates nothing. */
 export async function createJob(write: CompanyWrite, userId: string, input: JobInput): Promise<string> {
-  const { db, companyId, changedAt, at, now } = write;
+  const { db, companyId } = write;
   const { id = write.newId(), clientId, assigneeId, description, scheduledAt, templateIds = [] } = input;
-  if ((await loadJobRows(db, companyId, [id])).length > 0) return id;
+  const [earlier] = await loadJobRows(db, companyId, [id]);
+  await refuseChangedRepeat(write, 'job', input, () => earlier && formatJobNumber(earlier.sequence));
+  if (earlier) return id;
   await chosenClient(write, clientId);
   const assigneeName = await chosenAssignee(write, assigneeId);
   await checkChosenForms(write, templateIds);
 
-  const { lastJobNumber: sequence } = await db
-    .updateTable('companies')
-    .set((company) => ({ lastJobNumber: company('lastJobNumber', '+', 1) }))
-    .where('id', '=', companyId)
-    .returning('lastJobNumber')
-    .executeTakeFirstOrThrow();
-  const number = formatJobNumber(sequence);
-  const card = blankCard({ id, number, clientId, assigneeId, description, scheduledAt, templateIds }, at);
-  const onPhoneUntil = phoneWindowEnd(card.status, now);
-  await insertJobs(db, [
-    {
-      companyId,
-      id,
-      sequence,
-      ...cardColumns(card),
-      needsReview: 0,
-      reviewVersion: 0,
-      onPhoneUntil,
-      changedAt,
-    },
-  ]);
+  await addJobs(write, [{ id, clientId, assigneeId, description, scheduledAt, templateIds }]);
   const summary = `Job created for ${assigneeName}`;
   await insertAll(db, 'history', historyRows(write, id, [{ kind: 'created', userId, summary }]));
   return id;
@@ -88,9 +65,8 @@ const refusedAs = ({ status }: JobCard, consequence: string): HttpError =>
 
 /** Checks only what is newly chosen, so that a job keeps a client or form that has since been retired. */
 async function describeEdit(write: CompanyWrite, card: JobCard, edit: PlanEdit): Promise<StoredEvent[]> {
-  const { clientId, assigneeId, scheduledAt, description, templateIds } = edit;
+  const { assigneeId, scheduledAt, description, templateIds } = edit;
   const events: StoredEvent[] = [];
-  if (clientId) events.push({ summary: `Client changed to ${await chosenClient(write, clientId)}` });
   if (assigneeId) events.push({ summary: `Reassigned to ${await chosenAssignee(write, assigneeId)}` });
   if (scheduledAt) {
     events.push({ summary: `Moved from ${formatMoment(card.scheduledAt)} to ${formatMoment(scheduledAt)}` });
@@ -106,29 +82,32 @@ async function describeEdit(write: CompanyWrite, card: JobCard, edit: PlanEdit):
   return events;
 }
 
-function editNotes(unit: UnitOfWork, job: JobDraft, userId: string, notes: string): void {
-  const { id, notesEditedAt, status } = job.card;
+function editNotes(
+  unit: UnitOfWork<CompanyWrite>,
+  job: JobDraft,
+  userId: string,
+  notes: string,
+  seenNotes = job.card.notes,
+): void {
+  const { id, notesEditedAt } = job.card;
+  if (seenNotes !== job.card.notes)
+    throw errors.conflict('The notes have changed since this page was shown. Read them first.');
   // The manager saw the standing note, so theirs is the later one even if the server's clock has stepped back.
-  const updatedAt = notesEditedAt !== null && notesEditedAt > unit.write.at ? notesEditedAt : unit.write.at;
-  const { card, lost } = merge(
-    stateOf(unit, job),
-    { entity: 'job', entityId: id, op: 'upsert', payload: { updatedAt, notes } },
-    { userId, findTemplate: unit.references.findTemplate },
-  );
-  job.card = card;
-  job.events.push({
-    kind: isOpen(status) ? 'edited' : 'corrected',
+  const at = notesEditedAt !== null && notesEditedAt > unit.scope.at ? notesEditedAt : unit.scope.at;
+  editInOffice(
+    unit,
+    job,
+    { entity: 'job', entityId: id, op: 'upsert', payload: { updatedAt: at, notes } },
     userId,
-    summary: 'Notes edited in the office',
-  });
-  for (const value of lost) job.events.push({ kind: 'lost', userId, ...describeLost(value) });
+    { at },
+  );
 }
 
 export async function editJob(
   write: CompanyWrite,
   userId: string,
   jobId: string,
-  patch: JobPatch,
+  { seenNotes, ...patch }: JobPatch,
 ): Promise<void> {
   const { unit, job } = await openJob(write, jobId);
   const { card } = job;
@@ -137,15 +116,15 @@ export async function editJob(
   );
   if (differing.length === 0) return;
   const { notes, ...edit }: JobPatch = Object.fromEntries(differing);
-  if (card.status === 'invoiced' || card.status === 'cancelled')
-    throw refusedAs(card, 'it cannot be changed');
+  requireEditable(card);
   if (card.status === 'completed' && Object.keys(edit).length > 0) {
     throw refusedAs(card, 'only its time, products and notes can be corrected');
   }
 
+  if (edit.clientId) await changeClient(unit, job, await chosenClient(write, edit.clientId), userId);
   for (const event of await describeEdit(write, card, edit))
     job.events.push({ kind: 'edited', userId, ...event });
-  if (notes !== undefined) editNotes(unit, job, userId, notes);
+  if (notes !== undefined) editNotes(unit, job, userId, notes, seenNotes);
   job.card = { ...job.card, ...edit };
   await saveUnitOfWork(unit);
 }

@@ -1,10 +1,11 @@
 import {
+  referencesOf,
   templateFinder,
   type Change,
+  type ChangeReferences,
   type FormTemplate,
   type JobCard,
   type Naming,
-  type Product,
 } from '@jobcard/domain';
 import { inChunks } from '../db/chunks';
 import { templateOf } from '../db/schema/forms';
@@ -12,20 +13,18 @@ import type { Database } from '../db/tables';
 
 /** The company's records that some cards and changes name. An id that is not the company's is absent. */
 export interface References extends Naming {
-  products: Map<string, Pick<Product, 'sku' | 'name' | 'unit'>>;
   storeNames: Map<string, string>;
 }
 
-function templateIdsIn(change: Change): string[] {
-  if (change.entity === 'formResponse') return [change.payload.templateId];
-  return change.entity === 'job' ? Object.keys(change.payload.templateVersions ?? {}) : [];
-}
+export type FormReference = NonNullable<ChangeReferences['forms']>[number];
 
-export const templateIdsOn = (card: JobCard): string[] => [
-  ...card.templateIds,
-  ...Object.keys(card.templateVersions),
-  ...card.formResponses.map((response) => response.templateId),
+export const formsNamedBy = (card: JobCard): FormReference[] => [
+  ...card.templateIds.map((id) => ({ id })),
+  ...Object.entries(card.templateVersions).map(([id, version]) => ({ id, version })),
+  ...card.formResponses.map(({ templateId: id, templateVersion: version }) => ({ id, version })),
 ];
+
+export const templateIdsOn = (card: JobCard): string[] => formsNamedBy(card).map(({ id }) => id);
 
 /** Every version of these templates. */
 export async function loadTemplates(db: Database, companyId: string, ids: string[]): Promise<FormTemplate[]> {
@@ -40,19 +39,42 @@ export async function loadTemplates(db: Database, companyId: string, ids: string
   return rows.map(templateOf);
 }
 
+/** The versions that are named, and the newest of each form. */
+export async function loadForms(
+  db: Database,
+  companyId: string,
+  forms: FormReference[],
+): Promise<FormTemplate[]> {
+  const versions = new Map<string, Set<number>>();
+  for (const { id, version = 0 } of forms)
+    versions.set(id, (versions.get(id) ?? new Set<number>()).add(version));
+  const templates = db.selectFrom('templates').where('companyId', '=', companyId);
+  const newest = await inChunks(versions.keys(), (ids) =>
+    templates
+      .select(({ fn }) => ['id', fn.max('version').as('version')])
+      .where('id', 'in', ids)
+      .groupBy('id')
+      .execute(),
+  );
+  const loaded: FormTemplate[][] = [];
+  for (const { id, version } of newest) {
+    const rows = await inChunks(versions.get(id)?.add(version) ?? [], (wanted) =>
+      templates.selectAll().where('id', '=', id).where('version', 'in', wanted).execute(),
+    );
+    loaded.push(rows.map(templateOf));
+  }
+  return loaded.flat();
+}
+
 export async function loadReferences(
   db: Database,
   companyId: string,
   cards: JobCard[],
   changes: Change[],
 ): Promise<References> {
-  const lines = [
-    ...cards.flatMap((card) => card.jobProducts),
-    ...changes.flatMap((change) =>
-      change.entity === 'jobProduct' && change.op === 'upsert' ? change.payload : [],
-    ),
-  ];
-  const productRows = await inChunks(new Set(lines.map((line) => line.productId)), (ids) =>
+  const named = changes.map(referencesOf);
+  const lines = [...cards.flatMap((card) => card.jobProducts), ...named];
+  const productRows = await inChunks(new Set(lines.flatMap((line) => line.productId ?? [])), (ids) =>
     db
       .selectFrom('products')
       .select(['id', 'sku', 'name', 'unit', 'labour'])
@@ -60,7 +82,7 @@ export async function loadReferences(
       .where('id', 'in', ids)
       .execute(),
   );
-  const stores = await inChunks(new Set(lines.map((line) => line.storeId)), (ids) =>
+  const stores = await inChunks(new Set(lines.flatMap((line) => line.storeId ?? [])), (ids) =>
     db
       .selectFrom('stores')
       .select(['id', 'name'])
@@ -68,12 +90,11 @@ export async function loadReferences(
       .where('id', 'in', ids)
       .execute(),
   );
-  const templateIds = [...cards.flatMap(templateIdsOn), ...changes.flatMap(templateIdsIn)];
+  const forms = [...cards.flatMap(formsNamedBy), ...named.flatMap((references) => references.forms ?? [])];
   const products = new Map(productRows.filter((row) => !row.labour).map((row) => [row.id, row]));
   return {
-    products,
-    productName: (id) => products.get(id)?.name,
+    findProduct: (id) => products.get(id),
     storeNames: new Map(stores.map(({ id, name }) => [id, name])),
-    findTemplate: templateFinder(await loadTemplates(db, companyId, templateIds)),
+    findTemplate: templateFinder(await loadForms(db, companyId, forms)),
   };
 }

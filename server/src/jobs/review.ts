@@ -1,87 +1,151 @@
-import {
-  changeProblem,
-  completionProblem,
-  isFinished,
-  merge,
-  outgrowsLimit,
-  TOO_MANY_ROWS,
-  type Change,
-  type JobState,
-  type Merged,
-  type ReviewInput,
-} from '@jobcard/domain';
+import { isFinished, removalOf, type JobCard, type ReviewInput } from '@jobcard/domain';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
-import { takeMerged } from './effects';
-import { describeOp, eventsOf } from './opEvents';
-import type { References } from './references';
+import { applyToJob } from './applyToJob';
+import { changeClient, chosenClient, hasUnlistedClient } from './clientChanges';
+import { checkFieldWork } from './consequences';
+import { editInOffice, requireTime } from './corrections';
+import { billAsFollowUp } from './followUp';
+import type { StoredEvent } from './history';
+import { describeOp } from './opEvents';
+import { markAlreadyInvoiced } from './recovered';
 import { saveUnitOfWork } from './save';
-import { openJob, stateOf, type JobDraft, type SentOp, type UnitOfWork } from './unitOfWork';
+import { loadSignedCard } from './signedCards';
+import { openJob, stateOf, type JobDraft, type UnitOfWork } from './unitOfWork';
 
-/** Why a held change no longer fits the card, which may have moved on since it arrived. */
-function acceptProblem(
-  state: JobState,
-  change: Change,
-  merged: Merged,
-  { findTemplate }: References,
-): string | undefined {
-  const { card } = state;
-  if (outgrowsLimit(card, merged.card)) return TOO_MANY_ROWS;
-  const completing = !isFinished(card.status) && isFinished(merged.card.status);
-  const signedFor = completing && change.entity === 'job' ? change.payload.signedFor : undefined;
-  return (
-    changeProblem(state, change, findTemplate) ??
-    (signedFor && completionProblem(card, signedFor, findTemplate))
+interface Review {
+  unit: UnitOfWork<CompanyWrite>;
+  job: JobDraft;
+  managerId: string;
+  input: ReviewInput;
+}
+
+/**
+ * Applies a job's held ops in memory, and gives each in words. One that no longer fits the card
+ * goes to history with the reason, and holds none of the others back.
+ */
+export async function acceptHeld(unit: UnitOfWork, job: JobDraft): Promise<StoredEvent[]> {
+  const described = job.held.splice(0).map((sent) => {
+    const { userId } = sent;
+    const event = describeOp(sent.op, job.card, unit.references);
+    const position = job.events.push({ kind: 'accepted', userId, ...event }) - 1;
+    const verdict = applyToJob(unit, job, sent, 'accept');
+    if (verdict.status === 'rejected') {
+      const summary = `${event.summary} (not applied. ${verdict.error.message})`;
+      job.events[position] = { kind: 'dismissed', userId, ...event, summary };
+    }
+    job.decisions.set(sent, verdict.status === 'rejected' ? 'dismissed' : 'accepted');
+    return event;
+  });
+  await checkFieldWork(unit);
+  return described;
+}
+
+function setHeldAside({ unit, job }: Review, decision: 'dismissed' | 'follow_up', note = ''): void {
+  for (const sent of job.held.splice(0)) {
+    const event = describeOp(sent.op, job.card, unit.references);
+    job.events.push({ kind: 'dismissed', userId: sent.userId, ...event, summary: event.summary + note });
+    job.decisions.set(sent, decision);
+  }
+}
+
+/** The manager was shown the flags that the job had, so those go. Any that the decision raises stay. */
+function begin({ job, managerId }: Review, kind: 'accepted' | 'dismissed'): void {
+  job.flags = [];
+  job.events.push(
+    job.held.length > 0
+      ? { kind, userId: managerId, summary: 'Late work reviewed' }
+      : { kind: 'flagged', userId: managerId, summary: 'Flags reviewed and cleared' },
   );
 }
 
-/** An op that cannot be applied goes to history with the reason, and holds none of the others back. */
-function accept(unit: UnitOfWork, job: JobDraft, sent: SentOp): void {
-  const { op, userId, at } = sent;
-  const { references } = unit;
-  const state = stateOf(unit, job);
-  const event = describeOp(op, state.card, references);
-  const merged = merge(state, op, { userId, findTemplate: references.findTemplate, arrivedAt: at });
-  const problem = acceptProblem(state, op, merged, references);
-  if (problem) {
-    job.events.push({
-      kind: 'dismissed',
-      userId,
-      ...event,
-      summary: `${event.summary} (not applied. ${problem})`,
-    });
-    return;
+const rowIdsNotKept = ({ timeEntries, jobProducts }: JobCard, keep: Set<string>): string[] =>
+  [...timeEntries, ...jobProducts].map(({ id }) => id).filter((id) => !keep.has(id));
+
+async function accept(review: Review): Promise<void> {
+  const { unit, job, managerId } = review;
+  const { keep, clientId = job.card.clientId } = review.input;
+  if (job.card.status === 'invoiced' && (job.held.length > 0 || clientId !== job.card.clientId))
+    throw errors.conflict(
+      'This job is invoiced, so its late work can only be dismissed, or billed as a follow-up job.',
+    );
+  begin(review, 'accepted');
+  await acceptHeld(unit, job);
+
+  if (clientId !== job.card.clientId) {
+    const signed = job.signed ?? (await loadSignedCard(unit.scope, job.row.id));
+    await changeClient(
+      unit,
+      job,
+      await chosenClient(unit.scope, clientId, signed?.summary.client.id),
+      managerId,
+    );
   }
-  job.events.push({ kind: 'accepted', userId, ...event }, ...eventsOf(sent, state.card, merged, references));
-  takeMerged(unit, job, merged, userId);
+  if (!keep || job.card.status === 'invoiced') return;
+  const removals = rowIdsNotKept(job.card, new Set(keep)).flatMap((id) => removalOf(job.card, id) ?? []);
+  for (const change of removals) editInOffice(unit, job, change, managerId);
+  if (removals.length > 0) requireTime(job.card);
+  job.flags = [];
 }
 
-function dismiss({ references }: UnitOfWork, job: JobDraft, { op, userId }: SentOp): void {
-  job.events.push({ kind: 'dismissed', userId, ...describeOp(op, job.card, references) });
+async function dismiss(review: Review): Promise<void> {
+  begin(review, 'dismissed');
+  setHeldAside(review, 'dismissed');
+}
+
+async function followUp(review: Review): Promise<void> {
+  const { unit, job, managerId, input } = review;
+  if (!isFinished(job.card.status))
+    throw errors.conflict('Only late work on a finished job can be billed as a follow-up.');
+  const preview = await openJob(unit.scope, job.row.id);
+  await acceptHeld(preview.unit, preview.job);
+  const number = await billAsFollowUp(unit.scope, managerId, preview.job, input.keep);
+  begin(review, 'accepted');
+  setHeldAside(review, 'follow_up', ` (moved to ${number})`);
+}
+
+/** Late work on a card that was finished in the backup stays held, since it may not have been on the invoice. */
+async function alreadyInvoiced(review: Review): Promise<void> {
+  const { job, managerId } = review;
+  if (!isFinished(job.card.status)) await accept(review);
+  if (job.card.status !== 'completed' || !job.stored.flags.some(({ kind }) => kind === 'recovered'))
+    throw errors.conflict(
+      'Only a completed job that was recovered after a restore can be marked as already invoiced.',
+    );
+  markAlreadyInvoiced(job, managerId);
+}
+
+const DECISIONS: Record<ReviewInput['decision'], (review: Review) => Promise<void>> = {
+  accept,
+  dismiss,
+  follow_up: followUp,
+  already_invoiced: alreadyInvoiced,
+};
+
+function isStale(
+  { row, held, flags }: JobDraft,
+  { seen = held.length, reviewVersion = row.reviewVersion }: ReviewInput,
+): boolean {
+  // The repeat of an Accept whose reply was lost must not clear the flags that the first one raised.
+  const wasDecided = held.length < seen && flags.length > 0;
+  return wasDecided || held.length > seen || reviewVersion !== row.reviewVersion;
 }
 
 export async function reviewJob(
   write: CompanyWrite,
   managerId: string,
   jobId: string,
-  { decision, seen = Infinity, reviewVersion }: ReviewInput,
+  input: ReviewInput,
 ): Promise<void> {
   const { unit, job } = await openJob(write, jobId);
-  if (job.held.length > seen || (reviewVersion !== undefined && reviewVersion !== job.row.reviewVersion)) {
+  if (isStale(job, input))
     throw errors.conflict('The work under review has changed since this page was shown. Look at it again.');
-  }
   if (!job.row.needsReview) return;
-  const accepting = decision === 'accept';
-  if (accepting && job.card.status === 'invoiced' && job.held.length > 0) {
-    throw errors.conflict('This job is invoiced, so its late work can only be dismissed.');
-  }
 
-  job.events.push(
-    job.held.length > 0
-      ? { kind: accepting ? 'accepted' : 'dismissed', userId: managerId, summary: 'Late work reviewed' }
-      : { kind: 'flagged', userId: managerId, summary: 'Flags reviewed and cleared' },
-  );
-  for (const sent of job.held) (accepting ? accept : dismiss)(unit, job, sent);
-  job.reviewed = true;
+  await DECISIONS[input.decision]({ unit, job, managerId, input });
+  if (hasUnlistedClient(unit, job) && job.card.status !== 'cancelled') {
+    const { client } = stateOf(unit, job);
+    unit.editedClients.set(client.id, { ...client, deleted: false });
+  }
   await saveUnitOfWork(unit);
 }

@@ -1,22 +1,21 @@
-import { jobIdOf, type Change, type Entity } from '@jobcard/domain';
+import { jobIdOf, referencesOf, type Change } from '@jobcard/domain';
 import { inChunks } from '../db/chunks';
 import type { Database, Tables } from '../db/tables';
 
 export type RowOwner = Tables['rowOwners'];
 
 /** An upload does not say whether it is a photo or a signature, so their ids are of one kind. */
-export const IMAGE: Entity = 'photo';
+export const IMAGE = 'photo';
 
 /** The row that a change writes, as its owner would be recorded. The job and its client are not rows. */
 export function rowOf(companyId: string, change: Change): RowOwner | undefined {
-  if (change.entity === 'job' || change.entity === 'client') return undefined;
-  const entity = change.entity === 'signature' ? IMAGE : change.entity;
-  return { id: change.entityId, companyId, jobId: jobIdOf(change), entity };
+  const { row } = referencesOf(change);
+  return row && { id: change.entityId, companyId, jobId: jobIdOf(change), entity: row };
 }
 
 export const isOwnedElsewhere = (row: RowOwner, owner: RowOwner | undefined): boolean =>
   owner !== undefined &&
-  (owner.companyId !== row.companyId || owner.jobId !== row.jobId || owner.entity !== row.entity);
+  (['companyId', 'jobId', 'entity'] as const).some((column) => owner[column] !== row[column]);
 
 /** Across companies, since a row's id is its own everywhere. Callers learn only that an id is taken. */
 export async function loadRowOwners(db: Database, ids: Iterable<string>): Promise<Map<string, RowOwner>> {

@@ -1,14 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { JobCard } from '@jobcard/domain';
+import { isFinished, stockChanges, withFileKeys, type JobCard } from '@jobcard/domain';
 import { inChunks, insertAll } from '../db/chunks';
 import { clientRow } from '../db/schema/clients';
-import { cardColumns, phoneWindowEnd, type JobRow } from '../db/schema/jobs';
+import { cardColumns, phoneWindowEnd, type JobRecordKey, type JobRow } from '../db/schema/jobs';
+import { bit } from '../db/schema/parts';
 import type { CompanyWrite } from '../db/write';
-import { moveStock } from '../stock/ledger';
+import { moveStock, type Movement } from '../stock/ledger';
+import { addPastAssignee } from './assignees';
+import { settle } from './consequences';
+import { decisionRecords } from './decisions';
 import { historyRows } from './history';
+import { arrivedFileIds } from './historyPages';
 import { saveRowOwners } from './rowOwners';
 import { saveSpans } from './spans';
 import type { JobDraft, UnitOfWork } from './unitOfWork';
+
+type Unit = UnitOfWork<CompanyWrite>;
 
 const awaitedImageIds = ({ photos, signature }: JobCard): string[] => [
   ...photos.filter((photo) => photo.remoteKey === null).map((photo) => photo.id),
@@ -16,41 +23,42 @@ const awaitedImageIds = ({ photos, signature }: JobCard): string[] => [
 ];
 
 /** Gives photos and signatures their keys, whether the op or the file came first. */
-async function attachFiles({ write: { db, companyId }, jobs }: UnitOfWork): Promise<void> {
+async function attachFiles({ scope, jobs }: Unit): Promise<void> {
   const drafts = [...jobs.values()];
-  const files = await inChunks(
+  const arrived = await arrivedFileIds(
+    scope,
     drafts.flatMap((job) => awaitedImageIds(job.card)),
-    (ids) =>
-      db.selectFrom('files').select('id').where('companyId', '=', companyId).where('id', 'in', ids).execute(),
   );
-  if (files.length === 0) return;
-  const arrived = new Set(files.map((file) => file.id));
-  for (const job of drafts) {
-    const { photos, signature } = job.card;
-    job.card = {
-      ...job.card,
-      photos: photos.map((photo) => (arrived.has(photo.id) ? { ...photo, remoteKey: photo.id } : photo)),
-      signature:
-        signature && arrived.has(signature.id) ? { ...signature, imageKey: signature.id } : signature,
-    };
-  }
+  if (arrived.size > 0) for (const job of drafts) job.card = withFileKeys(job.card, arrived);
 }
 
-const newlyHeld = (job: JobDraft): JobDraft['held'] => job.held.slice(job.storedHeldCount);
+const flagsChanged = (job: JobDraft): boolean => !isDeepStrictEqual(job.flags, job.stored.flags);
+const newlyHeld = (job: JobDraft): JobDraft['held'] => job.held.slice(job.stored.held.length);
+const billed = (card: JobCard): unknown[] => [
+  card.clientId,
+  card.timeEntries,
+  card.jobProducts,
+  card.formResponses,
+];
 
 function changedColumns({ changedAt, at, now }: CompanyWrite, job: JobDraft): Partial<JobRow> {
-  const { row, card, storedCard, reviewed } = job;
-  const wantsReview = newlyHeld(job).length > 0 || job.newFlags.length > 0;
+  const { row, card, stored } = job;
+  const needsReview = job.held.length + job.flags.length > 0;
+  const reviewChanged =
+    job.held.length !== stored.held.length ||
+    flagsChanged(job) ||
+    (needsReview && !isDeepStrictEqual(billed(card), billed(stored.card)));
   return {
-    ...(!isDeepStrictEqual(card, storedCard) && { ...cardColumns({ ...card, updatedAt: at }), changedAt }),
-    ...(card.status !== storedCard.status && { onPhoneUntil: phoneWindowEnd(card.status, now) }),
-    ...((wantsReview || reviewed) && { needsReview: reviewed ? 0 : 1, reviewVersion: row.reviewVersion + 1 }),
+    ...(!isDeepStrictEqual(card, stored.card) && { ...cardColumns({ ...card, updatedAt: at }), changedAt }),
+    ...(card.status !== stored.card.status &&
+      !isFinished(stored.card.status) && { onPhoneUntil: phoneWindowEnd(card.status, now) }),
+    ...(reviewChanged && { needsReview: bit(needsReview), reviewVersion: row.reviewVersion + 1 }),
   };
 }
 
 async function saveJob(write: CompanyWrite, job: JobDraft): Promise<void> {
-  const { db, companyId, changedAt } = write;
-  const { id: jobId, assigneeId: userId } = job.row;
+  const { db, companyId } = write;
+  const { id: jobId, assigneeId } = job.row;
   const { card, ...columns } = changedColumns(write, job);
   if (Object.keys(columns).length === 0) return;
   await db
@@ -66,24 +74,14 @@ async function saveJob(write: CompanyWrite, job: JobDraft): Promise<void> {
       .where('companyId', '=', companyId)
       .where('jobId', '=', jobId)
       .execute();
-  if (job.card.assigneeId !== userId) {
-    await db
-      .insertInto('pastAssignees')
-      .values({ companyId, userId, jobId, changedAt })
-      .onConflict((conflict) => conflict.columns(['companyId', 'userId', 'jobId']).doUpdateSet({ changedAt }))
-      .execute();
-  }
-  if (!job.reviewed) return;
-  for (const table of ['heldOps', 'reviewFlags'] as const) {
-    await db.deleteFrom(table).where('companyId', '=', companyId).where('jobId', '=', jobId).execute();
-  }
+  if (job.card.assigneeId !== assigneeId) await addPastAssignee(write, jobId, assigneeId);
 }
 
-async function saveJobRecords({ write, jobs }: UnitOfWork): Promise<void> {
+async function saveJobRecords({ scope: write, jobs }: Unit): Promise<void> {
   const { db, companyId, changedAt } = write;
   const drafts = [...jobs.values()];
-  const keyed = <T>(recordsOf: (job: JobDraft) => T[]) =>
-    drafts.flatMap((job) =>
+  const keyed = <T>(some: JobDraft[], recordsOf: (job: JobDraft) => T[]): (T & JobRecordKey)[] =>
+    some.flatMap((job) =>
       recordsOf(job).map((record, position) => ({
         ...record,
         companyId,
@@ -92,16 +90,39 @@ async function saveJobRecords({ write, jobs }: UnitOfWork): Promise<void> {
         position,
       })),
     );
-  await insertAll(
-    db,
-    'heldOps',
-    keyed((job) => newlyHeld(job).map((sent) => ({ ...sent, op: JSON.stringify(sent.op) }))),
+  const clear = (table: 'heldOps' | 'reviewFlags', some: JobDraft[]): Promise<unknown> =>
+    inChunks(
+      some.map((job) => job.row.id),
+      (ids) => db.deleteFrom(table).where('companyId', '=', companyId).where('jobId', 'in', ids).execute(),
+    );
+
+  const decided = drafts.filter((job) => job.decisions.size > 0);
+  const held = keyed(drafts, (job) =>
+    newlyHeld(job).map((sent) => ({ ...sent, op: JSON.stringify(sent.op) })),
   );
-  await insertAll(
-    db,
-    'reviewFlags',
-    keyed((job) => job.newFlags),
+  await clear('heldOps', decided);
+  await insertAll(db, 'heldOps', held);
+  await insertAll(db, 'decisions', keyed(decided, decisionRecords));
+
+  const flagged = drafts.filter(flagsChanged);
+  // A message can quote an answer, and PostgreSQL takes no NUL.
+  const flags = keyed(flagged, (job) =>
+    job.flags.map((flag) => ({ ...flag, message: flag.message.replaceAll('\0', ' ') })),
   );
+  await clear('reviewFlags', flagged);
+  await insertAll(db, 'reviewFlags', flags);
+
+  const signedCards = drafts.flatMap(({ row, signed }) =>
+    signed
+      ? {
+          companyId,
+          jobId: row.id,
+          summary: JSON.stringify(signed.summary),
+          card: JSON.stringify(signed.card),
+        }
+      : [],
+  );
+  await insertAll(db, 'signedCards', signedCards);
   await insertAll(
     db,
     'history',
@@ -109,28 +130,37 @@ async function saveJobRecords({ write, jobs }: UnitOfWork): Promise<void> {
   );
 }
 
-async function saveClients({ write, editedClients }: UnitOfWork): Promise<void> {
+async function saveClients({ scope: write, editedClients }: Unit): Promise<void> {
   for (const client of editedClients.values()) {
-    const { contact, searchText, updatedAt, changedAt } = clientRow(write, {
-      ...client,
-      updatedAt: write.at,
-    });
+    const { companyId, id, ...columns } = clientRow(write, { ...client, updatedAt: write.at });
     await write.db
       .updateTable('clients')
-      .set({ contact, searchText, updatedAt, changedAt })
-      .where('companyId', '=', write.companyId)
-      .where('id', '=', client.id)
+      .set(columns)
+      .where((row) => row.and({ companyId, id }))
       .execute();
   }
 }
 
+/** Stock moves when a card is completed, and whenever its lines change after that. */
+function movementsOf({ card, stored, changedBy = card.assigneeId }: JobDraft): Movement[] {
+  if (!isFinished(card.status)) return [];
+  const completing = !isFinished(stored.card.status);
+  const reason = completing ? 'job_use' : 'job_edit';
+  return stockChanges(completing ? [] : stored.card.jobProducts, card.jobProducts).map((change) => {
+    return { ...change, reason, jobId: card.id, userId: changedBy };
+  });
+}
+
 /** Writes each changed job once, with everything that its changes caused. */
-export async function saveUnitOfWork(unit: UnitOfWork): Promise<void> {
+export async function saveUnitOfWork(unit: Unit): Promise<void> {
   await attachFiles(unit);
-  for (const job of unit.jobs.values()) await saveJob(unit.write, job);
+  for (const job of unit.jobs.values()) {
+    await settle(unit, job);
+    await saveJob(unit.scope, job);
+  }
   await saveJobRecords(unit);
   await saveClients(unit);
-  await saveRowOwners(unit.write.db, [...unit.newOwners.values()]);
+  await saveRowOwners(unit.scope.db, [...unit.newOwners.values()]);
   await saveSpans(unit);
-  await moveStock(unit.write, unit.movements);
+  await moveStock(unit.scope, [...unit.jobs.values()].flatMap(movementsOf));
 }

@@ -1,49 +1,46 @@
-import { formatJobNumber, formatSpan, type JobCard, type Timestamp } from '@jobcard/domain';
+import {
+  formatJobNumber,
+  formatSpan,
+  overlapsAmong,
+  type JobCard,
+  type TimeEntry,
+  type Timestamp,
+} from '@jobcard/domain';
 import { inChunks, insertAll } from '../db/chunks';
 import type { JobDraft, UnitOfWork } from './unitOfWork';
 
-interface WorkedSpan {
-  id: string;
-  jobId: string;
-  userId: string;
-  start: Timestamp;
-  end: Timestamp;
-}
+type EndedEntry = TimeEntry & { end: Timestamp };
+type NumberedSpan = Omit<EndedEntry, 'billable'> & { jobNumber: string };
 
-const spansOn = (card: JobCard): WorkedSpan[] =>
-  card.timeEntries.flatMap(({ id, jobId, userId, start, end }) =>
-    end === null ? [] : { id, jobId, userId, start, end },
-  );
+/** Years of one person's work. Past it, a batch's overlaps with the oldest stored time are not looked for. */
+const SPANS_COMPARED = 20_000;
 
-function spansOnlyOn(card: JobCard, other: JobCard): WorkedSpan[] {
+const endedOn = (card: JobCard): EndedEntry[] =>
+  card.timeEntries.filter((entry): entry is EndedEntry => entry.end !== null);
+
+function endedOnlyOn(card: JobCard, other: JobCard): EndedEntry[] {
   if (card.timeEntries === other.timeEntries) return [];
-  const otherIds = new Set(spansOn(other).map((span) => span.id));
-  return spansOn(card).filter((span) => !otherIds.has(span.id));
+  const otherIds = new Set(endedOn(other).map((entry) => entry.id));
+  return endedOn(card).filter((entry) => !otherIds.has(entry.id));
 }
 
-const addedSpans = ({ jobs }: UnitOfWork): WorkedSpan[] =>
-  [...jobs.values()].flatMap((job) => spansOnlyOn(job.card, job.storedCard));
+/** The entries that this write added to a job, or gave their end. */
+export const newTimeOn = (job: JobDraft): EndedEntry[] => endedOnlyOn(job.card, job.stored.card);
 
-export async function saveSpans(unit: UnitOfWork): Promise<void> {
-  const { db, companyId } = unit.write;
-  const voided = [...unit.jobs.values()].flatMap((job) => spansOnlyOn(job.storedCard, job.card));
-  await inChunks(
-    voided.map((span) => span.id),
-    (ids) => db.deleteFrom('workedSpans').where('id', 'in', ids).execute(),
-  );
-  await insertAll(
-    db,
-    'workedSpans',
-    addedSpans(unit).map((span) => ({ ...span, companyId })),
-  );
+export async function saveSpans({ scope: { db, companyId }, jobs }: UnitOfWork): Promise<void> {
+  const drafts = [...jobs.values()];
+  const voidedIds = drafts.flatMap((job) => endedOnlyOn(job.stored.card, job.card)).map(({ id }) => id);
+  await inChunks(voidedIds, (ids) => db.deleteFrom('workedSpans').where('id', 'in', ids).execute());
+  const added = drafts.flatMap(newTimeOn).map(({ id, jobId, userId, start, end }) => {
+    return { companyId, id, jobId, userId, start, end };
+  });
+  await insertAll(db, 'workedSpans', added);
 }
 
-type NumberedSpan = WorkedSpan & { jobNumber: string };
-
-/** A user's time around these spans, on every job that can still be billed, in order. */
-async function spansAround(unit: UnitOfWork, userId: string, spans: WorkedSpan[]): Promise<NumberedSpan[]> {
-  const moments = spans.flatMap(({ start, end }) => [start, end]).sort();
-  const stored = await unit.write.db
+/** A user's time around these entries, on every job that can still be billed. */
+async function spansAround(unit: UnitOfWork, userId: string, entries: EndedEntry[]): Promise<NumberedSpan[]> {
+  const moments = entries.flatMap(({ start, end }) => [start, end]).sort();
+  const stored = await unit.scope.db
     .selectFrom('workedSpans as span')
     .innerJoin('jobs', (join) =>
       join.onRef('jobs.companyId', '=', 'span.companyId').onRef('jobs.id', '=', 'span.jobId'),
@@ -52,39 +49,38 @@ async function spansAround(unit: UnitOfWork, userId: string, spans: WorkedSpan[]
     .where('userId', '=', userId)
     .where('end', '>', moments[0] ?? '')
     .where('start', '<', moments.at(-1) ?? '')
+    .orderBy('end', 'desc')
+    .limit(SPANS_COMPARED)
     .execute();
   const elsewhere = stored
     .filter(({ jobId, status }) => !unit.jobs.has(jobId) && status !== 'cancelled')
     .map((span) => ({ ...span, jobNumber: formatJobNumber(span.sequence) }));
   const here = [...unit.jobs.values()]
     .filter(({ card }) => card.status !== 'cancelled')
-    .flatMap(({ card }) => spansOn(card).map((span) => ({ ...span, jobNumber: card.number })))
+    .flatMap(({ card }) => endedOn(card).map((span) => ({ ...span, jobNumber: card.number })))
     .filter((span) => span.userId === userId);
-  const order = (span: WorkedSpan): string => span.start + span.id;
-  return [...elsewhere, ...here].sort((a, b) => (order(a) < order(b) ? -1 : 1));
+  return [...elsewhere, ...here];
 }
 
-/** For each job on which this write gave the user time that overlaps other time of theirs, the first case in words. */
-export async function findOverlaps(unit: UnitOfWork, userId: string): Promise<Map<JobDraft, string>> {
-  const found = new Map<JobDraft, string>();
-  const added = addedSpans(unit).filter((span) => span.userId === userId);
-  if (added.length === 0) return found;
-  const addedIds = new Set(added.map((span) => span.id));
-
-  const report = (span: NumberedSpan, other: NumberedSpan): void => {
-    const job = unit.jobs.get(span.jobId);
-    if (!job || !addedIds.has(span.id) || found.has(job)) return;
-    const where = other.jobId === span.jobId ? 'this job' : other.jobNumber;
-    const [time, otherTime] = [span, other].map(({ start, end }) => formatSpan(start, end));
-    found.set(job, `The time ${time} overlaps the same person's ${otherTime} on ${where}.`);
-  };
-  let endsLast: NumberedSpan | undefined;
-  for (const span of await spansAround(unit, userId, added)) {
-    if (endsLast && span.start < endsLast.end) {
-      report(span, endsLast);
-      report(endsLast, span);
+/** For each job on which this write gave someone time that overlaps other time of theirs, the first case in words. */
+export async function findOverlaps(
+  unit: UnitOfWork,
+): Promise<Map<JobDraft, { userId: string; message: string }>> {
+  const found = new Map<JobDraft, { userId: string; message: string }>();
+  const added = [...unit.jobs.values()].flatMap(newTimeOn);
+  const addedIds = new Set(added.map((entry) => entry.id));
+  for (const userId of new Set(added.map((entry) => entry.userId))) {
+    const own = added.filter((entry) => entry.userId === userId);
+    for (const [span, other] of overlapsAmong(await spansAround(unit, userId, own))) {
+      const job = unit.jobs.get(span.jobId);
+      if (!job || !addedIds.has(span.id) || found.has(job)) continue;
+      const where = other.jobId === span.jobId ? 'this job' : other.jobNumber;
+      const [time, otherTime] = [span, other].map(({ start, end }) => formatSpan(start, end));
+      found.set(job, {
+        userId,
+        message: `The time ${time} overlaps the same person's ${otherTime} on ${where}.`,
+      });
     }
-    if (!endsLast || span.end > endsLast.end) endsLast = span;
   }
   return found;
 }

@@ -1,6 +1,7 @@
 import type {
   Change,
   Client,
+  Decision,
   JobCard,
   JobState,
   OutboxOp,
@@ -13,13 +14,13 @@ import { loadClients } from '../clients/clients';
 import { inChunks } from '../db/chunks';
 import { withCards } from '../db/schema/jobCards';
 import { cardOf, type JobRow } from '../db/schema/jobs';
-import type { Database } from '../db/tables';
+import type { Database, Tables } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
-import type { Movement } from '../stock/ledger';
 import type { NewEvent } from './history';
 import { loadReferences, type References } from './references';
-import { isOwnedElsewhere, loadRowOwners, rowOf, type RowOwner } from './rowOwners';
+import { loadRowOwners, rowOf, type RowOwner } from './rowOwners';
+import type { SignedCard } from './signedCards';
 
 /** An op, who sent it, and when it reached the server. */
 export interface SentOp {
@@ -31,23 +32,29 @@ export interface SentOp {
 /** A job as one write has changed it so far. */
 export interface JobDraft {
   readonly row: JobRow;
-  readonly storedCard: JobCard;
-  readonly storedHeldCount: number;
+  readonly stored: { card: JobCard; held: SentOp[]; flags: ReviewFlag[] };
   card: JobCard;
   /** Oldest first. */
   held: SentOp[];
-  newFlags: ReviewFlag[];
+  heldBytes: number;
+  flags: ReviewFlag[];
   events: NewEvent[];
-  /** Set by a manager's decision, which clears the held ops and the flags. */
-  reviewed: boolean;
+  /** Whoever last changed the card. Its stock moves in their name. */
+  changedBy?: string;
+  /** The completion that this write applied, and the card just after it. */
+  completion?: SentOp & JobState;
+  signed?: SignedCard;
+  decisions: Map<SentOp, Decision>;
 }
+
+export type CompanyRead = Pick<CompanyWrite, 'db' | 'companyId'>;
 
 /**
  * Some jobs, and all that changing them needs, in memory. A write loads it in a few queries,
- * works on it, and saves it once, however many ops it has.
+ * works on it, and saves it once, however many ops it has. A preview works on one and drops it.
  */
-export interface UnitOfWork {
-  write: CompanyWrite;
+export interface UnitOfWork<Scope extends CompanyRead = CompanyRead> {
+  scope: Scope;
   jobs: Map<string, JobDraft>;
   storedClients: Map<string, Client>;
   editedClients: Map<string, Client>;
@@ -55,19 +62,6 @@ export interface UnitOfWork {
   rates: Rates;
   storedOwners: Map<string, RowOwner>;
   newOwners: Map<string, RowOwner>;
-  movements: Movement[];
-}
-
-export async function loadHeldOps(db: Database, companyId: string, jobId: string): Promise<SentOp[]> {
-  const rows = await db
-    .selectFrom('heldOps')
-    .select(['op', 'userId', 'at'])
-    .where('companyId', '=', companyId)
-    .where('jobId', '=', jobId)
-    .orderBy('changedAt')
-    .orderBy('position')
-    .execute();
-  return rows.map((row) => ({ ...row, op: JSON.parse(row.op) as OutboxOp }));
 }
 
 export const loadJobRows = (db: Database, companyId: string, ids: Iterable<string>): Promise<JobRow[]> =>
@@ -80,84 +74,79 @@ export const loadJobRows = (db: Database, companyId: string, ids: Iterable<strin
       .execute(),
   );
 
-async function draftOf(db: Database, row: JobRow): Promise<JobDraft> {
-  const card = cardOf(row);
-  const held = row.needsReview ? await loadHeldOps(db, row.companyId, row.id) : [];
-  return {
-    row,
-    storedCard: card,
-    storedHeldCount: held.length,
-    card,
-    held,
-    newFlags: [],
-    events: [],
-    reviewed: false,
-  };
+async function loadDrafts({ db, companyId }: CompanyRead, jobIds: string[]): Promise<Map<string, JobDraft>> {
+  const rows = await loadJobRows(db, companyId, jobIds);
+  const drafts = new Map(
+    rows.map((row): [string, JobDraft] => {
+      const card = cardOf(row);
+      const stored = { card, held: [], flags: [] };
+      return [
+        row.id,
+        { row, stored, card, held: [], heldBytes: 0, flags: [], events: [], decisions: new Map() },
+      ];
+    }),
+  );
+  const underReview = rows.filter((row) => row.needsReview).map((row) => row.id);
+  const load = <Table extends 'heldOps' | 'reviewFlags'>(table: Table): Promise<Tables[Table][]> =>
+    inChunks(underReview, async (ids) => {
+      const query = db.selectFrom(table as 'heldOps').selectAll();
+      const ofJobs = query.where('companyId', '=', companyId).where('jobId', 'in', ids);
+      return (await ofJobs.orderBy('changedAt').orderBy('position').execute()) as Tables[Table][];
+    });
+  for (const { jobId, op, userId, at } of await load('heldOps')) {
+    const job = drafts.get(jobId) as JobDraft;
+    job.stored.held.push({ op: JSON.parse(op) as OutboxOp, userId, at });
+    job.heldBytes += op.length;
+  }
+  for (const { jobId, kind, message, rowId } of await load('reviewFlags'))
+    drafts.get(jobId)?.stored.flags.push({ kind, message, ...(rowId !== null && { rowId }) });
+  for (const job of drafts.values()) [job.held, job.flags] = [[...job.stored.held], [...job.stored.flags]];
+  return drafts;
 }
 
 /** `changes` are those that the write means to make. A job that the company lacks is left out. */
-export async function openUnitOfWork(
-  write: CompanyWrite,
+export async function openUnitOfWork<Scope extends CompanyRead>(
+  scope: Scope,
   jobIds: string[],
   changes: Change[],
-): Promise<UnitOfWork> {
-  const { db, companyId, now } = write;
-  const drafts: JobDraft[] = [];
-  for (const row of await loadJobRows(db, companyId, jobIds)) drafts.push(await draftOf(db, row));
-  const cards = drafts.map((draft) => draft.card);
-  const clients = await loadClients(
-    db,
-    companyId,
-    cards.map((card) => card.clientId),
-  );
-  const heldOps = drafts.flatMap((draft) => draft.held.map(({ op }) => op));
-  const { hourlyRateCents, vatRate } = await loadCompany(db, companyId, now);
+): Promise<UnitOfWork<Scope>> {
+  const { db, companyId } = scope;
+  const jobs = await loadDrafts(scope, jobIds);
+  const cards = [...jobs.values()].map((job) => job.card);
+  const clientIds = cards.map((card) => card.clientId);
+  const heldOps = [...jobs.values()].flatMap((job) => job.held.map(({ op }) => op));
+  const rowIds = changes.flatMap((change) => rowOf(companyId, change)?.id ?? []);
+  const { hourlyRateCents, vatRate } = await loadCompany(db, companyId, 0);
   return {
-    write,
-    jobs: new Map(drafts.map((draft) => [draft.row.id, draft])),
-    storedClients: new Map(clients.map((client) => [client.id, client])),
+    scope,
+    jobs,
+    storedClients: new Map(
+      (await loadClients(db, companyId, clientIds)).map((client) => [client.id, client]),
+    ),
     editedClients: new Map(),
     references: await loadReferences(db, companyId, cards, [...heldOps, ...changes]),
     rates: { hourlyRateCents, vatRate },
-    storedOwners: await loadRowOwners(
-      db,
-      changes.flatMap((change) => rowOf(companyId, change)?.id ?? []),
-    ),
+    storedOwners: await loadRowOwners(db, rowIds),
     newOwners: new Map(),
-    movements: [],
   };
 }
 
-export async function openJob(
-  write: CompanyWrite,
+export async function openJob<Scope extends CompanyRead>(
+  scope: Scope,
   jobId: string,
   changes: Change[] = [],
-): Promise<{ unit: UnitOfWork; job: JobDraft }> {
-  const unit = await openUnitOfWork(write, [jobId], changes);
+): Promise<{ unit: UnitOfWork<Scope>; job: JobDraft }> {
+  const unit = await openUnitOfWork(scope, [jobId], changes);
   const job = unit.jobs.get(jobId);
   if (!job) throw errors.notFound('job');
   return { unit, job };
 }
 
-export function stateOf({ editedClients, storedClients }: UnitOfWork, { card }: JobDraft): JobState {
+export function stateOf(
+  { editedClients, storedClients }: UnitOfWork,
+  { card }: Pick<JobDraft, 'card'>,
+): JobState {
   const client = editedClients.get(card.clientId) ?? storedClients.get(card.clientId);
   if (!client) throw new Error('A job names a client that does not exist.');
   return { card, client };
-}
-
-/** Why a change names something that is not its job's or its company's. */
-export function referenceProblem(unit: UnitOfWork, change: Change): string | undefined {
-  const row = rowOf(unit.write.companyId, change);
-  if (row && isOwnedElsewhere(row, unit.storedOwners.get(row.id) ?? unit.newOwners.get(row.id))) {
-    return 'This entry has the id of another one. Add it to the job again.';
-  }
-  if (change.entity !== 'jobProduct' || change.op === 'delete') return undefined;
-  const { products, storeNames } = unit.references;
-  if (!products.has(change.payload.productId)) return "This product is not in your company's catalogue.";
-  return storeNames.has(change.payload.storeId) ? undefined : "This store is not one of your company's.";
-}
-
-export function claimRow({ write, storedOwners, newOwners }: UnitOfWork, change: Change): void {
-  const row = rowOf(write.companyId, change);
-  if (row && !storedOwners.has(row.id)) newOwners.set(row.id, row);
 }

@@ -12,14 +12,18 @@ import {
 } from '@jobcard/domain';
 import type { CompanyWrite } from '../db/write';
 import { shortened } from '../http/input';
+import { applyToJob } from '../jobs/applyToJob';
 import { everAssigned } from '../jobs/assignees';
-import { raiseFlag } from '../jobs/effects';
+import { openCallOuts } from '../jobs/callOuts';
+import { checkFieldWork } from '../jobs/consequences';
+import { raiseFlags } from '../jobs/flags';
+import { predatesRestore, RECOVERED } from '../jobs/recovered';
 import { saveUnitOfWork } from '../jobs/save';
-import { findOverlaps } from '../jobs/spans';
-import { openUnitOfWork } from '../jobs/unitOfWork';
-import { noteSync } from './lastSync';
+import { openUnitOfWork, type JobDraft, type UnitOfWork } from '../jobs/unitOfWork';
+import { BYTES_PER_PUSH, jobsWithinBudget } from './pushBudget';
 import { loadReceipts, saveReceipts, type Receipts } from './receipts';
-import { receiveOp, rejected, type Outcome } from './receiveOp';
+
+type Outcome = Omit<OpResult, 'id'>;
 
 /** An op as it came, with whatever could be made of it. */
 export interface Arrival {
@@ -28,14 +32,25 @@ export interface Arrival {
   read: Parsed<OutboxOp>;
 }
 
-const NO_SUCH_JOB = rejected(
+const outcome = (status: 'rejected' | 'retry', code: string, message: string): Outcome => ({
+  status,
+  error: { code, message },
+});
+const NO_SUCH_JOB = outcome(
+  'rejected',
   'unknown_job',
   'The office has no such job for you. Ask them where this work belongs.',
 );
-const WAITING: Outcome = {
-  status: 'retry',
-  error: { code: 'waiting', message: 'This waits for an earlier change to the job that was not accepted.' },
-};
+const WAITING = outcome(
+  'retry',
+  'waiting',
+  'This waits for an earlier change to the job that was not accepted.',
+);
+const BATCH_FULL = outcome(
+  'retry',
+  'batch_full',
+  `A batch can change at most ${BYTES_PER_PUSH / 1e6} MB of cards. Send this again.`,
+);
 
 function readSafely(raw: unknown): Parsed<OutboxOp> {
   try {
@@ -52,6 +67,15 @@ export const readArrival = (raw: unknown): Arrival => ({
   read: readSafely(raw),
 });
 
+/** Decides one op from a present or past assignee. */
+function receive(unit: UnitOfWork<CompanyWrite>, job: JobDraft, op: OutboxOp, userId: string): Outcome {
+  const verdict = applyToJob(unit, job, { op, userId, at: unit.scope.at }, 'push');
+  if (verdict.status === 'rejected') return verdict;
+  const isNews = verdict.status === 'held' || verdict.changed;
+  if (isNews && predatesRestore(op, job.row.restoredAt)) raiseFlags(job, [RECOVERED], userId);
+  return { status: verdict.status };
+}
+
 /** Applies a batch in order. Its effects and its op ids are committed together, or not at all. */
 export async function push(
   write: CompanyWrite,
@@ -64,8 +88,12 @@ export async function push(
     user.id,
     arrivals.map(({ id }) => id),
   );
-  const ops = arrivals.flatMap(({ id, read }) => (read.ok && !earlier.has(id) ? read.value : []));
-  const unit = await openUnitOfWork(write, ops.map(jobIdOf), ops);
+  const fresh = arrivals.flatMap(({ id, read }) => (read.ok && !earlier.has(id) ? read.value : []));
+  const jobIds = await jobsWithinBudget(write, fresh.map(jobIdOf));
+  const ops = fresh.filter((op) => jobIds.has(jobIdOf(op)));
+  const flagCallOuts = await openCallOuts(write, user, ops);
+  const unit = await openUnitOfWork(write, [...jobIds], ops);
+  flagCallOuts(unit);
   const ownJobIds = await everAssigned(
     write.db,
     user,
@@ -77,31 +105,29 @@ export async function push(
 
   const decide = ({ jobId, read }: Arrival): Outcome => {
     if (waitingJobIds.has(jobId)) return WAITING;
-    if (!read.ok) return rejected('invalid_op', shortened(read.message));
+    if (!read.ok) return outcome('rejected', 'invalid_op', shortened(read.message));
     const op = read.value;
+    if (!jobIds.has(jobIdOf(op))) return BATCH_FULL;
     const job = unit.jobs.get(jobIdOf(op));
     if (!job || !ownJobIds.has(job.row.id)) return NO_SUCH_JOB;
     if (completionsWait && isCompletion(op) && failedJobIds.has(jobId)) return WAITING;
-    return receiveOp(unit, job, op, user.id);
+    return receive(unit, job, op, user.id);
   };
 
   const results = arrivals.map((arrival): OpResult => {
     const { id, jobId } = arrival;
     const repeated = earlier.get(id) ?? receipts.get(id);
-    if (repeated) return { id, status: repeated };
-    const outcome = decide(arrival);
-    if (outcome.status === 'rejected') failedJobIds.add(jobId);
-    else if (outcome.status === 'retry') waitingJobIds.add(jobId);
-    else receipts.set(id, outcome.status);
-    return { id, ...outcome };
+    if (repeated) return { id, status: repeated.status };
+    const result = { id, ...decide(arrival) };
+    if (result.status === 'rejected') failedJobIds.add(jobId);
+    else if (result.status === 'retry') waitingJobIds.add(jobId);
+    else receipts.set(id, { status: result.status, jobId: jobId ?? null });
+    return result;
   });
 
   // Judged on the batch's result, so that an entry voided later in it flags nothing.
-  for (const [job, message] of await findOverlaps(unit, user.id)) {
-    raiseFlag(job, { kind: 'overlap', message }, user.id);
-  }
+  await checkFieldWork(unit, write.at);
   await saveUnitOfWork(unit);
   await saveReceipts(write.db, user.id, receipts);
-  await noteSync(write.db, user.id, write.now);
   return results;
 }

@@ -3,6 +3,7 @@ import {
   HOUR,
   toTimestamp,
   type Change,
+  type ChangeOf,
   type JobDetail,
   type JobPayload,
   type OpResult,
@@ -27,7 +28,7 @@ export interface JobOps {
   start: (payload?: Partial<JobPayload>) => OutboxOp;
   notes: (notes: string, at: number) => OutboxOp;
   time: (start: number, end: number | null, id?: string) => OutboxOp;
-  line: (quantity: number, fields?: Partial<Payloads['jobProduct']>) => OutboxOp;
+  line: (quantity: number, fields?: Partial<ChangeOf<'productLine'>['payload']>) => OutboxOp;
   photo: (caption?: string) => OutboxOp;
   signature: (signerName?: string) => OutboxOp;
   remove: (row: Change) => OutboxOp;

@@ -2,6 +2,7 @@ import {
   DAY,
   isFinished,
   isOpen,
+  type Decision,
   type HistoryKind,
   type JobCard,
   type JobStatus,
@@ -17,7 +18,7 @@ export interface JobRow {
   id: string;
   /** The digits of the job's number. */
   sequence: number;
-  /** This and `updatedAt` overrule the card's own, so that invoicing need not rewrite cards. */
+  /** This and `updatedAt` are left out of the stored card, so that invoicing need not rewrite cards. */
   status: JobStatus;
   updatedAt: Timestamp;
   clientId: string;
@@ -32,6 +33,8 @@ export interface JobRow {
   /** The number and the description. */
   searchText: string;
   description: string;
+  /** Set by a restore that may have undone a manager's decision about the job. */
+  restoredAt?: Timestamp | null;
   card: JsonText;
 }
 
@@ -48,8 +51,20 @@ export interface JobTables {
   /** Whoever a job was taken from. Their late work is held, not rejected. */
   pastAssignees: { companyId: string; jobId: string; userId: string; changedAt: ClockReading };
   heldOps: JobRecordKey & { userId: string; at: Timestamp; op: JsonText };
-  reviewFlags: JobRecordKey & ReviewFlag;
+  reviewFlags: JobRecordKey & Omit<ReviewFlag, 'rowId'> & { rowId: string | null };
   history: JobRecordKey & { userId: string; at: Timestamp; kind: HistoryKind; event: JsonText };
+  /** What the client signed for, and the card as it stood at completion. Neither ever changes. */
+  signedCards: { companyId: string; jobId: string; summary: JsonText; card: JsonText };
+  /** What a manager did with a user's held ops, for that user's phones. */
+  decisions: JobRecordKey & { userId: string; decision: Decision; opIds: JsonText };
+  clientChanges: Omit<JobRecordKey, 'position'> & {
+    /** Null where release 0.1.0 made the change. */
+    previousId: string | null;
+    /** The two records are one client, as when a call-out's is matched to one on the list. */
+    sameClient: Bit;
+    /** When a phone was first sent the job with its new client. */
+    pulledAt: Timestamp | null;
+  };
 }
 
 export const cardOf = ({
@@ -77,7 +92,7 @@ export const cardColumns = (
   completedAt: card.completedAt,
   searchText: foldForSearch(card.number, card.description),
   description: card.description,
-  card: JSON.stringify(card),
+  card: JSON.stringify({ ...card, status: undefined, updatedAt: undefined }),
 });
 
 export const OFF_PHONE = 0;

@@ -1,11 +1,11 @@
-import type { Entity, Timestamp } from '@jobcard/domain';
+import type { ChangeReferences, Timestamp } from '@jobcard/domain';
 import { required, type JsonText, type SchemaKit } from './parts';
 
 export interface SyncTables {
   /** Every op that was applied or held, so that a repeat changes nothing. */
-  receivedOps: { userId: string; opId: JsonText; status: 'applied' | 'held' };
+  receivedOps: { userId: string; opId: JsonText; status: 'applied' | 'held'; jobId: string | null };
   /** The job that each time entry, product line, photo and signature belongs to. */
-  rowOwners: { id: string; companyId: string; jobId: string; entity: Entity };
+  rowOwners: { id: string; companyId: string; jobId: string; entity: NonNullable<ChangeReferences['row']> };
   /** The finished time entries on cards, to find a user's overlaps across jobs. */
   workedSpans: {
     companyId: string;

@@ -1,0 +1,145 @@
+import {
+  applyChange,
+  jobOpenedBy,
+  UNNUMBERED,
+  type Client,
+  type OpenedJob,
+  type OutboxOp,
+  type ReviewFlag,
+  type User,
+} from '@jobcard/domain';
+import { loadClients } from '../clients/clients';
+import { inChunks, insertAll } from '../db/chunks';
+import { lastRestoreAt } from '../db/epoch';
+import { clientRow } from '../db/schema/clients';
+import type { CompanyWrite } from '../db/write';
+import { addPastAssignee, clientsSeenBy } from './assignees';
+import type { ClientChange } from './clientChanges';
+import { raiseFlags } from './flags';
+import { addJobs } from './newJobs';
+import { predatesRestore, RECOVERED } from './recovered';
+import { addMissingRecords } from './recoveredRecords';
+import { loadForms } from './references';
+import type { UnitOfWork } from './unitOfWork';
+
+// The one road for a job that starts on a phone: a call-out, or a job that a restored backup lacks.
+
+/**
+ * Gives each new job its client's id. A stored client is used only if the sender could already see it.
+ * Any other is made from what was typed, and stays off the list until a manager keeps it.
+ */
+async function placeClients(
+  write: CompanyWrite,
+  user: User,
+  jobs: OpenedJob[],
+): Promise<Map<string, string>> {
+  const { db, companyId, changedAt, at } = write;
+  const sentIds = jobs.map(({ client }) => client.id);
+  const stored = new Map((await loadClients(db, companyId, sentIds)).map((client) => [client.id, client]));
+  const seen = await clientsSeenBy(db, user, [...stored.keys()]);
+  const placed = new Map<string, string>();
+  const added: Client[] = [];
+  for (const { client, recovered } of jobs) {
+    if (placed.has(client.id)) continue;
+    const known = stored.get(client.id);
+    // A backup may lack the very job through which the sender saw this client.
+    const isTheirs =
+      seen.has(client.id) ||
+      (recovered && (known?.name === client.name || known?.address === client.address));
+    const id = known && !isTheirs ? write.newId() : client.id;
+    if (!isTheirs) added.push({ ...client, id, updatedAt: at, deleted: true });
+    placed.set(client.id, id);
+  }
+  await insertAll(
+    db,
+    'clients',
+    added.map((client) => clientRow(write, client)),
+  );
+  const renamed = jobs.flatMap(({ card, client }): ClientChange | [] =>
+    placed.get(client.id) === client.id
+      ? []
+      : { companyId, jobId: card.id, changedAt, previousId: client.id, sameClient: 1, pulledAt: null },
+  );
+  await insertAll(db, 'clientChanges', renamed);
+  return placed;
+}
+
+async function addOpenedJobs(write: CompanyWrite, user: User, jobs: OpenedJob[]): Promise<void> {
+  const clientIds = await placeClients(write, user, jobs);
+  const named = jobs.flatMap(({ card }) => card.templateIds.map((id) => ({ id })));
+  const formIds = new Set((await loadForms(write.db, write.companyId, named)).map(({ id }) => id));
+  await addJobs(
+    write,
+    jobs.map(({ card }) => ({
+      ...card,
+      clientId: clientIds.get(card.clientId) ?? card.clientId,
+      scheduledAt: card.scheduledAt > write.at ? write.at : card.scheduledAt,
+      templateIds: card.templateIds.filter((id) => formIds.has(id)),
+    })),
+  );
+}
+
+function callOutFlag({ recovered }: OpenedJob, { fullName }: User): ReviewFlag {
+  const message =
+    recovered && recovered.number !== UNNUMBERED
+      ? `The backup lacks this job, which was ${recovered.number}. It comes from ${fullName}'s phone.`
+      : `${fullName} opened this call-out on the phone.`;
+  return { kind: 'call_out', message };
+}
+
+/**
+ * Stores the jobs that a batch opens, so that its other ops find them.
+ * Gives the step that puts them under review, for the batch's unit of work.
+ */
+export async function openCallOuts(
+  write: CompanyWrite,
+  user: User,
+  ops: OutboxOp[],
+): Promise<(unit: UnitOfWork) => void> {
+  const { db, companyId } = write;
+  const context = { actor: 'push', userId: user.id, findTemplate: () => undefined } as const;
+  const sent = ops.flatMap((op) => {
+    const job = jobOpenedBy(op, user.id);
+    return job && applyChange(job, op, context).status === 'applied' ? { ...job, op } : [];
+  });
+  if (sent.length === 0) return () => undefined;
+
+  const restoredAt = await lastRestoreAt(db);
+  // A phone's word on what the server once had counts only if the server has been restored.
+  const opened = sent.map((job) => (restoredAt === null ? { ...job, recovered: undefined } : job));
+  const lackedRecords = await addMissingRecords(
+    write,
+    opened.flatMap(({ recovered }) => recovered ?? []),
+  );
+  const rows = await inChunks(new Set(opened.map(({ card }) => card.id)), (ids) =>
+    db
+      .selectFrom('jobs')
+      .select(['id', 'assigneeId', 'restoredAt'])
+      .where('companyId', '=', companyId)
+      .where('id', 'in', ids)
+      .execute(),
+  );
+  const existing = new Map(rows.map((row) => [row.id, row]));
+  const added = new Map<string, (typeof opened)[number]>();
+  for (const job of opened) {
+    const row = existing.get(job.card.id);
+    if (!row && !added.has(job.card.id)) added.set(job.card.id, job);
+    // It may have been given to the sender after the backup. As a past assignee, their work is held.
+    if (job.recovered && row?.restoredAt && row.assigneeId !== user.id)
+      await addPastAssignee(write, row.id, user.id);
+  }
+  await addOpenedJobs(write, user, [...added.values()]);
+
+  return ({ jobs }) => {
+    for (const one of opened) {
+      const job = jobs.get(one.card.id);
+      if (job && added.get(one.card.id) === one) {
+        const isRecovered = one.recovered || predatesRestore(one.op, restoredAt);
+        job.events.push({ kind: 'created', userId: user.id, summary: 'Job opened on the phone', op: one.op });
+        raiseFlags(job, [callOutFlag(one, user), ...(isRecovered ? [RECOVERED] : [])]);
+      } else if (job?.card.assigneeId === user.id && one.recovered && lackedRecords(one.recovered)) {
+        raiseFlags(job, [RECOVERED], user.id);
+      }
+    }
+  };
+}

@@ -1,0 +1,89 @@
+import {
+  differenceFlags,
+  differencesBetween,
+  openTimerFlag,
+  signedSummary,
+  signOffIn,
+  timeFlags,
+  unpricedFlags,
+  withKeptRecords,
+  type JobState,
+  type ReviewFlag,
+  type SignedSummary,
+  type Timestamp,
+} from '@jobcard/domain';
+import { loadClientChanges } from './clientChanges';
+import { raiseFlags } from './flags';
+import { loadRowEvents, loadSignedCard, summaryOfCompletion } from './signedCards';
+import { findOverlaps, newTimeOn } from './spans';
+import { stateOf, type JobDraft, type UnitOfWork } from './unitOfWork';
+
+// What follows from a write's changes, worked out from each card before and after them.
+
+const flagsAgainst = (signed: SignedSummary, state: JobState, { references }: UnitOfWork): ReviewFlag[] =>
+  differenceFlags(differencesBetween(signed, signedSummary(state, references), references.findTemplate));
+
+/** Keeps what each new completion was signed for, and flags a card that is not just that. */
+async function checkCompletions(unit: UnitOfWork): Promise<void> {
+  const completed = [...unit.jobs.values()].flatMap((job) =>
+    job.completion ? { job, ...job.completion } : [],
+  );
+  const idsOf = (some: typeof completed): string[] => some.map(({ card }) => card.id);
+  const clientChanges = await loadClientChanges(unit.scope, idsOf(completed));
+  const rowEvents = await loadRowEvents(
+    unit.scope,
+    idsOf(completed.filter(({ op }) => !signOffIn(op)?.summary)),
+  );
+
+  for (const { job, userId, ...state } of completed) {
+    const { id, clientId } = state.card;
+    const changes = clientChanges.get(id) ?? [];
+    const summary = await summaryOfCompletion(unit, job, changes, rowEvents.get(id));
+    if (!summary) continue;
+    job.signed = { summary, card: withKeptRecords(state, unit.rates, unit.references) };
+    const last = changes.at(-1);
+    const isMatched = last?.sameClient === 1 && last.previousId === summary.client.id;
+    const expected = isMatched ? { ...summary, client: { ...summary.client, id: clientId } } : summary;
+    const openTimers = job.card.timeEntries.filter(({ end }) => end === null).map(openTimerFlag);
+    raiseFlags(job, [...flagsAgainst(expected, state, unit), ...openTimers], userId);
+  }
+}
+
+/** Flags whatever a manager must see in work that came from phones. `arrivedAt` is for what was not held first. */
+export async function checkFieldWork(unit: UnitOfWork, arrivedAt?: Timestamp): Promise<void> {
+  await checkCompletions(unit);
+  for (const job of unit.jobs.values()) {
+    const heldAt = new Map([...job.decisions.keys()].map(({ op, at }) => [op.entityId, at]));
+    for (const entry of newTimeOn(job))
+      raiseFlags(job, timeFlags(entry, heldAt.get(entry.id) ?? arrivedAt ?? entry.end), entry.userId);
+  }
+  for (const [job, { userId, message }] of await findOverlaps(unit))
+    raiseFlags(job, [{ kind: 'overlap', message }], userId);
+}
+
+const isDifference = ({ kind }: ReviewFlag): boolean =>
+  kind === 'unsigned_lines' || kind === 'signed_difference';
+
+/** Drops the flags whose cause has gone, and restates those that are read off the card. */
+async function refreshFlags(unit: UnitOfWork, job: JobDraft): Promise<void> {
+  const { card } = job;
+  const entries = new Map(job.flags.length > 0 ? card.timeEntries.map((entry) => [entry.id, entry]) : []);
+  job.flags = job.flags.filter(({ kind, rowId }) => {
+    if (kind === 'unpriced') return false;
+    return (
+      rowId === undefined || (kind === 'open_timer' ? entries.get(rowId)?.end === null : entries.has(rowId))
+    );
+  });
+  const signed = job.flags.some(isDifference) && (job.signed ?? (await loadSignedCard(unit.scope, card.id)));
+  if (signed) {
+    const standing = flagsAgainst(signed.summary, stateOf(unit, job), unit);
+    job.flags = job.flags.flatMap((flag) => (isDifference(flag) ? standing : flag));
+  }
+  if (card.status === 'completed') raiseFlags(job, unpricedFlags(card));
+}
+
+/** The last step before a job is saved or previewed, whoever changed it. */
+export async function settle(unit: UnitOfWork, job: JobDraft): Promise<void> {
+  job.card = withKeptRecords(stateOf(unit, job), unit.rates, unit.references);
+  await refreshFlags(unit, job);
+}
