@@ -1,4 +1,4 @@
-import { boolean, object, string, type InferType, type NumberSchema, type Schema } from 'yup';
+import { array, boolean, object, string, type InferType, type NumberSchema, type Schema } from 'yup';
 import { isCalendarDate } from '../dates';
 import type { CalendarDate, Timestamp } from '../records';
 import { calendarDateText, checkedNumber, parsedText, trimmedText, uuidText } from '../schemaParts';
@@ -109,6 +109,11 @@ export const exportSchema = exportRangeSchema.shape({
   markInvoiced: boolean().strict().typeError('markInvoiced must be true or false.'),
   /** The preview's `fingerprint`. The export is refused if it would now hold anything else. */
   fingerprint: trimmedText(64),
+  /** Jobs of the preview that are to wait for a later export. */
+  exceptJobIds: array(uuidText().required()).max(
+    1_000,
+    'Leave out at most ${max} jobs, or choose fewer days.',
+  ),
 });
 
 export type ExportRange = InferType<typeof exportRangeSchema>;
@@ -132,6 +137,7 @@ export interface JobSample {
 }
 
 export interface IncludedJob extends ExportJob {
+  clientId: string;
   lineCount: number;
   totalCents: number;
 }

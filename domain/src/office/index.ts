@@ -26,5 +26,7 @@ export {
   purchaseSchema,
   storeSchema,
   templateSchema,
+  templateVersionSchema,
   thresholdSchema,
+  transferSchema,
 } from './inputs';

@@ -13,7 +13,7 @@ import {
 import { PLANS } from '../subscription';
 import { parseContactField } from '../text/contact';
 import { refused, understood, type Parsed } from '../text/parsed';
-import { priceProblem, stockAmountProblem, vatRateProblem } from '../text/typedNumbers';
+import { priceProblem, quantityProblem, stockAmountProblem, vatRateProblem } from '../text/typedNumbers';
 
 // The office's forms and the server's routes check input with these same schemas.
 
@@ -90,6 +90,18 @@ export const adjustmentSchema = object({
   ).required('Enter a quantity.'),
 });
 
+export const transferSchema = object({
+  id: uuidText(),
+  productId: stockPlace.productId,
+  fromStoreId: stockPlace.storeId,
+  toStoreId: stockPlace.storeId.test(
+    'elsewhere',
+    'Choose two different stores.',
+    (to, { parent }) => !to || to !== (parent as { fromStoreId?: string }).fromStoreId,
+  ),
+  quantity: checkedNumber(quantityProblem).required('Enter a quantity.'),
+});
+
 export const thresholdSchema = object({
   ...stockPlace,
   lowThreshold: checkedNumber((level) =>
@@ -131,6 +143,13 @@ export const templateSchema = object({
     ),
 });
 
+export const templateVersionSchema = templateSchema.shape({
+  /** The version that was edited. The save is refused if there is a newer one. */
+  baseVersion: checkedNumber((version) =>
+    Number.isInteger(version) && version > 0 ? undefined : 'baseVersion must be a version number.',
+  ),
+});
+
 export type CompanyPatch = InferType<typeof companyPatchSchema>;
 export type ClientInput = InferType<typeof clientSchema>;
 export type ProductInput = InferType<typeof productSchema>;
@@ -138,3 +157,5 @@ export type StoreInput = InferType<typeof storeSchema>;
 export type AdjustmentInput = InferType<typeof adjustmentSchema>;
 export type ThresholdInput = InferType<typeof thresholdSchema>;
 export type TemplateInput = InferType<typeof templateSchema>;
+export type TemplateVersionInput = InferType<typeof templateVersionSchema>;
+export type TransferInput = InferType<typeof transferSchema>;

@@ -8,8 +8,13 @@ export interface Page<T> {
 }
 
 export interface ProductListItem extends Product {
-  /** A store that is not listed has none. */
+  /** A store that is not listed has never held it. */
   levels: StockLevel[];
+}
+
+export interface TransferReply {
+  from: StockLevel;
+  to: StockLevel;
 }
 
 export interface StockAlert {

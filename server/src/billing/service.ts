@@ -12,6 +12,9 @@ import { loadCompany } from '../accounts/company';
 import type { Database } from '../db/tables';
 import { writeCompany, type CompanyWrite } from '../db/write';
 import type { Context } from '../http/context';
+import { refuseChangedRepeat } from '../repeatedCreates';
+
+const PURCHASES_LISTED = 200;
 
 type BillingContext = Pick<Context, 'db' | 'now' | 'newId'>;
 
@@ -40,6 +43,7 @@ export async function loadBilling({ db, now }: BillingContext, companyId: string
     .where('companyId', '=', companyId)
     .orderBy('at', 'desc')
     .orderBy('paidUntil', 'desc')
+    .limit(PURCHASES_LISTED)
     .execute();
   return { subscription: await loadSubscription(db, companyId, now()), purchases };
 }
@@ -49,14 +53,20 @@ async function recordPurchase(
   purchase: { id: string; userId: string; plan: Plan },
 ): Promise<void> {
   const { db, companyId, now, at } = write;
+  const asked = { id: purchase.id, plan: purchase.plan };
+  const earlier = await db
+    .selectFrom('purchases')
+    .select('plan')
+    .where((row) => row.and({ companyId, id: asked.id }))
+    .executeTakeFirst();
+  await refuseChangedRepeat(write, 'purchase', asked, () => earlier?.plan);
+  if (earlier) return;
   const extended = afterPurchase(await loadSubscription(db, companyId, now), purchase.plan, now);
-  const isNew = await db
+  await db
     .insertInto('purchases')
     .values({ companyId, ...purchase, at, paidUntil: extended.paidUntil })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (isNew) await saveSubscription(write, extended);
+    .execute();
+  await saveSubscription(write, extended);
 }
 
 /** A company's subscription, with no payment vendor. A purchase that repeats `purchaseId` buys nothing more. */

@@ -9,39 +9,44 @@ import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
 import { refuseChangedRepeat } from '../repeatedCreates';
+import { reviseAlerts } from '../stock/ledger';
+
+export const LABOUR_SKU_TAKEN = 'This SKU is kept for labour, which is billed at the hourly rate.';
+
+export interface ProductQuery extends PageQuery {
+  lowOnly: boolean;
+  withInactive: boolean;
+  /** Narrows the levels, and `lowOnly`, to one store. */
+  storeId?: string;
+  /** Leaves out products that have no level. */
+  stockedOnly: boolean;
+}
 
 export async function listProducts(
   db: Database,
   companyId: string,
-  { q, lowOnly, withInactive, ...asked }: PageQuery & { lowOnly: boolean; withInactive: boolean },
+  { q, lowOnly, withInactive, storeId, stockedOnly, ...asked }: ProductQuery,
 ): Promise<Page<ProductListItem>> {
-  const levelsOfCompany = db.selectFrom('stockLevels').where('companyId', '=', companyId);
+  const levelsShown = db.selectFrom('stockLevels').where((level) => level.and({ companyId, storeId }));
   const matches = db
     .selectFrom('products')
     .selectAll()
     .where('companyId', '=', companyId)
     .where('labour', '=', 0)
     .$if(!withInactive, (query) => query.where('active', '=', 1))
-    .$if(lowOnly, (query) =>
-      query.where('id', 'in', levelsOfCompany.select('productId').where(LOW_OR_NEGATIVE)),
-    )
+    .$if(stockedOnly, (query) => query.where('id', 'in', levelsShown.select('productId')))
+    .$if(lowOnly, (query) => query.where('id', 'in', levelsShown.select('productId').where(LOW_OR_NEGATIVE)))
     .where(hasWords('searchText', q));
-  const page = await pageByName(matches, SORT_NAME, asked, productOf);
-  const levels = await inChunks(
-    page.items.map(({ id }) => id),
-    (ids) =>
-      levelsOfCompany
-        .selectAll()
-        .where('productId', 'in', ids)
-        .orderBy('productId')
-        .orderBy('storeId')
-        .execute(),
-  );
-  const items = page.items.map((product) => ({
-    ...product,
-    levels: levels.filter((level) => level.productId === product.id).map(levelOf),
+  const page = await pageByName(matches, SORT_NAME, asked, (row): ProductListItem => ({
+    ...productOf(row),
+    levels: [],
   }));
-  return { ...page, items };
+  const byId = new Map(page.items.map((product) => [product.id, product]));
+  const levels = await inChunks(byId.keys(), (ids) =>
+    levelsShown.selectAll().where('productId', 'in', ids).orderBy('productId').orderBy('storeId').execute(),
+  );
+  for (const level of levels) byId.get(level.productId)?.levels.push(levelOf(level));
+  return page;
 }
 
 const findRow = (
@@ -65,8 +70,7 @@ export async function findProduct(write: CompanyWrite, id: string): Promise<Prod
 async function refuseTakenSku(write: CompanyWrite, row: ProductRow): Promise<void> {
   const holder = await findRow(write, 'skuKey', row.skuKey);
   if (!holder || holder.id === row.id) return;
-  if (holder.labour)
-    throw errors.taken('sku', 'This SKU is kept for labour, which is billed at the hourly rate.');
+  if (holder.labour) throw errors.taken('sku', LABOUR_SKU_TAKEN);
   throw errors.taken('sku', `${holder.name}${holder.active ? '' : ' (retired)'} already has this SKU.`);
 }
 
@@ -97,5 +101,6 @@ export async function editProduct(
     .where('companyId', '=', write.companyId)
     .where('id', '=', id)
     .execute();
+  if (patch.active === !before.active) await reviseAlerts(write, id);
   return productOf(row);
 }

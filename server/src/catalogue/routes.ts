@@ -1,4 +1,4 @@
-import { productPatchSchema, productSchema, storeSchema } from '@jobcard/domain';
+import { productPatchSchema, productSchema, storeSchema, uuidText } from '@jobcard/domain';
 import type { FastifyInstance } from 'fastify';
 import { writeCompany } from '../db/write';
 import { readBody, readId, readQuery } from '../http/input';
@@ -7,15 +7,24 @@ import { pageQuery } from '../http/paging';
 import { createProduct, editProduct, listProducts } from './products';
 import { createStore, listStores, renameStore } from './stores';
 
-const productQuery = pageQuery.shape({ low: switchParam(), inactive: switchParam() });
+const productQuery = pageQuery.shape({
+  low: switchParam(),
+  inactive: switchParam(),
+  stocked: switchParam(),
+  storeId: uuidText(),
+});
 
 export async function catalogueRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
   const manager = { config: { access: 'manager' } } as const;
 
   app.get('/products', manager, async (request) => {
-    const { low, inactive, ...page } = readQuery(request, productQuery);
-    const filters = { lowOnly: low === 'true', withInactive: inactive === 'true' };
+    const { low, inactive, stocked, ...page } = readQuery(request, productQuery);
+    const filters = {
+      lowOnly: low === 'true',
+      withInactive: inactive === 'true',
+      stockedOnly: stocked === 'true',
+    };
     return listProducts(context.db, request.user.companyId, { ...page, ...filters });
   });
 

@@ -1,6 +1,7 @@
 import { CONTACT_FIELDS, mergeContact, type Client, type ClientInput, type Page } from '@jobcard/domain';
+import { sql } from 'kysely';
 import { inChunks } from '../db/chunks';
-import { pageByName, SORT_NAME } from '../db/pageByName';
+import { caseless, pageByName, SORT_NAME } from '../db/pageByName';
 import { clientOf, clientRow } from '../db/schema/clients';
 import { hasWords } from '../db/search';
 import type { Database } from '../db/tables';
@@ -14,13 +15,16 @@ type ClientPatch = Partial<Omit<ClientInput, 'id'>>;
 export function listClients(
   db: Database,
   companyId: string,
-  { q, ...page }: PageQuery,
+  { q, accountCode, ...page }: PageQuery & { accountCode?: string | null },
 ): Promise<Page<Client>> {
   const matches = db
     .selectFrom('clients')
     .selectAll()
     .where('companyId', '=', companyId)
     .where('deleted', '=', 0)
+    .$if(Boolean(accountCode), (query) =>
+      query.where(caseless('accountCode'), '=', sql<string>`lower(${accountCode})`),
+    )
     .where(hasWords('searchText', q));
   return pageByName(matches, SORT_NAME, page, clientOf);
 }

@@ -1,4 +1,4 @@
-import { clientPatchSchema, clientSchema } from '@jobcard/domain';
+import { accountCodeText, clientPatchSchema, clientSchema } from '@jobcard/domain';
 import type { FastifyInstance } from 'fastify';
 import { refuseIfExpired } from '../accounts/guard';
 import { writeCompany } from '../db/write';
@@ -6,12 +6,14 @@ import { readBody, readId, readQuery } from '../http/input';
 import { pageQuery } from '../http/paging';
 import { createClient, deleteClient, editClient, isOnlyForExports, listClients, loadClient } from './clients';
 
+const clientQuery = pageQuery.shape({ accountCode: accountCodeText });
+
 export async function clientRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
   const manager = { config: { access: 'manager' } } as const;
 
   app.get('/clients', manager, async (request) =>
-    listClients(context.db, request.user.companyId, readQuery(request, pageQuery)),
+    listClients(context.db, request.user.companyId, readQuery(request, clientQuery)),
   );
 
   app.get('/clients/:id', manager, async (request) =>

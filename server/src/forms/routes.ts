@@ -1,4 +1,4 @@
-import { templateSchema } from '@jobcard/domain';
+import { templateSchema, templateVersionSchema } from '@jobcard/domain';
 import type { FastifyInstance } from 'fastify';
 import { boolean, object } from 'yup';
 import { writeCompany } from '../db/write';
@@ -30,7 +30,7 @@ export async function formRoutes(app: FastifyInstance): Promise<void> {
 
   app.put('/templates/:id', manager, async (request) => {
     const id = readId(request, 'form');
-    const input = readBody(request, templateSchema);
+    const input = readBody(request, templateVersionSchema);
     return writeCompany(context, request.user.companyId, (write) => addVersion(write, id, input));
   });
 

@@ -1,4 +1,5 @@
-import type { FormTemplate, Page, TemplateInput } from '@jobcard/domain';
+import { isDeepStrictEqual } from 'node:util';
+import type { FormTemplate, Page, TemplateInput, TemplateVersionInput } from '@jobcard/domain';
 import { caseless, pageByName } from '../db/pageByName';
 import { templateOf } from '../db/schema/forms';
 import { bit } from '../db/schema/parts';
@@ -68,10 +69,17 @@ export async function createTemplate(write: CompanyWrite, input: TemplateInput):
 export async function addVersion(
   write: CompanyWrite,
   id: string,
-  { name, fields }: TemplateInput,
+  { name, fields, baseVersion }: TemplateVersionInput,
 ): Promise<FormTemplate> {
   const newest = await loadTemplate(write.db, write.companyId, id);
-  return insertVersion(write, { ...newest, name, fields, version: newest.version + 1 });
+  if (baseVersion === undefined || baseVersion === newest.version) {
+    return insertVersion(write, { ...newest, name, fields, version: newest.version + 1 });
+  }
+  const isRepeat = name === newest.name && isDeepStrictEqual(fields, newest.fields);
+  if (isRepeat) return newest;
+  throw errors.conflict(
+    `Version ${newest.version} of this form was saved while you were editing, so your changes were not saved.`,
+  );
 }
 
 export async function archiveTemplate(

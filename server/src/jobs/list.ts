@@ -12,12 +12,12 @@ import type { Database } from '../db/tables';
 import { readTogether } from '../db/write';
 import type { PageQuery } from '../http/listQuery';
 import { readAfter, toPage } from '../http/paging';
-import { searchJobs, type JobFilter } from './listSearch';
+import { passes, searchJobs, type JobFilter } from './listSearch';
 
-export interface JobQuery extends PageQuery {
+export interface JobQuery
+  extends PageQuery, Pick<JobFilter, 'assigneeId' | 'scheduledFrom' | 'scheduledBefore'> {
   /** Empty for any. */
   statuses: JobStatus[];
-  assigneeId?: string;
   needsReview?: boolean;
 }
 
@@ -54,7 +54,7 @@ async function positionsAfter(
   const columns = time ? ([time, 'sequence'] as const) : (['sequence'] as const);
   const rows = await columns
     .reduce((select, column) => select.orderBy(column, direction), db.selectFrom('jobs').select(columns))
-    .where((job) => job.and(filter))
+    .where(passes(filter))
     .where(comesAfter([...columns], after?.slice(-columns.length), direction))
     .limit(count)
     .execute();
@@ -88,17 +88,16 @@ const compare = (a: Position, b: Position): number =>
 
 /** Open jobs come soonest first, finished ones last completed first, and any other list highest number first. */
 export function listJobs(database: Database, companyId: string, query: JobQuery): Promise<Page<JobListItem>> {
-  const { statuses, assigneeId, limit } = query;
+  const { statuses, assigneeId, scheduledFrom, scheduledBefore, limit } = query;
   const needsReview = query.needsReview === undefined ? undefined : bit(query.needsReview);
+  const filter = { companyId, assigneeId, needsReview, scheduledFrom, scheduledBefore };
   const after = readAfter<[string, number]>(query.after, ['', 0]);
   const sign = orderFor(query).direction === 'asc' ? 1 : -1;
   return readTogether(database, async (db) => {
     const positions: Position[] = [];
     // One status at a time, since an index then gives its first page with no sorting.
     for (const status of statuses.length > 0 ? statuses : [undefined]) {
-      positions.push(
-        ...(await positionsAfter(db, { companyId, status, assigneeId, needsReview }, query, after)),
-      );
+      positions.push(...(await positionsAfter(db, { ...filter, status }, query, after)));
     }
     const page = toPage(
       positions.sort((a, b) => sign * compare(a, b)),

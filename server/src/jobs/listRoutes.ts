@@ -1,4 +1,4 @@
-import { JOB_STATUSES, uuidText } from '@jobcard/domain';
+import { JOB_STATUSES, timestampText, uuidText } from '@jobcard/domain';
 import type { FastifyInstance } from 'fastify';
 import { string } from 'yup';
 import { readQuery } from '../http/input';
@@ -16,6 +16,8 @@ const jobQuery = pageQuery.shape({
   ),
   assigneeId: uuidText(),
   needsReview: switchParam(),
+  scheduledFrom: timestampText(),
+  scheduledBefore: timestampText(),
 });
 
 export async function jobListRoutes(app: FastifyInstance): Promise<void> {

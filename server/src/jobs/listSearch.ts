@@ -1,12 +1,24 @@
-import { formatJobNumber, searchWords } from '@jobcard/domain';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { formatJobNumber, searchWords, type Timestamp } from '@jobcard/domain';
+import { sql, type Expression, type ExpressionBuilder, type RawBuilder, type SqlBool } from 'kysely';
 import { SEARCH_RANGE } from '../db/schema/jobLists';
 import type { JobRow } from '../db/schema/jobs';
 import { hasWords } from '../db/search';
-import type { Database } from '../db/tables';
+import type { Database, Tables } from '../db/tables';
 
-export type JobFilter = Pick<JobRow, 'companyId'> &
-  Partial<Pick<JobRow, 'status' | 'assigneeId' | 'needsReview'>>;
+export interface JobFilter extends Partial<Pick<JobRow, 'status' | 'assigneeId' | 'needsReview'>> {
+  companyId: string;
+  scheduledFrom?: Timestamp;
+  scheduledBefore?: Timestamp;
+}
+
+export const passes =
+  ({ scheduledFrom, scheduledBefore, ...columns }: JobFilter) =>
+  (job: ExpressionBuilder<Tables, 'jobs'>): Expression<SqlBool> =>
+    job.and([
+      job.and(columns),
+      ...(scheduledFrom ? [job('scheduledAt', '>=', scheduledFrom)] : []),
+      ...(scheduledBefore ? [job('scheduledAt', '<', scheduledBefore)] : []),
+    ]);
 
 /** Up to this many jobs, reading each one's words is quicker than going through the text index. */
 const FEW_JOBS = 1_000;
@@ -26,7 +38,7 @@ async function hasFewJobs(db: Database, filter: JobFilter): Promise<boolean> {
   const onePast = await db
     .selectFrom('jobs')
     .select(sql.lit(1).as('found'))
-    .where((job) => job.and(filter))
+    .where(passes(filter))
     .limit(1)
     .offset(FEW_JOBS)
     .executeTakeFirst();
@@ -68,7 +80,7 @@ export async function searchJobs(
         .orderBy('jobSearch.rowid', 'desc');
   const rows = await leading
     .select('sequence')
-    .where((job) => job.and(filter))
+    .where(passes(filter))
     .where(hasWords('words', query))
     .limit(count)
     .execute();

@@ -62,6 +62,7 @@ export async function previewExport(
   return {
     included: jobs.map((job) => ({
       ...listed(job),
+      clientId: job.client.id,
       lineCount: job.bill.lines.length,
       totalCents: job.bill.totals.totalCents,
     })),

@@ -6,6 +6,7 @@ import {
   pastelCodeProblem,
   type Bill,
   type Client,
+  type ExportInput,
   type ExportRange,
   type JobCard,
   type JobStatus,
@@ -40,7 +41,7 @@ export interface Selection {
   totalCents: number;
   /** Clients with something to bill, and no code that Pastel can take. */
   uncodedClients: Client[];
-  /** Changes when a job comes or goes, or its bill changes. */
+  /** Changes when a job comes or goes, or its bill changes. Unticking a job does not change it. */
   fingerprint: string;
 }
 
@@ -105,7 +106,7 @@ async function* readyJobs(
 export async function selectJobs(
   { db, now }: Context,
   companyId: string,
-  range: ExportRange,
+  range: ExportRange & Pick<ExportInput, 'exceptJobIds'>,
 ): Promise<Selection> {
   const count = await countJobs(completedWithin(jobsWith(db, companyId, 'completed'), range));
   if (count > JOBS_PER_EXPORT) {
@@ -118,6 +119,7 @@ export async function selectJobs(
   const jobs: BilledJob[] = [];
   const tooLong: BilledJob[] = [];
   const uncoded = new Set<Client>();
+  const unticked = new Set(range.exceptJobIds);
   const hash = createHash('sha256');
   for await (const job of readyJobs(db, companyId, range, company)) {
     const { client, bill } = job;
@@ -125,8 +127,9 @@ export async function selectJobs(
       tooLong.push(job);
       continue;
     }
+    hash.update(`${job.id} ${client.id} ${billText(bill)}\n`);
+    if (unticked.has(job.id)) continue;
     jobs.push(job);
-    hash.update(`${job.id} ${billText(bill)}\n`);
     if (range.format === 'pastel' && bill.lines.length > 0 && pastelCodeProblem(client.accountCode)) {
       uncoded.add(client);
     }

@@ -24,7 +24,7 @@ const keyOf = ({ storeId, productId }: StockPlace): string => `${storeId}/${prod
 
 async function loadLevels(
   { db, companyId }: CompanyWrite,
-  places: StockPlace[],
+  places: Pick<StockPlace, 'productId'>[],
 ): Promise<Map<string, StockLevelRow>> {
   const rows = await inChunks(new Set(places.map((place) => place.productId)), (productIds) =>
     db
@@ -67,11 +67,27 @@ async function turnAlert({ db, companyId, at, newId }: CompanyWrite, level: Stoc
     .execute();
 }
 
-/** Stores levels whose quantity or threshold has changed, and opens or closes their alerts. */
+async function retiredAmong({ db, companyId }: CompanyWrite, places: StockPlace[]): Promise<Set<string>> {
+  const rows = await inChunks(new Set(places.map((place) => place.productId)), (ids) =>
+    db
+      .selectFrom('products')
+      .select(['id', 'active'])
+      .where('companyId', '=', companyId)
+      .where('id', 'in', ids)
+      .execute(),
+  );
+  return new Set(rows.filter((row) => !row.active).map((row) => row.id));
+}
+
+const isLow = (level: StockLevelRow): boolean =>
+  isLowStock(level.quantityThousandths, level.lowThresholdThousandths);
+
+/** Stores levels that have changed, and opens or closes their alerts. A retired product has no alerts. */
 async function saveLevels(write: CompanyWrite, levels: StockLevelRow[]): Promise<StockLevel[]> {
+  const retired = await retiredAmong(write, levels.filter(isLow));
   const rows: StockLevelRow[] = [];
   for (const level of levels) {
-    const alertOpen = bit(isLowStock(level.quantityThousandths, level.lowThresholdThousandths));
+    const alertOpen = bit(isLow(level) && !retired.has(level.productId));
     const row = { ...level, alertOpen, changedAt: write.changedAt };
     if (alertOpen !== level.alertOpen) await turnAlert(write, row);
     rows.push(row);
@@ -134,4 +150,10 @@ export async function setThreshold(
   const lowThresholdThousandths = lowThreshold === null ? null : toThousandths(lowThreshold);
   const [saved] = await saveLevels(write, [{ ...level, lowThresholdThousandths }]);
   return saved as StockLevel;
+}
+
+/** For a product that has just been retired, or taken back into use. */
+export async function reviseAlerts(write: CompanyWrite, productId: string): Promise<void> {
+  const levels = await loadLevels(write, [{ productId }]);
+  await saveLevels(write, [...levels.values()].filter(isLow));
 }

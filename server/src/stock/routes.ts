@@ -1,10 +1,10 @@
-import { adjustmentSchema, thresholdSchema, uuidText } from '@jobcard/domain';
+import { adjustmentSchema, thresholdSchema, transferSchema, uuidText } from '@jobcard/domain';
 import type { FastifyInstance } from 'fastify';
 import { readTogether, writeCompany } from '../db/write';
 import { readBody, readId, readQuery } from '../http/input';
 import { pageQuery } from '../http/paging';
 import { acknowledgeAlert, listAlerts } from './alerts';
-import { adjustStock, changeThreshold, listLevels } from './levels';
+import { adjustStock, changeThreshold, listLevels, transferStock } from './levels';
 
 const levelQuery = pageQuery.shape({ productId: uuidText(), storeId: uuidText() });
 
@@ -20,6 +20,12 @@ export async function stockRoutes(app: FastifyInstance): Promise<void> {
     const { user } = request;
     const input = readBody(request, adjustmentSchema);
     return writeCompany(context, user.companyId, (write) => adjustStock(write, user.id, input));
+  });
+
+  app.post('/stock/transfers', manager, async (request) => {
+    const { user } = request;
+    const input = readBody(request, transferSchema);
+    return writeCompany(context, user.companyId, (write) => transferStock(write, user.id, input));
   });
 
   app.put('/stock/threshold', manager, async (request) => {

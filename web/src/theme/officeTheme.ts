@@ -72,7 +72,14 @@ export function officeTheme(primaryColor: string = PALETTE.brand): Theme {
           action: { alignItems: 'center', flexShrink: 0, paddingTop: 0 },
         },
       },
-      MuiDialog: { styleOverrides: { paper: { borderRadius: RADII.dialog } } },
+      MuiDialog: {
+        styleOverrides: {
+          paper: ({ theme }) => ({
+            borderRadius: RADII.dialog,
+            [theme.breakpoints.down('sm')]: { margin: 12, width: '100%', maxHeight: 'calc(100% - 24px)' },
+          }),
+        },
+      },
       MuiDialogActions: { styleOverrides: { root: { padding: '8px 24px 20px' } } },
       MuiChip: {
         defaultProps: { size: 'small' },

@@ -96,3 +96,11 @@ export async function createStockTables({
   await index('stockAlerts', 'stockAlertsByAge', ['companyId', 'closedAt', 'openedAt', 'id']);
   await index('stockAlerts', 'stockAlertsByPlace', ['companyId', 'productId', 'storeId']);
 }
+
+/** Release 0.1.0 left a retired product's alerts open. */
+export async function closeAlertsOfRetiredProducts({ db }: SchemaKit): Promise<void> {
+  const isRetired = sql`("companyId", "productId") in (select "companyId", id from products where active = 0)`;
+  await sql`update "stockLevels" set "alertOpen" = 0 where "alertOpen" = 1 and ${isRetired}`.execute(db);
+  await sql`update "stockAlerts" set "closedAt" = ${new Date().toISOString()}
+    where "closedAt" is null and ${isRetired}`.execute(db);
+}
