@@ -37,7 +37,7 @@ export async function companyRoutes(app: FastifyInstance): Promise<void> {
     return writeCompany(context, request.user.companyId, (write) => editCompany(write, patch));
   });
 
-  app.put('/company/logo', admin, async (request) => {
+  app.put('/company/logo', { config: { access: 'admin', heavy: true } }, async (request) => {
     const bytes = request.isMultipart() && (await readParts(request)).bytes;
     if (!bytes)
       throw errors.invalidField('file', 'Send the logo in a multipart form, as the field named file.');

@@ -16,6 +16,7 @@ import { writeCompany, type CompanyWrite } from '../db/write';
 import type { Context } from '../http/context';
 import { errors, type HttpError } from '../http/errors';
 import { markInvoiced } from '../jobs/history';
+import { refuseChangedRepeat } from '../repeatedCreates';
 import { csvFiles } from './csv/files';
 import { invoicesFor } from './invoices';
 import { findExport, zipFiles } from './saved';
@@ -69,11 +70,28 @@ interface Draft extends Selection {
   zipped: Buffer[];
 }
 
+/** The export that an earlier copy of this request saved. A newer preview does not make it another request. */
+async function findRepeat(
+  write: CompanyWrite,
+  id: string,
+  input: ExportInput,
+): Promise<SavedExport | undefined> {
+  const saved = await findExport(write.db, write.companyId, id);
+  const { fingerprint, ...asked } = input;
+  await refuseChangedRepeat(
+    write,
+    'export',
+    asked,
+    () => saved && `${countOf(saved.jobCount, 'job')} for ${EXPORT_FORMAT_LABELS[saved.format]}`,
+  );
+  return saved;
+}
+
 /** Saves the export and marks its jobs, or does neither if one of them changed while the files were made. */
 async function commit(write: CompanyWrite, draft: Draft): Promise<SavedExport | undefined> {
   const { db, companyId, changedAt, at } = write;
   const { id, input, user, jobs, totalCents, zipped } = draft;
-  const repeat = await findExport(db, companyId, id);
+  const repeat = await findRepeat(write, id, input);
   if (repeat) return repeat;
 
   if (input.markInvoiced) {
@@ -119,7 +137,9 @@ export async function createExport(context: Context, user: User, input: ExportIn
   for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
     const selection = await selectJobs(context, companyId, input);
     // Asked after selecting, since a first copy of this request may have just taken the jobs.
-    const repeat = await findExport(db, companyId, id);
+    const repeat =
+      (await findExport(db, companyId, id)) &&
+      (await writeCompany(context, companyId, (write) => findRepeat(write, id, input)));
     if (repeat) return repeat;
     if (input.fingerprint !== undefined && input.fingerprint !== selection.fingerprint) break;
     if (selection.jobs.length === 0) return NOTHING;

@@ -10,16 +10,17 @@ import { listExports, readExportFile } from './saved';
 import { loadSettings, saveSettings } from './settings';
 
 const OFFICE = { config: { access: 'manager', worksWhenExpired: true } } as const;
+const HEAVY = { config: { ...OFFICE.config, heavy: true } } as const;
 
 export async function reportRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
   const { db } = context;
 
-  app.get('/exports/preview', OFFICE, async (request) =>
+  app.get('/exports/preview', HEAVY, async (request) =>
     previewExport(context, request.user.companyId, readQuery(request, exportRangeSchema)),
   );
 
-  app.post('/exports', OFFICE, async (request) =>
+  app.post('/exports', HEAVY, async (request) =>
     createExport(context, request.user, readBody(request, exportSchema)),
   );
 

@@ -1,6 +1,5 @@
 import type { Product } from '@jobcard/domain';
 import { foldForSearch } from '../search';
-import type { CreateTables } from './creates';
 import { bit, required, type Bit, type ClockReading, type SchemaKit } from './parts';
 
 export interface ProductRow {
@@ -20,7 +19,7 @@ export interface ProductRow {
   changedAt: ClockReading;
 }
 
-export interface CatalogueTables extends CreateTables {
+export interface CatalogueTables {
   products: ProductRow;
   stores: { companyId: string; id: string; name: string; changedAt: ClockReading };
 }
