@@ -23,7 +23,10 @@ async function makePages(args: string[], folder: string): Promise<void> {
 
 async function makeServer(folder: string): Promise<void> {
   await bundle({
-    entryPoints: [join(ROOT, 'server/src/cli/main.ts')],
+    entryPoints: {
+      main: join(ROOT, 'server/src/cli/main.ts'),
+      xlsxProcess: join(ROOT, 'server/src/imports/xlsxProcess.js'),
+    },
     outdir: folder,
     bundle: true,
     platform: 'node',

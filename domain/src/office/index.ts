@@ -1,3 +1,4 @@
+export * from './imports';
 export * from './replies';
 export type * from './exports';
 export {

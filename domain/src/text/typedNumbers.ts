@@ -55,14 +55,23 @@ export const parseQuantity = (typed: string): Parsed<number> => checked(parseNum
 export const parseStockAmount = (typed: string): Parsed<number> =>
   checked(parseNumber(typed), stockAmountProblem);
 
-/** Rand as typed (`450`, `450,50`, `R 1 200.00`) to cents. */
-export function parseRand(typed: string): Parsed<number> {
-  const text = typed.replace(/^\s*(R|ZAR)/i, '').trim();
+/** Rand as typed (`450`, `450,50`, `R 1 200.00`), with any number of decimals. */
+export function parseRandAmount(typed: string): Parsed<number> {
+  const text = typed
+    .trim()
+    .replace(/^(R|ZAR)|(R|ZAR)$/i, '')
+    .trim();
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
     return refused(`${text} could be read two ways. Type ${text.replace(/[.,]/, '')}, or use 2 decimals.`);
   }
   const rand = parseNumber(text);
-  if (!rand.ok) return refused('Enter an amount, such as 450 or 450.50.');
+  return rand.ok ? rand : refused('Enter an amount, such as 450 or 450.50.');
+}
+
+/** Rand as typed, to cents. */
+export function parseRand(typed: string): Parsed<number> {
+  const rand = parseRandAmount(typed);
+  if (!rand.ok) return rand;
   if (!hasAtMostDecimals(rand.value, 2)) return refused('Use at most 2 decimals.');
   return checked(understood(Math.round(rand.value * 100)), priceProblem);
 }

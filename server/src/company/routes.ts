@@ -2,9 +2,8 @@ import { companyPatchSchema, type Company, type CompanyPatch } from '@jobcard/do
 import type { FastifyInstance } from 'fastify';
 import { loadCompany } from '../accounts/company';
 import { writeCompany, type CompanyWrite } from '../db/write';
-import { errors } from '../http/errors';
 import { readBody, readId } from '../http/input';
-import { readParts } from '../media/readUpload';
+import { readFileForm } from '../multipart';
 import { readLogo, removeLogo, replaceLogo } from './logo';
 
 async function editCompany(write: CompanyWrite, patch: CompanyPatch): Promise<Company> {
@@ -38,9 +37,7 @@ export async function companyRoutes(app: FastifyInstance): Promise<void> {
   });
 
   app.put('/company/logo', { config: { access: 'admin', heavy: true } }, async (request) => {
-    const bytes = request.isMultipart() && (await readParts(request)).bytes;
-    if (!bytes)
-      throw errors.invalidField('file', 'Send the logo in a multipart form, as the field named file.');
+    const { bytes } = await readFileForm(request);
     return replaceLogo(context, request.user.companyId, bytes);
   });
 

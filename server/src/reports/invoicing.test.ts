@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { ok } from '../testing/caller';
+import { createExport } from './createExport';
 import { zipFiles } from './saved';
 import { startBilling } from './testing/billing';
 import { csvRows } from './testing/readBack';
@@ -37,7 +38,9 @@ function whileFilesAreMade(happening) {
 const CHANGES = {
   'is corrected': (job) => ok(admin.post(`/jobs/${job.id}/corrections`, { changes: [office.line(job.id)] })),
   'gets late work': (job) => office.send(office.line(job.id)),
-  'is invoiced by a colleague': () => ok(invoice()),
+  // As on a second server process, since one process runs a company's exports in turn.
+  'is invoiced by a colleague': () =>
+    createExport(server.app.context, admin.user, { ...JANUARY, markInvoiced: true }),
 };
 
 describe('marking as invoiced', () => {
