@@ -45,6 +45,12 @@ async function uploadedImage({ technician, job }) {
   return (await ok(uploadFile(technician, job.id, randomUUID()))).remoteKey;
 }
 
+async function sparePhone({ server, admin }) {
+  const { user, get } = await server.addUser(admin);
+  await ok(get('/sync'));
+  return (await ok(admin.get(`/phones?userId=${user.id}`))).items[0];
+}
+
 function photoForm() {
   const photo = fileForm(sampleImage());
   photo.set('id', randomUUID());
@@ -74,6 +80,8 @@ const EXPECTED = {
   'GET /sync': ['employee', WORKS, OWN],
   'POST /sync/outbox': ['employee', WORKS, 200, (f) => ({ body: { ops: [f.job.line(1)] } })],
   'POST /jobs/:id/photos': ['assignee', WORKS, 404, (f) => ({ id: f.job.id, body: photoForm() })],
+  'GET /jobs/:id/photos/:file': ['assignee', WORKS, 404, async (f) => ({ url: `/jobs/${f.job.id}/photos/${await uploadedImage(f)}` })],
+  'PATCH /jobs/:id/photos/:file': ['assignee', WORKS, 404, async (f) => ({ url: `/jobs/${f.job.id}/photos/${await uploadedImage(f)}`, headers: { 'upload-offset': '0' } })],
   'GET /media/:id': ['employee', WORKS, 404, async (f) => ({ id: await uploadedImage(f) })],
 
   'GET /company': ['manager', WORKS, OWN],
@@ -84,6 +92,10 @@ const EXPECTED = {
   'POST /users': ['admin', BLOCKED, OWN, () => ({ body: { email: email(), fullName: 'New', role: 'admin' } })],
   'PATCH /users/:id': ['admin', WORKS, 404, async (f) => ({ id: (await f.server.addUser(f.admin)).user.id, body: { active: false } })],
   'POST /users/:id/reset-link': ['admin', WORKS, 404, (f) => ({ id: f.technician.user.id })],
+  'DELETE /users/:id': ['admin', WORKS, 404, async (f) => (await ok(f.admin.post('/users', { email: email(), fullName: 'New', role: 'employee' }))).user],
+  'POST /users/checked': ['admin', WORKS, OWN],
+  'GET /phones': ['manager', WORKS, OWN],
+  'DELETE /phones/:id': ['admin', WORKS, 404, sparePhone],
   'GET /billing': ['manager', WORKS, OWN],
   'POST /billing/purchase': ['admin', WORKS, OWN, () => ({ body: { plan: 'monthly' } })],
 
@@ -192,10 +204,10 @@ test(
       const [lowest, onceExpired, forStranger, validCall = () => ({})] = EXPECTED[route];
       const [method, pattern] = route.split(' ');
       async function attempt(caller, beforeCall = async () => {}) {
-        const { id, url = pattern.replace(':id', id), body } = await validCall(field);
+        const { id, url = pattern.replace(':id', id), body, headers } = await validCall(field);
         await beforeCall();
         const before = await stored();
-        const reply = await caller[method.toLowerCase()](url, body);
+        const reply = await caller[method.toLowerCase()](url, body, headers);
         const outcome = reply.status < 300 ? WORKS : reply.status;
         return { reply, outcome, before, sent: url + JSON.stringify(body) };
       }

@@ -8,6 +8,7 @@ import { formRoutes } from './forms/routes';
 import { healthRoutes } from './http/health';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
+import { phoneRoutes } from './phones/routes';
 import { pdfRoutes } from './reports/pdf/routes';
 import { reportRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
@@ -24,6 +25,7 @@ export const SUBJECTS: FastifyPluginAsync[] = [
   jobRoutes,
   companyRoutes,
   userRoutes,
+  phoneRoutes,
   billingRoutes,
   clientRoutes,
   catalogueRoutes,

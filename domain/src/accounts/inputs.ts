@@ -29,6 +29,7 @@ export const inviteSchema = object({ id: uuidText(), email, fullName: nameText('
 
 export const userPatchSchema = object({
   active: boolean().strict(),
+  email,
   role,
   fullName: nameText('Enter their name.'),
 }).partial();

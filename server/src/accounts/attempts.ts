@@ -35,9 +35,13 @@ export async function checkAttempts({ db, now }: Attempts, limits: AttemptLimit[
   );
 }
 
+export async function forgetOldAttempts({ db, now }: Attempts): Promise<void> {
+  await db.deleteFrom('attempts').where('resetsAt', '<=', toTimestamp(now())).execute();
+}
+
 /** Counts an attempt, and refuses it if it was one too many. */
 export async function countAttempt({ db, now }: Attempts, limits: AttemptLimit[]): Promise<void> {
-  await db.deleteFrom('attempts').where('resetsAt', '<=', toTimestamp(now())).execute();
+  await forgetOldAttempts({ db, now });
   const counts = await db
     .insertInto('attempts')
     .values(

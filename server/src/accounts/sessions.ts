@@ -48,13 +48,6 @@ async function grantAccess(
   userId: string,
   refreshToken: string,
 ): Promise<Tokens> {
-  for (const table of ['accessTokens', 'sessions'] as const) {
-    await db
-      .deleteFrom(table)
-      .where('userId', '=', userId)
-      .where('expiresAt', '<=', toTimestamp(now()))
-      .execute();
-  }
   const accessToken = newToken(newId);
   await db
     .insertInto('accessTokens')
@@ -98,8 +91,10 @@ export async function refreshSession(context: Sessions, refreshToken: string): P
   });
 }
 
-export async function endSession(database: Database, refreshToken: string): Promise<void> {
-  const sessionHash = hashOf(refreshToken);
+export const endSession = (db: Database, refreshToken: string): Promise<void> =>
+  endSessionByHash(db, hashOf(refreshToken));
+
+export async function endSessionByHash(database: Database, sessionHash: string): Promise<void> {
   await database.transaction().execute(async (db) => {
     const session = await db
       .deleteFrom('sessions')

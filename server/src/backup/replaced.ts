@@ -1,47 +1,62 @@
 import { existsSync } from 'node:fs';
-import { symlink } from 'node:fs/promises';
-import { join } from 'node:path';
+import { rename, symlink } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { codeOf } from '../db/faults';
+import { NewerDatabaseError } from '../db/migrations';
+import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
 import { DATABASE_FILE, makePrivateFolder, MEDIA_FOLDER } from '../serve/data';
-import type { LostTime } from './afterRestore';
-import { copyWhole, syncNames } from './durable';
+import { copyWhole, syncFile, syncNames } from './durable';
 import { writeSnapshot } from './rows';
 
 // What a restore replaces is kept as a SQLite data folder inside DATA_DIR, which can be served or backed up.
 
-async function finish(folder: string): Promise<void> {
+export const isDamage = (error: unknown): boolean => /^SQLITE_(CORRUPT|NOTADB)/.test(codeOf(error));
+
+/** The files are copied unread, since damage to them is a common reason to restore. */
+async function copySqlite(from: string, to: string): Promise<void> {
+  const names = [DATABASE_FILE, `${DATABASE_FILE}-wal`].filter((name) => existsSync(join(from, name)));
+  for (const name of names) await copyWhole(join(from, name), join(to, name));
+}
+
+/** The folder appears under its name whole or not at all. */
+async function publish(scratch: string, folder: string): Promise<void> {
+  await syncNames(scratch, []);
+  await rename(scratch, folder);
   // A restore removes no image, so the old records can share the media folder. Not every disk can link.
   await symlink(join('..', MEDIA_FOLDER), join(folder, MEDIA_FOLDER), 'junction').catch(() => undefined);
   await syncNames(folder, []);
-  await syncNames(join(folder, '..'), []);
+  await syncNames(dirname(folder), []);
 }
 
-/** The files are copied unread, since damage to them is a common reason to restore. */
-export async function keepSqlite(dataDir: string, folder: string): Promise<void> {
-  const names = [DATABASE_FILE, `${DATABASE_FILE}-wal`].filter((name) => existsSync(join(dataDir, name)));
-  for (const name of names) await copyWhole(join(dataDir, name), join(folder, name));
-  if (names.length > 0) await finish(folder);
+export async function keepSqlite(dataDir: string, scratch: string, folder: string): Promise<void> {
+  await copySqlite(dataDir, scratch);
+  if (existsSync(scratch)) await publish(scratch, folder);
 }
 
-export async function keepPostgres(db: Database, folder: string): Promise<void> {
+export async function keepPostgres(db: Database, scratch: string, folder: string): Promise<void> {
   if (!(await db.selectFrom('companies').select('id').limit(1).executeTakeFirst())) return;
-  await makePrivateFolder(folder);
-  await writeSnapshot(db, true, join(folder, DATABASE_FILE));
-  await finish(folder);
+  await makePrivateFolder(scratch);
+  await writeSnapshot(db, true, join(scratch, DATABASE_FILE));
+  await syncFile(join(scratch, DATABASE_FILE));
+  await publish(scratch, folder);
 }
 
-export function lastJobNumbersIn(folder: string): NonNullable<LostTime['lastJobNumbers']> {
-  let database: Sqlite.Database | undefined;
+/**
+ * Opens a copy of a kept folder, since opening migrates it. Undefined if there is no database,
+ * or if it is damaged or a newer release's.
+ */
+export async function openReplaced(folder: string, scratch: string): Promise<Database | undefined> {
+  if (!existsSync(join(folder, DATABASE_FILE))) return undefined;
+  await copySqlite(folder, scratch);
+  const sqlite = new Sqlite(join(scratch, DATABASE_FILE));
   try {
-    database = new Sqlite(join(folder, DATABASE_FILE), { readonly: true });
-    return database
-      .prepare<[], { id: string; lastJobNumber: number }>('select id, "lastJobNumber" from companies')
-      .all();
-  } catch {
-    // There was no database, or it is past reading. The gap then goes by the backup's age alone.
-    return [];
-  } finally {
-    database?.close();
+    // A damaged page can hide rows without any query failing.
+    if (sqlite.pragma('integrity_check(1)', { simple: true }) === 'ok') return await openDatabase({ sqlite });
+  } catch (error) {
+    if (!isDamage(error) && !(error instanceof NewerDatabaseError)) throw error;
   }
+  sqlite.close();
+  return undefined;
 }

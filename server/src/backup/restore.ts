@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, realpathSync } from 'node:fs';
-import { chmod, rename, rm } from 'node:fs/promises';
+import { chmod, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { toTimestamp, type Timestamp } from '@jobcard/domain';
 import { inFolder } from '../cli/operatorError';
@@ -10,13 +10,14 @@ import type { Database } from '../db/tables';
 import { UNFINISHED } from '../media/store';
 import { connect, DATABASE_FILE, lockData, makePrivateFolder } from '../serve/data';
 import type { DataSettings } from '../settings';
-import { afterRestore } from './afterRestore';
-import { copyWhole, eachFile, sha256, syncFile, syncNames } from './durable';
+import { afterRestore, type RestoreOutcome } from './afterRestore';
+import { copyWhole, eachFile, sha256, syncNames } from './durable';
 import { newerBackup, refusal, verifyBackup, type Manifest } from './manifest';
-import { keepPostgres, keepSqlite, lastJobNumbersIn } from './replaced';
+import { keepPostgres, keepSqlite, openReplaced } from './replaced';
 import { loadIntoPostgres } from './rows';
+import { removeSqlite, replaceSqlite } from './swap';
 
-export interface Restored {
+export interface Restored extends RestoreOutcome {
   takenAt: Timestamp;
   /** The folders that hold what was there before. */
   replaced: string[];
@@ -25,8 +26,8 @@ export interface Restored {
 interface Restore extends DataSettings {
   backup: string;
   manifest: Manifest;
-  /** The backup's database, being made ready. */
-  staged: string;
+  /** The folder in which the backup's database is made ready. */
+  staging: string;
   kept: { files: string; postgres: string };
 }
 
@@ -54,48 +55,45 @@ async function restoreImages({ backup, manifest, dataDir, kept }: Restore): Prom
 }
 
 async function swapDatabase(job: Restore): Promise<void> {
-  const { dataDir, databaseUrl, staged } = job;
-  const live = join(dataDir, DATABASE_FILE);
-  if (databaseUrl) {
-    await using(openStaged(staged), (rows) =>
-      using(connect(job), (postgres) => loadIntoPostgres(rows, postgres)),
-    );
-    // Left in place, it would be served or backed up whenever DATABASE_URL is forgotten.
-    await rm(live, { force: true });
-  }
-  // SQLite would replay the old database's journal into the new one.
-  for (const ending of ['-wal', '-shm']) await rm(live + ending, { force: true });
-  await syncNames(dataDir, []);
-  if (databaseUrl) return;
-  await syncFile(staged);
-  await rename(staged, live);
-  await syncNames(dataDir, []);
+  const live = join(job.dataDir, DATABASE_FILE);
+  const staged = join(job.staging, DATABASE_FILE);
+  if (!job.databaseUrl) return replaceSqlite(live, staged);
+  await using(openStaged(staged), (rows) =>
+    using(connect(job), (postgres) => loadIntoPostgres(rows, postgres)),
+  );
+  // Left in place, it would be served or backed up whenever DATABASE_URL is forgotten.
+  await removeSqlite(live);
 }
 
-/** Until the last step the old data still stands, so a failure before it changes no record. */
-async function replaceData(job: Restore): Promise<void> {
-  const { backup, manifest, dataDir, databaseUrl, staged, kept } = job;
-  await copyWhole(join(backup, DATABASE_FILE), staged);
+/** Keeps the present records, and readies the backup's with them. */
+async function prepare(db: Database, job: Restore): Promise<RestoreOutcome> {
+  const { manifest, dataDir, databaseUrl, staging, kept } = job;
+  const scratch = join(staging, 'replaced');
+  if (databaseUrl) await using(connect(job), (postgres) => keepPostgres(postgres, scratch, kept.postgres));
+  await keepSqlite(dataDir, scratch, kept.files);
+  const replaced = await openReplaced(existsSync(kept.postgres) ? kept.postgres : kept.files, scratch);
+  const options = { newId: randomUUID, now: Date.now(), takenAt: manifest.takenAt, replaced };
+  return afterRestore(db, options).finally(() => replaced?.destroy());
+}
+
+/** The old data stands until one rename or one commit, so a failure or a kill leaves it or the new, whole. */
+async function replaceData(job: Restore): Promise<RestoreOutcome> {
+  const staged = join(job.staging, DATABASE_FILE);
+  await copyWhole(join(job.backup, DATABASE_FILE), staged);
   // Backups are often kept read-only, and a copy inherits that.
   await chmod(staged, 0o600);
-  await using(openStaged(staged), async (db) => {
-    if (databaseUrl) await using(connect(job), (postgres) => keepPostgres(postgres, kept.postgres));
-    await keepSqlite(dataDir, kept.files);
-    await afterRestore(db, randomUUID, {
-      milliseconds: Date.now() - Date.parse(manifest.takenAt),
-      lastJobNumbers: Object.values(kept).flatMap(lastJobNumbersIn),
-    });
-  });
+  const outcome = await using(openStaged(staged), (db) => prepare(db, job));
   await restoreImages(job);
   await swapDatabase(job);
+  return outcome;
 }
 
 /** A restore into PostgreSQL also puts aside a SQLite database in the same folder, so it needs both locks. */
-async function alone(settings: DataSettings, work: () => Promise<void>): Promise<void> {
+async function alone<T>(settings: DataSettings, work: () => Promise<T>): Promise<T> {
   const { dataDir, databaseUrl } = settings;
   const release = await lockData(settings, 'alone');
   const alsoSqlite = databaseUrl && existsSync(join(dataDir, DATABASE_FILE));
-  await (alsoSqlite ? alone({ dataDir, databaseUrl: undefined }, work) : work()).finally(release);
+  return (alsoSqlite ? alone({ dataDir, databaseUrl: undefined }, work) : work()).finally(release);
 }
 
 export async function restore(settings: DataSettings, backup: string): Promise<Restored> {
@@ -106,15 +104,15 @@ export async function restore(settings: DataSettings, backup: string): Promise<R
   const staging = join(dataDir, `restore${UNFINISHED}`);
   const clearStaging = (): Promise<void> => rm(staging, { recursive: true, force: true });
 
-  await inFolder(dataDir, async () => {
+  const outcome = await inFolder(dataDir, async () => {
     await makePrivateFolder(dataDir);
     if (realpathSync(dataDir) === realpathSync(backup))
       throw refusal('DATA_DIR cannot be the backup itself.');
-    await alone(settings, async () => {
+    return alone(settings, async () => {
       await clearStaging();
-      const staged = join(staging, DATABASE_FILE);
-      await replaceData({ ...settings, backup, manifest, kept, staged }).finally(clearStaging);
+      return replaceData({ ...settings, backup, manifest, kept, staging }).finally(clearStaging);
     });
   });
-  return { takenAt: manifest.takenAt, replaced: Object.values(kept).filter((folder) => existsSync(folder)) };
+  const replaced = Object.values(kept).filter((folder) => existsSync(folder));
+  return { ...outcome, takenAt: manifest.takenAt, replaced };
 }

@@ -2,28 +2,11 @@ import { sql } from 'kysely';
 import { insertAll } from '../db/chunks';
 import { openDatabase } from '../db/open';
 import { DERIVED_TABLES } from '../db/schema/jobLists';
-import type { Database, Tables } from '../db/tables';
+import type { Database } from '../db/tables';
 import { readTogether } from '../db/write';
+import { BATCH, batchesOf, tablesOf, type Row } from './tables';
 
 // Both databases have the same tables, so a backup of either is a SQLite file, and restores into either.
-
-type Table = keyof Tables;
-type Row = Parameters<typeof insertAll>[2][number];
-
-/** Few enough that a batch of the largest cards or exports still fits in memory. */
-const BATCH = 200;
-
-/** Triggers fill these as the other tables' rows arrive. SQLite keeps a text index in tables named after it. */
-const isDerived = (name: string): boolean => DERIVED_TABLES.some((table) => name.split('_')[0] === table);
-
-/** In the order of their making, which puts a table after those that it refers to. */
-async function tablesOf(sqlite: Database): Promise<Table[]> {
-  const { rows } = await sql<{ name: Table }>`
-    select name from sqlite_master
-    where type = 'table' and name not like 'sqlite%' and name not like 'kysely%'
-    order by rowid`.execute(sqlite);
-  return rows.map(({ name }) => name).filter((name) => !isDerived(name));
-}
 
 async function copyOutOfPostgres(snapshot: Database, sqlite: Database): Promise<void> {
   for (const table of await tablesOf(sqlite)) {
@@ -57,11 +40,7 @@ export async function loadIntoPostgres(sqlite: Database, postgres: Database): Pr
   await postgres.transaction().execute(async (target) => {
     await sql`truncate ${names}`.execute(target);
     for (const table of tables) {
-      const batch: Row[] = [];
-      for await (const row of sqlite.selectFrom(table).selectAll().stream()) {
-        if (batch.push(row) === BATCH) await insertAll(target, table, batch.splice(0));
-      }
-      await insertAll(target, table, batch);
+      for await (const rows of batchesOf(sqlite, table)) await insertAll(target, table, rows);
     }
     await sql`analyze ${names}`.execute(target);
   });

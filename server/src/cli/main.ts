@@ -59,9 +59,18 @@ program
   .description('put a backup in place of the data, with every server stopped')
   .argument('<folder>', 'a folder that jobcard backup made')
   .action(async (folder: string) => {
-    const { takenAt, replaced } = await restore(readDataSettings(env), resolve(folder));
+    const { takenAt, replaced, accountedFor, carriedJobs } = await restore(
+      readDataSettings(env),
+      resolve(folder),
+    );
     console.log(
       `Restored the backup of ${takenAt}. Once the server runs, phones send their recent work again.`,
+    );
+    console.log(
+      accountedFor
+        ? `Users, sessions, exports and invoiced jobs (${carriedJobs}) were carried over from the replaced database.`
+        : 'No readable database shows what was decided after the backup. Completed jobs now need review before ' +
+            'they can be exported, the office must sign in again, and admins are asked to check who is active.',
     );
     for (const kept of replaced) console.log(`What it replaced is kept in ${kept}`);
   });

@@ -22,7 +22,7 @@ export async function ensureEpoch(db: Database, newId: () => string): Promise<vo
   const seed = newId();
   await db
     .insertInto('installation')
-    .values({ id: 1, epoch: epochFrom(seed), installationId: installationIdFrom(seed) })
+    .values({ id: 1, epoch: epochFrom(seed), installationId: installationIdFrom(seed), lineage: '{}' })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

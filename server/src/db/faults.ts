@@ -4,6 +4,9 @@ export const codeOf = (error: unknown): string =>
 export const isDiskFull = (error: unknown): boolean =>
   /^(SQLITE_FULL|ENOSPC|EDQUOT|53100)$/.test(codeOf(error));
 
+export const isUniqueViolation = (error: unknown): boolean =>
+  /^(SQLITE_CONSTRAINT_UNIQUE|23505)$/.test(codeOf(error));
+
 const PASSING_FAULTS = [
   /^SQLITE_(BUSY|LOCKED|FULL|IOERR|NOMEM|READONLY|CANTOPEN|PROTOCOL)/,
   // PostgreSQL's classes for a lost connection, a rolled-back transaction, resources, shutdown and I/O.

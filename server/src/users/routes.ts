@@ -4,7 +4,8 @@ import { refuseIfExpired } from '../accounts/guard';
 import { writeCompany } from '../db/write';
 import { readBody, readId, readQuery } from '../http/input';
 import { pageQuery } from '../http/paging';
-import { editUser, inviteUser, issueResetToken, listUsers } from './users';
+import { inviteUser, withdrawInvitation } from './invitations';
+import { editUser, issueResetToken, listUsers } from './users';
 
 export async function userRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
@@ -25,6 +26,18 @@ export async function userRoutes(app: FastifyInstance): Promise<void> {
     const patch = readBody(request, userPatchSchema);
     if (Object.keys(patch).some((field) => field !== 'active')) await refuseIfExpired(request);
     return writeCompany(context, request.user.companyId, (write) => editUser(write, id, patch));
+  });
+
+  app.delete('/users/:id', adminAnyTime, async (request, reply) => {
+    const id = readId(request, 'user');
+    await writeCompany(context, request.user.companyId, (write) => withdrawInvitation(write, id));
+    return reply.status(204).send();
+  });
+
+  // Each admin answers for themselves, so that one whom the restore let back in cannot answer for the rest.
+  app.post('/users/checked', adminAnyTime, async ({ user }, reply) => {
+    await context.db.updateTable('users').set({ checkUsersSince: null }).where('id', '=', user.id).execute();
+    return reply.status(204).send();
   });
 
   app.post('/users/:id/reset-link', adminAnyTime, async (request): Promise<ResetLinkReply> => {

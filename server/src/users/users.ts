@@ -1,16 +1,21 @@
-import { createHash } from 'node:crypto';
-import type { InviteInput, InviteReply, Page, User, UserListItem, UserPatch } from '@jobcard/domain';
+import type { Page, User, UserListItem, UserPatch } from '@jobcard/domain';
+import type { Updateable } from 'kysely';
 import { issueLinkToken } from '../accounts/links';
+import { isUniqueViolation } from '../db/faults';
 import { caseless, pageByName } from '../db/pageByName';
-import { userOf } from '../db/schema/accounts';
+import { userOf, type UserRow } from '../db/schema/accounts';
 import { bit } from '../db/schema/parts';
-import type { Database } from '../db/tables';
+import type { Database, Tables } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
 
 export function listUsers(db: Database, companyId: string, page: PageQuery): Promise<Page<UserListItem>> {
-  const users = db.selectFrom('users').selectAll().where('companyId', '=', companyId);
+  const users = db
+    .selectFrom('users')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('withdrawn', '=', 0);
   return pageByName(users, caseless('fullName'), page, (row) => ({
     ...userOf(row),
     lastSyncAt: row.lastSyncAt,
@@ -18,44 +23,31 @@ export function listUsers(db: Database, companyId: string, page: PageQuery): Pro
   }));
 }
 
-async function findUser({ db, companyId }: CompanyWrite, id: string): Promise<User | undefined> {
-  const row = await db
+export const findUser = ({ db, companyId }: CompanyWrite, id: string): Promise<UserRow | undefined> =>
+  db
     .selectFrom('users')
     .selectAll()
-    .where('companyId', '=', companyId)
-    .where('id', '=', id)
+    .where((user) => user.and({ companyId, id, withdrawn: 0 }))
     .executeTakeFirst();
-  return row && userOf(row);
-}
 
-/** Users' ids are unique on the whole server. This stands in for one that another company has, the same each time. */
-const substituteId = (companyId: string, id: string): string =>
-  createHash('sha256')
-    .update(companyId + id)
-    .digest('hex')
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-
-async function createUser(write: CompanyWrite, input: InviteInput): Promise<User> {
-  const { db, companyId, at } = write;
-  const { id: askedId = write.newId(), ...fields } = input;
-  for (const id of [askedId, substituteId(companyId, askedId)]) {
-    await db
-      .insertInto('users')
-      .values({ ...fields, companyId, id, active: 1, createdAt: at })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    const user = await findUser(write, id);
-    if (user) return user;
-    const idIsTaken = await db.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst();
-    if (!idIsTaken) break;
-  }
-  throw errors.emailTaken();
-}
-
-/** Only a token's hash is kept, so a repeat gets a new link in place of the one whose reply was lost. */
-export async function inviteUser(write: CompanyWrite, input: InviteInput): Promise<InviteReply> {
-  const user = await createUser(write, input);
-  return { user, inviteToken: await issueLinkToken(write, user.id) };
+/** Ends an unused invitation's link, and changes its user. False if the invitation has been used. */
+export async function revokeInvitation(
+  db: Database,
+  id: string,
+  changes: Updateable<Tables['users']>,
+): Promise<boolean> {
+  // The link goes first, as when it is used, so that doing both at once cannot deadlock.
+  await db.deleteFrom('linkTokens').where('userId', '=', id).execute();
+  const { numUpdatedRows } = await db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .where('passwordHash', 'is', null)
+    .executeTakeFirstOrThrow()
+    .catch((error: unknown) => {
+      throw isUniqueViolation(error) ? errors.emailTaken() : error;
+    });
+  return numUpdatedRows > 0n;
 }
 
 /** An admin who has yet to use their invitation could not rescue the company, and so does not count. */
@@ -74,9 +66,14 @@ async function refuseIfLastAdmin({ db, companyId }: CompanyWrite, id: string): P
 const isActiveAdmin = (user: User): boolean => user.active && user.role === 'admin';
 
 export async function editUser(write: CompanyWrite, id: string, patch: UserPatch): Promise<User> {
-  const before = await findUser(write, id);
-  if (!before) throw errors.notFound('user');
+  const row = await findUser(write, id);
+  if (!row) throw errors.notFound('user');
+  const before = userOf(row);
   const user = { ...before, ...patch };
+  // The link may have been sent to the wrong address, so it must not work for the right one.
+  if (user.email !== before.email && !(await revokeInvitation(write.db, id, { email: user.email }))) {
+    throw errors.conflict('This invitation has been used, so its e-mail address can no longer change.');
+  }
   if (isActiveAdmin(before) && !isActiveAdmin(user)) await refuseIfLastAdmin(write, id);
   await write.db
     .updateTable('users')

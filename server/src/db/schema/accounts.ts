@@ -36,7 +36,8 @@ export interface SessionRow extends TokenRow {
 }
 
 export interface AccountTables {
-  users: UserRow;
+  /** A withdrawn invitation keeps its row, since a job may name it. Its id stands in for its address. */
+  users: UserRow & { withdrawn: Generated<Bit> };
   /** One for each sign-in, named by its refresh token. */
   sessions: SessionRow;
   accessTokens: TokenRow & { sessionHash: string };

@@ -1,5 +1,5 @@
 import type { Plan, SubscriptionStatus, Timestamp } from '@jobcard/domain';
-import { required, type ClockReading, type SchemaKit } from './parts';
+import { required, type ClockReading, type JsonText, type SchemaKit } from './parts';
 
 export interface CompanyTables {
   /** One row. */
@@ -10,6 +10,8 @@ export interface CompanyTables {
     /** Changes with each restore. */
     epoch: string;
     restoredAt: Timestamp | null;
+    /** The earlier epochs that this database accounts for; see `backup/lineage.ts`. */
+    lineage: JsonText;
   };
   companies: {
     id: string;

@@ -9,7 +9,6 @@ import type { MigrationStep, SchemaKit } from '../schema/parts';
 async function identifyInstallation({ db, text }: SchemaKit): Promise<void> {
   const installation = db.schema.alterTable('installation');
   await installation.addColumn('installationId', text, (column) => column.notNull().defaultTo('')).execute();
-  await installation.addColumn('restoredAt', text).execute();
   const { rows } = await sql<{ seed: string }>`
     select coalesce((select id from companies order by "createdAt", id limit 1), epoch) as seed
     from installation`.execute(db);
@@ -25,6 +24,9 @@ async function addPhonesToSessions({ db, text }: SchemaKit): Promise<void> {
 }
 
 async function addRestoreSafeguards({ db, text }: SchemaKit): Promise<void> {
+  const installation = db.schema.alterTable('installation');
+  await installation.addColumn('restoredAt', text).execute();
+  await installation.addColumn('lineage', text, (column) => column.notNull().defaultTo('{}')).execute();
   await db.schema
     .alterTable('sessions')
     .addColumn('syncOnly', 'integer', (column) => column.notNull().defaultTo(0))
@@ -32,8 +34,16 @@ async function addRestoreSafeguards({ db, text }: SchemaKit): Promise<void> {
   await db.schema.alterTable('users').addColumn('checkUsersSince', text).execute();
 }
 
+async function letInvitationsBeWithdrawn({ db }: SchemaKit): Promise<void> {
+  await db.schema
+    .alterTable('users')
+    .addColumn('withdrawn', 'integer', (column) => column.notNull().defaultTo(0))
+    .execute();
+}
+
 export const PHONES_AND_RESTORES: MigrationStep[] = [
   identifyInstallation,
   addPhonesToSessions,
   addRestoreSafeguards,
+  letInvitationsBeWithdrawn,
 ];
