@@ -1,10 +1,12 @@
 import { fetchBaseQuery, type BaseQueryApi, type BaseQueryFn, type FetchArgs } from '@reduxjs/toolkit/query';
-import { MINUTE, SYNC_ERRORS, type Tokens } from '@jobcard/domain';
+import { MINUTE, SECOND, SYNC_ERRORS, type Tokens } from '@jobcard/domain';
 import { toRequestError, type RequestError } from './requestError';
 import { sessionRefused, sessionSet, type Session, type SessionState } from './sessionSlice';
 
 export type Outcome = { data: unknown; error?: undefined } | { data?: undefined; error: RequestError };
 export type AuthorisedQuery = BaseQueryFn<string | FetchArgs, unknown, RequestError>;
+
+const LONGEST_WAIT = MINUTE;
 
 const sessionOf = (api: Pick<BaseQueryApi, 'getState'>): Session | null =>
   (api.getState() as { session: SessionState }).session.current;
@@ -21,9 +23,17 @@ export function authorisedQuery(baseUrl: string): AuthorisedQuery {
   });
   let refreshing: Promise<Outcome> | undefined;
 
-  async function send(request: string | FetchArgs, api: BaseQueryApi): Promise<Outcome> {
-    const { data, error } = await fetchJson(request, api, {});
-    return error ? { error: toRequestError(error) } : { data };
+  /** A busy server has done nothing with the request, so it is safe to send again after the wait that it asks for. */
+  async function send(request: string | FetchArgs, api: BaseQueryApi, waited = 0): Promise<Outcome> {
+    const sender = sessionOf(api)?.userId;
+    const { data, error: failure, meta } = await fetchJson(request, api, {});
+    if (!failure) return { data };
+    const error = toRequestError(failure);
+    const wait = Number(meta?.response?.headers.get('retry-after')) * SECOND;
+    const isWorthWaiting = error.code === 'busy' && wait > 0 && waited + wait <= LONGEST_WAIT;
+    if (!isWorthWaiting) return { error };
+    await new Promise((resolve) => setTimeout(resolve, wait));
+    return sessionOf(api)?.userId === sender ? send(request, api, waited + wait) : { error };
   }
 
   async function refresh(session: Session, api: BaseQueryApi): Promise<Outcome> {

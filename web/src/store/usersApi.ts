@@ -15,6 +15,8 @@ export const {
   useInviteUserMutation,
   useUpdateUserMutation,
   useMakeResetLinkMutation,
+  useWithdrawInvitationMutation,
+  useConfirmUsersCheckedMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     users: build.query<Page<UserListItem>, PageArgs>({
@@ -32,6 +34,14 @@ export const {
     updateUser: build.mutation<User, WithId<UserPatch>>({
       query: ({ id, ...body }) => ({ url: `/users/${id}`, method: 'PATCH', body }),
       invalidatesTags: ['User', 'Me'],
+    }),
+    withdrawInvitation: build.mutation<void, string>({
+      query: (id) => ({ url: `/users/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['User'],
+    }),
+    confirmUsersChecked: build.mutation<void, void>({
+      query: () => ({ url: '/users/checked', method: 'POST' }),
+      invalidatesTags: ['Me'],
     }),
     makeResetLink: build.mutation<ResetLinkReply, string>({
       query: (id) => ({ url: `/users/${id}/reset-link`, method: 'POST' }),
