@@ -6,6 +6,7 @@ import { clientRoutes } from './clients/routes';
 import { companyRoutes } from './company/routes';
 import { formRoutes } from './forms/routes';
 import { healthRoutes } from './http/health';
+import { importRoutes } from './imports/routes';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
 import { phoneRoutes } from './phones/routes';
@@ -34,4 +35,5 @@ export const SUBJECTS: FastifyPluginAsync[] = [
   jobListRoutes,
   pdfRoutes,
   reportRoutes,
+  importRoutes,
 ];

@@ -4,8 +4,9 @@ import type { FastifyInstance } from 'fastify';
 import { pruneAccounts } from '../accounts/prune';
 import type { Context } from '../http/context';
 import { pruneFiles } from '../media/prune';
+import { pruneReceipts } from '../sync/receipts';
 
-const CHORES: ((context: Context) => Promise<unknown>)[] = [pruneAccounts, pruneFiles];
+const CHORES: ((context: Context) => Promise<unknown>)[] = [pruneAccounts, pruneReceipts, pruneFiles];
 
 /** Deletes what nobody can need any more. One chore's failure, as on a full disk, stops none of the others. */
 export async function prune(context: Context): Promise<void> {
