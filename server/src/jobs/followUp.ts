@@ -46,7 +46,7 @@ export async function billAsFollowUp(
   if (timeEntries.length + jobProducts.length === 0)
     throw errors.conflict('This late work has no time or products to bill.');
 
-  await addJobs(write, [{ ...late, id: jobId, scheduledAt: write.at }]);
+  await addJobs(write, [{ ...late, id: jobId, scheduledAt: write.at }], late.id);
   const { unit, job } = await openJob(
     write,
     jobId,

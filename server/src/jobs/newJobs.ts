@@ -4,7 +4,11 @@ import { cardColumns, phoneWindowEnd, type JobRow } from '../db/schema/jobs';
 import type { CompanyWrite } from '../db/write';
 
 /** Stores jobs with nothing captured on them, under the company's next numbers. */
-export async function addJobs(write: CompanyWrite, plans: Omit<JobPlan, 'number'>[]): Promise<void> {
+export async function addJobs(
+  write: CompanyWrite,
+  plans: Omit<JobPlan, 'number'>[],
+  followUpOf: string | null = null,
+): Promise<void> {
   if (plans.length === 0) return;
   const { db, companyId, changedAt, at, now } = write;
   const { lastJobNumber } = await db
@@ -18,7 +22,16 @@ export async function addJobs(write: CompanyWrite, plans: Omit<JobPlan, 'number'
     const card = blankCard({ ...plan, number: formatJobNumber(sequence) }, at);
     const review = { needsReview: 0, reviewVersion: 0 } as const;
     const onPhoneUntil = phoneWindowEnd(card.status, now);
-    return { companyId, id: plan.id, sequence, ...cardColumns(card), ...review, onPhoneUntil, changedAt };
+    return {
+      companyId,
+      id: plan.id,
+      sequence,
+      ...cardColumns(card),
+      ...review,
+      onPhoneUntil,
+      changedAt,
+      followUpOf,
+    };
   });
   await insertJobs(db, rows);
 }

@@ -29,6 +29,7 @@ export interface JobOps {
   notes: (notes: string, at: number) => OutboxOp;
   time: (start: number, end: number | null, id?: string) => OutboxOp;
   line: (quantity: number, fields?: Partial<ChangeOf<'productLine'>['payload']>) => OutboxOp;
+  part: (description: string, unitPriceCents: number | null, id?: string) => OutboxOp;
   photo: (caption?: string) => OutboxOp;
   signature: (signerName?: string) => OutboxOp;
   remove: (row: Change) => OutboxOp;
@@ -38,7 +39,7 @@ export interface JobOps {
   wholeCard: (from?: number) => OutboxOp[];
 }
 
-function opsFor(jobId: string, stock: { productId: string; storeId: string }): JobOps {
+export function opsFor(jobId: string, stock: { productId: string; storeId: string }): JobOps {
   const idsOf = (rows: Change[], entity: RowEntity): string[] =>
     rows.filter((row) => row.entity === entity).map((row) => row.entityId);
   const ops: JobOps = {
@@ -55,6 +56,8 @@ function opsFor(jobId: string, stock: { productId: string; storeId: string }): J
       }),
     line: (quantity, fields) =>
       opOf('jobProduct', randomUUID(), { jobId, ...stock, quantity, unitPriceCents: 15_000, ...fields }),
+    part: (description, unitPriceCents, id = randomUUID()) =>
+      opOf('jobProduct', id, { jobId, description, quantity: 1, unitPriceCents }),
     photo: (caption) =>
       opOf('photo', randomUUID(), { jobId, takenAt: hour(-2), updatedAt: hour(-2), caption }),
     signature: (signerName = 'Sample Signer') =>

@@ -35,6 +35,8 @@ export interface JobRow {
   description: string;
   /** Set by a restore that may have undone a manager's decision about the job. */
   restoredAt?: Timestamp | null;
+  /** The job whose late work this one bills. */
+  followUpOf?: string | null;
   card: JsonText;
 }
 

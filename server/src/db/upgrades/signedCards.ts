@@ -5,6 +5,7 @@ import type { Database } from '../tables';
 
 async function createTables({ db, text, companyTable, index }: SchemaKit): Promise<void> {
   await db.schema.alterTable('jobs').addColumn('restoredAt', text).execute();
+  await db.schema.alterTable('jobs').addColumn('followUpOf', text).execute();
   await db.schema.alterTable('reviewFlags').addColumn('rowId', text).execute();
   await db.schema.alterTable('receivedOps').addColumn('jobId', text).execute();
 
