@@ -1,16 +1,28 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
 
-// Shaping would turn a typed "->" into an arrow, and takes most of the time of laying out long notes.
-const NO_SHAPING = { calt: false, ccmp: false, kern: false, mark: false, mkmk: false };
+/**
+ * One glyph for each character. Shaping would turn a typed "->" into an arrow, and even with its
+ * features turned off it takes most of a long card's time.
+ */
+function unshapedRun(font: Font, text: string): Pick<GlyphRun, 'glyphs' | 'positions' | 'advanceWidth'> {
+  const glyphs = font.glyphsForString(text);
+  const positions = glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth, yAdvance: 0, xOffset: 0, yOffset: 0 }));
+  return {
+    glyphs,
+    positions,
+    // pdfkit scales the positions in place before it reads this.
+    get advanceWidth() {
+      return positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
+    },
+  };
+}
 
 function openInter(weight: string): Font {
   const file = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
   const font = create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font;
-  // pdfkit's own option for features turns off its cache of words, so they are set on the font.
-  const layout = font.layout.bind(font);
-  font.layout = (text: string) => layout(text, { ...NO_SHAPING });
+  font.layout = (text: string) => unshapedRun(font, text) as GlyphRun;
   return font;
 }
 

@@ -2,7 +2,7 @@ import type { Company, JobDetail } from '@jobcard/domain';
 import { MUTED } from './blocks';
 import { charges, timeEntries } from './charges';
 import { descriptionAndNotes, letterhead, particulars } from './opening';
-import { preparePicture, type Picture, type ReadImage } from './pictures';
+import { PictureQueue, type Picture, type ReadImage } from './pictures';
 import { forms, photos, signOff } from './proof';
 import { CONTENT_WIDTH, Sheet } from './sheet';
 
@@ -15,9 +15,10 @@ export interface PdfSource {
 }
 
 export async function jobCardPdf({ job, company, readLogo, readFile, now }: PdfSource): Promise<Buffer> {
+  const pictures = new PictureQueue();
   const pictureOf = async (key: string | null | undefined, format: 'jpeg' | 'png'): Promise<Picture> =>
-    key ? preparePicture(() => readFile(key), format) : 'awaited';
-  const logo = preparePicture(readLogo, 'png');
+    key ? pictures.add(() => readFile(key), format) : 'awaited';
+  const logo = pictures.add(readLogo, 'png');
   const signature = pictureOf(job.signature?.imageKey, 'png');
   const shown = job.photos.map((photo) => ({ ...photo, picture: pictureOf(photo.remoteKey, 'jpeg') }));
 
@@ -42,6 +43,6 @@ export async function jobCardPdf({ job, company, readLogo, readFile, now }: PdfS
     ]);
   };
   // The pictures are prepared while the text is laid out. Awaiting them here too catches an early failure.
-  const [pdf] = await Promise.all([draw(), signature, ...shown.map((photo) => photo.picture)]);
+  const [pdf] = await Promise.all([draw(), signature, ...shown.map((photo) => photo.picture)]).finally(() => pictures.clear());
   return pdf;
 }

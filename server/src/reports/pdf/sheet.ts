@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { PALETTE } from '@jobcard/domain';
 import PDFDocument from 'pdfkit';
+import { errors } from '../../http/errors';
 import { pacer } from '../pace';
 import { FONTS, printable } from './fonts';
 
@@ -11,6 +12,8 @@ const BOTTOM = A4.height - 56;
 const BODY_SIZE = 9.5;
 const LEADING = 1.4;
 const GUTTER = 10;
+/** A card of 5,000 ordinary lines fits. Text that is mostly line breaks could otherwise fill thousands. */
+export const MAX_PAGES = 200;
 
 export interface TextStyle {
   size?: number;
@@ -55,8 +58,17 @@ export class Sheet {
   private readonly pause = pacer();
 
   constructor(info: PDFKit.DocumentInfo) {
-    // An empty font name stops pdfkit from loading Helvetica.
-    this.doc = new PDFDocument({ size: 'A4', margin: 0, bufferPages: true, font: '', lang: 'en-ZA', info });
+    this.doc = new PDFDocument({
+      size: 'A4',
+      margin: 0,
+      bufferPages: true,
+      // An empty name stops pdfkit from loading Helvetica.
+      font: '',
+      // It keeps every different word, which can come to most of a gigabyte.
+      fontLayoutCache: false,
+      lang: 'en-ZA',
+      info,
+    });
     // pdfkit takes an opened font, which its published types leave out.
     for (const [name, font] of Object.entries(FONTS)) this.doc.registerFont(name, font as unknown as Buffer);
   }
@@ -79,6 +91,8 @@ export class Sheet {
   /** Starts a new page unless this much fits on the present one. */
   async reserve(height: number): Promise<void> {
     if (this.y + height <= BOTTOM) return;
+    if (this.doc.bufferedPageRange().count === MAX_PAGES)
+      throw errors.tooLarge(`This card is too long to print: a PDF has at most ${MAX_PAGES} pages.`);
     this.doc.addPage();
     this.y = MARGIN;
     if (this.runningHead) await this.draw(this.runningHead);
