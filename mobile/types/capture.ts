@@ -1,4 +1,4 @@
-import type { Answers, Client, ContactField, JobCard, Timestamp } from '@jobcard/domain';
+import type { Answers, Client, ContactField, JobCard, SignedSummary, Timestamp } from '@jobcard/domain';
 
 export interface Position {
   lat: number;
@@ -61,6 +61,7 @@ export interface SignOffPreview {
   at: number;
   /** The job's card with that timer stopped. */
   card: JobCard;
+  summary: SignedSummary;
 }
 
 export interface SignOffInput {

@@ -21,5 +21,5 @@ export function callOut(
     client: { id: client.id, name, address },
     templateIds,
   };
-  return { entity: 'callOut', entityId: id, op: 'upsert', payload } as unknown as Change;
+  return { entity: 'callOut', entityId: id, op: 'upsert', payload };
 }

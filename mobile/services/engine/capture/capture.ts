@@ -32,7 +32,7 @@ export function createCapture(recorder: () => Recorder, subscription: () => Subs
   return {
     openCallOut: async (input) => {
       const current = recorder();
-      await current.open(input.id, () => callOut(current.workspace, input, subscription()));
+      await current.open(callOut(current.workspace, input, subscription()));
     },
     startJob: through('edit', (workspace, job, options?: { timer?: boolean }) =>
       start(workspace, job, subscription(), options?.timer),

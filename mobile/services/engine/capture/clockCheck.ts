@@ -1,4 +1,4 @@
-import { MINUTE, type OutboxOp } from '@jobcard/domain';
+import { LIMITS, MINUTE, type OutboxOp } from '@jobcard/domain';
 import type { EditClock } from '../editClock';
 import { isConfirmed, type OpEntry } from '../storage/entries';
 import type { Workspace } from '../workspace';
@@ -6,12 +6,10 @@ import type { Workspace } from '../workspace';
 // A clock that jumps moves the edit clock's offset: at once if it goes back, and otherwise when the
 // server's time is next read. So a timer notes the offset at its start, to compare with later ones.
 
-const JUMP_MINUTES = 15;
-
 /** How far the clock has jumped since it had this offset, if that is far enough to tell the office. */
 export function jumpSince(offset: number, clock: EditClock): number | undefined {
   const minutes = Math.round((offset - clock.offset) / MINUTE);
-  return Math.abs(minutes) > JUMP_MINUTES ? minutes : undefined;
+  return Math.abs(minutes) > LIMITS.clockToleranceMinutes ? minutes : undefined;
 }
 
 /** What a timer's stop has to know of the clock. One started on another phone has no start here. */
@@ -36,7 +34,5 @@ export function needsClockCheck({ outbox, cache }: Workspace): boolean {
 /** An entry's op as it is sent: with any jump that came to light only after its timer was stopped. */
 export function withClockJump({ op, timer }: OpEntry, clock: EditClock): OutboxOp {
   const clockJumpMinutes = timer?.unchecked && jumpSince(timer.offset, clock);
-  return clockJumpMinutes
-    ? ({ ...op, payload: { ...op.payload, clockJumpMinutes } } as unknown as OutboxOp)
-    : op;
+  return clockJumpMinutes ? ({ ...op, payload: { ...op.payload, clockJumpMinutes } } as OutboxOp) : op;
 }

@@ -99,6 +99,8 @@ export function caption(
     takenAt: photo.takenAt,
     updatedAt: clock.stamp(photo.updatedAt),
     caption: text,
+    // This op takes the place of the one that added the photo.
+    ...(photo.source && { source: photo.source }),
   };
   return { changes: [{ entity: 'photo', entityId: photoId, op: 'upsert', payload }] };
 }

@@ -43,13 +43,15 @@ export function location(
   { clock }: Workspace,
   job: JobView,
   moment: 'start' | 'complete',
-  { lat, lng }: Position,
+  { lat, lng, accuracy }: Position,
 ): Plan | undefined {
   const { card } = job;
   const due =
     moment === 'start' ? card.startLat === null : card.completeLat === null && isFinished(card.status);
-  const stamp =
-    moment === 'start' ? { startLat: lat, startLng: lng } : { completeLat: lat, completeLng: lng };
+  // iOS gives a negative radius for a fix that it cannot vouch for.
+  const radius = typeof accuracy === 'number' &&
+    accuracy >= 0 && { [`${moment}Accuracy`]: Math.ceil(accuracy) };
+  const stamp = { [`${moment}Lat`]: lat, [`${moment}Lng`]: lng, ...radius };
   return due ? { changes: [jobChange(job, { updatedAt: clock.stamp(), ...stamp })] } : undefined;
 }
 

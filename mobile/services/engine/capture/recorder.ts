@@ -1,18 +1,18 @@
 import {
-  changeProblem,
+  applyChange,
   describeChange,
   isCompletion,
-  merge,
-  outgrowsLimit,
+  isFinished,
+  jobOpenedBy,
   readOp,
-  TOO_MANY_ROWS,
+  replacedField,
   type Change,
-  type Naming,
+  type JobState,
 } from '@jobcard/domain';
 import type { JobView } from '../../../types/phone';
 import { keepFile, type CapturedFile } from '../files/keepFile';
 import { Refusal } from '../refusal';
-import { fieldWritten, withoutCompletion, type JobOutbox, type OpEntry } from '../storage/entries';
+import { withoutCompletion, type Entry, type JobOutbox, type OpEntry } from '../storage/entries';
 import type { Workspace } from '../workspace';
 
 /** One job's outbox is one storage value, and Android cannot read back a value of 2 MB. */
@@ -32,6 +32,22 @@ export interface Plan {
 export type Planner = (job: JobView) => Plan | undefined;
 
 const isTooBig = (outbox: JobOutbox): boolean => JSON.stringify(outbox).length > UNSENT_CHARACTERS_PER_JOB;
+
+/** What a save is checked against. A finished card that is editable has its completion withdrawn by that save. */
+function stateBefore({ cardWithAdditions: card, client, editable }: JobView): JobState {
+  return { card: editable && isFinished(card.status) ? { ...card, status: 'in_progress' } : card, client };
+}
+
+/** A newer edit of a field takes the place of the earlier one, unless the client has signed for that. */
+function appended(earlier: OpEntry[], added: OpEntry[]): OpEntry[] {
+  const fields = new Set(added.flatMap(({ op }) => replacedField(op) ?? []));
+  if (fields.size === 0) return [...earlier, ...added];
+  const signedUpTo = earlier.map(({ op }) => isCompletion(op)).lastIndexOf(true);
+  return [
+    ...earlier.filter(({ op }, at) => at <= signedUpTo || !fields.has(replacedField(op) ?? '')),
+    ...added,
+  ];
+}
 
 /** Turns a plan into ops and commits them. This is the only way that work enters the outbox. */
 export class Recorder {
@@ -56,11 +72,7 @@ export class Recorder {
     return this.save(jobId, (job) => (job.canAdd ? planner(job) : this.asEdit(job, planner(job))));
   }
 
-  /** Saves the change that makes a job. */
-  open(jobId: string, opening: () => Change): Promise<void> {
-    return this.save(jobId, () => ({ changes: [opening()] }));
-  }
-
+  /** Saves to a job in any state. */
   save(jobId: string, planner: Planner): Promise<void> {
     const { outbox, views } = this.workspace;
     return outbox.mutex.runExclusive(async () => {
@@ -70,9 +82,16 @@ export class Recorder {
       if (job.unreadable)
         throw new Refusal("Not saved: this job's earlier changes cannot be read. See the outbox.");
       const plan = planner(job);
-      if (!plan) return;
-      await this.commit(job, plan);
-      this.onSaved();
+      if (plan) await this.commit(stateBefore(job), plan);
+    });
+  }
+
+  /** Saves a change that brings a job into being, unless the phone has that job. */
+  open(change: Change): Promise<void> {
+    const { outbox, views, userId } = this.workspace;
+    return outbox.mutex.runExclusive(async () => {
+      const opened = jobOpenedBy(change, userId);
+      if (opened && !views.job(opened.card.id)) await this.commit(opened, { changes: [change] });
     });
   }
 
@@ -92,63 +111,57 @@ export class Recorder {
   }
 
   private async commit(
-    job: JobView,
+    state: JobState,
     { changes = [], file, revise = (outbox) => outbox }: Plan,
   ): Promise<void> {
     const { workspace } = this;
+    const { outbox, faults, ports } = workspace;
+    const jobId = state.card.id;
     const savedAt = workspace.clock.stamp();
-    const entry = (summary: string): { seq: number; savedAt: string; summary: string } => ({
-      seq: ++workspace.outbox.lastSeq,
+    const entry = <T extends { summary: string }>(fields: T): T & Entry => ({
+      ...fields,
+      seq: ++outbox.lastSeq,
       savedAt,
-      summary,
     });
-    const ops = this.opsFor(job, changes).map((planned) => ({ ...planned, ...entry(planned.summary) }));
-    const files = file ? [{ ...(await keepFile(workspace, file)), ...entry(file.summary) }] : [];
-    const fields = new Set(ops.flatMap(({ op }) => fieldWritten(op) ?? []));
+    const ops = this.opsFor(state, changes).map(entry);
+    const files = file ? [entry({ ...(await keepFile(workspace, file)), summary: file.summary })] : [];
 
     // Worked out afresh for each try, since making room can take entries from this very job.
     const nextOutbox = (): JobOutbox => {
-      const kept = revise(workspace.outbox.of(job.id));
-      // An addition never takes the place of something that was signed for.
-      const signedUpTo = kept.ops.map(({ op }) => isCompletion(op)).lastIndexOf(true);
-      const standing = kept.ops.filter(
-        ({ op }, at) => at <= signedUpTo || !fields.has(fieldWritten(op) ?? ''),
-      );
+      const kept = revise(outbox.of(jobId));
       return {
-        ops: [...standing, ...ops],
+        ops: appended(kept.ops, ops),
         files: [...kept.files.filter(({ id }) => id !== file?.id), ...files],
       };
     };
     try {
       if (ops.length > 0 && isTooBig(nextOutbox())) {
-        await workspace.store(() => workspace.outbox.drop(job.id, workspace.isEvictable));
+        await workspace.store(() => outbox.drop(jobId, workspace.isEvictable));
         if (isTooBig(nextOutbox())) throw new Refusal('This job has too many unsent changes. Sync first.');
       }
-      await workspace.store(() => workspace.outbox.commit(job.id, nextOutbox()));
+      await workspace.store(() => outbox.commit(jobId, nextOutbox()));
     } catch (error) {
       for (const { path } of files)
-        await workspace.faults.attempt(
-          'Delete a file that was not saved',
-          workspace.ports.files.remove(path),
-        );
+        await faults.attempt('Delete a file that was not saved', ports.files.remove(path));
       throw error;
     }
+    this.onSaved();
   }
 
   /** Refuses at capture whatever the server would refuse. */
-  private opsFor(job: JobView, changes: PlannedChange[]): Pick<OpEntry, 'op' | 'summary' | 'timer'>[] {
-    const { userId, views, cache } = this.workspace;
-    const { findTemplate } = views;
-    const naming: Naming = { findTemplate, productName: (id) => cache.products.get(id)?.name };
+  private opsFor(before: JobState, changes: PlannedChange[]): Pick<OpEntry, 'op' | 'summary' | 'timer'>[] {
+    const { userId, views } = this.workspace;
+    const { naming } = views;
+    let state = before;
     return changes.map(({ timer, ...change }) => {
       const read = readOp({ id: `${this.idPrefix}-${++this.opCount}`, ...change });
       if (!read.ok) throw new Refusal(read.message);
       const op = read.value;
-      const problem = changeProblem(job, op, findTemplate);
-      if (problem) throw new Refusal(problem);
-      if (outgrowsLimit(job.card, merge(job, op, { userId, findTemplate }).card))
-        throw new Refusal(TOO_MANY_ROWS);
-      return { op, timer, summary: describeChange(op, job.card, naming) };
+      const verdict = applyChange(state, op, { actor: 'capture', userId, findTemplate: naming.findTemplate });
+      if (verdict.status === 'rejected') throw new Refusal(verdict.error.message);
+      const summary = describeChange(op, state.card, naming);
+      if (verdict.status === 'applied') state = verdict;
+      return { op, summary, timer };
     });
   }
 }

@@ -1,4 +1,4 @@
-import { LIMITS, quantityProblem, type Change, type JobCard, type RowEntity } from '@jobcard/domain';
+import { LIMITS, quantityProblem, removalOf, type Change } from '@jobcard/domain';
 import type { PartInput, PhotoInput, ProductInput } from '../../../types/capture';
 import type { JobView } from '../../../types/phone';
 import { Refusal } from '../refusal';
@@ -6,22 +6,15 @@ import { keeping } from '../storage/entries';
 import type { Workspace } from '../workspace';
 import type { Plan } from './recorder';
 
-function entityOf(card: JobCard, rowId: string): RowEntity | undefined {
-  const has = (rows: { id: string }[]): boolean => rows.some(({ id }) => id === rowId);
-  if (has(card.timeEntries)) return 'timeEntry';
-  if (has(card.jobProducts)) return 'jobProduct';
-  return has(card.photos) ? 'photo' : undefined;
-}
-
 export const wasAdded = ({ cardWithAdditions: card }: JobView, rowId: string): boolean =>
-  entityOf(card, rowId) !== undefined || card.voidedIds.includes(rowId);
+  removalOf(card, rowId) !== undefined || card.voidedIds.includes(rowId);
 
 /** Voids a row. Its own failed ops leave the outbox, and a photo that has not gone yet never goes. */
-export function removal({ id: jobId, cardWithAdditions: card }: JobView, rowId: string): Plan | undefined {
-  const entity = entityOf(card, rowId);
-  if (!entity) return undefined;
+export function removal(job: JobView, rowId: string): Plan | undefined {
+  const change = removalOf(job.cardWithAdditions, rowId);
+  if (!change) return undefined;
   return {
-    changes: [{ entity, entityId: rowId, op: 'delete', payload: { jobId } }],
+    changes: [change],
     revise: (outbox) =>
       keeping(outbox, (entry) =>
         'op' in entry ? !(entry.failure && entry.op.entityId === rowId) : entry.id !== rowId,
@@ -31,7 +24,7 @@ export function removal({ id: jobId, cardWithAdditions: card }: JobView, rowId: 
 
 /** On a finished card, only what was added afterwards can still be changed. */
 export function checkNotSigned(job: JobView, rowId: string): void {
-  if (job.canAdd && entityOf(job.card, rowId))
+  if (job.canAdd && removalOf(job.card, rowId))
     throw new Refusal('The client has signed for this. Only the office can change it.');
 }
 
@@ -58,7 +51,7 @@ export function productLine({ cache }: Workspace, job: JobView, input: ProductIn
     (line) => line.id === replaces && line.productId === productId,
   );
   const unitPriceCents = (corrected ?? cache.products.get(productId))?.unitPriceCents;
-  if (unitPriceCents === undefined) throw new Refusal('Choose a product.', 'productId');
+  if (typeof unitPriceCents !== 'number') throw new Refusal('Choose a product.', 'productId');
   const payload = { jobId: job.id, productId, storeId, quantity, unitPriceCents };
   return addition(job, { entity: 'jobProduct', entityId: id, op: 'upsert', payload }, replaces);
 }
@@ -70,24 +63,26 @@ export function typedPart(_workspace: Workspace, job: JobView, input: PartInput)
   const problem = quantityProblem(quantity);
   if (problem) throw new Refusal(problem, 'quantity');
   const payload = { jobId: job.id, description, quantity, unitPriceCents };
-  return addition(
-    job,
-    { entity: 'jobProduct', entityId: id, op: 'upsert', payload } as unknown as Change,
-    replaces,
-  );
+  return addition(job, { entity: 'jobProduct', entityId: id, op: 'upsert', payload }, replaces);
 }
 
 export function photo(
   { clock }: Workspace,
   job: JobView,
-  { id, sourceUri, caption }: PhotoInput,
+  { id, sourceUri, caption, source }: PhotoInput,
 ): Plan | undefined {
   if (wasAdded(job, id)) return undefined;
   if (job.cardWithAdditions.photos.length >= LIMITS.photosPerJobOnPhone) {
     throw new Refusal(`A job can have at most ${LIMITS.photosPerJobOnPhone} photos. Remove one first.`);
   }
   const takenAt = clock.stamp();
-  const payload = { jobId: job.id, takenAt, updatedAt: takenAt, caption: caption || undefined };
+  const payload = {
+    jobId: job.id,
+    takenAt,
+    updatedAt: takenAt,
+    caption: caption || undefined,
+    ...(source === 'gallery' && { source }),
+  };
   return {
     changes: [{ entity: 'photo', entityId: id, op: 'upsert', payload }],
     file: { id, kind: 'photo', sourceUri, summary: 'Photo image' },

@@ -1,7 +1,7 @@
 import {
-  completionGaps,
   isCompletion,
   isFinished,
+  signedSummary,
   type Change,
   type FindTemplate,
   type JobCard,
@@ -9,6 +9,7 @@ import {
 import type { SignOffInput, SignOffPreview } from '../../../types/capture';
 import type { CatalogueView, JobView } from '../../../types/phone';
 import { Refusal } from '../refusal';
+import { namingFrom } from '../views/naming';
 import type { Workspace } from '../workspace';
 import { jobChange } from './fields';
 import type { Plan } from './recorder';
@@ -21,7 +22,8 @@ export function previewSignOff(
   job: JobView,
   at: number,
 ): SignOffPreview {
-  return { at, card: withTimersStopped(phone, job, at) };
+  const card = withTimersStopped(phone, job, at);
+  return { at, card, summary: signedSummary({ card, client: job.client }, namingFrom(phone.catalogue)) };
 }
 
 /** The server would refuse the completion only after the client has signed and gone. */
@@ -47,23 +49,21 @@ export function completion(workspace: Workspace, job: JobView, input: SignOffInp
   if (lacksUnansweredForm(job.card, findTemplate))
     throw new Refusal("One of this job's forms is not on the phone. Sync, then sign off.");
   const phone = { ...timesheetOf(workspace), catalogue: views.catalogue() };
-  const { at, card } = previewSignOff(phone, job, shown?.at ?? clock.now());
+  const { at, summary } = previewSignOff(phone, job, shown?.at ?? clock.now());
+  if (shown && JSON.stringify(shown.summary) !== JSON.stringify(summary))
+    throw new Refusal(
+      'The card changed while it was being signed. Check the summary, and ask the client to sign again.',
+    );
   const stops = timerStops(workspace, job, at);
-  const gap = completionGaps(card, findTemplate).find(({ kind }) => kind !== 'signature');
-  if (gap) throw new Refusal(gap.message);
 
   const signedAt = clock.stamp();
   const payload = { jobId: job.id, signerName, signedAt };
   const signature: Change = { entity: 'signature', entityId: signatureId, op: 'upsert', payload };
-  const signedFor = {
-    timeEntryIds: card.timeEntries.filter(({ end }) => end !== null).map(({ id }) => id),
-    jobProductIds: card.jobProducts.map(({ id }) => id),
-  };
   const completed = jobChange(job, {
     updatedAt: signedAt,
     status: 'completed',
     completedAt: signedAt,
-    signedFor,
+    summary,
   });
   return {
     changes: [...stops, signature, completed],

@@ -1,5 +1,7 @@
 import {
+  endsInFuture,
   formatSpan,
+  LIMITS,
   MINUTE,
   overlaps,
   spanProblem,
@@ -24,8 +26,6 @@ import {
   type OwnEntry,
   type Timesheet,
 } from './timers';
-
-const MINUTES_AHEAD = 15;
 
 export const timesheetOf = ({ views, userId }: Workspace): Timesheet => ({
   jobs: views.listing().jobs,
@@ -65,8 +65,11 @@ function checkSpan(
 ): void {
   const problem = spanProblem(span);
   if (problem) throw new Refusal(problem, 'end');
-  if (Date.parse(span.end) > workspace.clock.now() + MINUTES_AHEAD * MINUTE)
-    throw new Refusal(`The end cannot be more than ${MINUTES_AHEAD} minutes in the future.`, 'end');
+  if (endsInFuture(span, workspace.clock.now()))
+    throw new Refusal(
+      `The end cannot be more than ${LIMITS.clockToleranceMinutes} minutes in the future.`,
+      'end',
+    );
   const [clash] = ownEntries(timesheetOf(workspace), (entry) => overlaps(entry, span) && counts(entry));
   if (clash) throw overlapWith(clash, overlapField);
 }
@@ -89,7 +92,7 @@ export function timerStart(workspace: Workspace, job: JobView, billable: boolean
     const firstMinute = { start, end: toTimestamp(Date.parse(start) + MINUTE) };
     if (entry.end !== null && !overlaps(entry, firstMinute)) continue;
     // An entry that ends a few minutes from now is simply followed.
-    if (entry.end === null || Date.parse(entry.end) >= now + MINUTES_AHEAD * MINUTE)
+    if (entry.end === null || Date.parse(entry.end) >= now + LIMITS.clockToleranceMinutes * MINUTE)
       throw overlapWith(entry, 'start');
     start = toTimestamp(Math.ceil(Date.parse(entry.end) / MINUTE) * MINUTE);
   }

@@ -1,5 +1,5 @@
 import {
-  durationOf,
+  LIMITS,
   HOUR,
   isOpen,
   MINUTE,
@@ -11,9 +11,6 @@ import {
 import type { JobView } from '../../../types/phone';
 
 // The rules that the screens and the engine share, so that the time shown is the time stored.
-
-/** A timer that has run for longer was probably forgotten. */
-const LONG_TIMER = 10 * HOUR;
 
 /** One user's jobs. */
 export interface Timesheet {
@@ -28,11 +25,11 @@ export interface OwnEntry extends TimeEntry {
 /** The minute that a clock shows. */
 export const floorToMinute = (time: number): number => Math.floor(time / MINUTE) * MINUTE;
 
-export const isLongEntry = (span: Span): boolean => durationOf(span) > 12 * HOUR;
+export { isLongEntry } from '@jobcard/domain';
 
 /** Whether to ask "When did you stop?". */
 export const needsStopTime = (timer: Span, now: number): boolean =>
-  floorToMinute(now) - Date.parse(timer.start) > LONG_TIMER;
+  floorToMinute(now) - Date.parse(timer.start) > LIMITS.longTimerHours * HOUR;
 
 /** Oldest first. There are several only when the user started one on each of two phones. */
 export const runningTimers = ({ card }: JobView, userId: string): TimeEntry[] =>

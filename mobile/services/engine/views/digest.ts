@@ -1,5 +1,6 @@
-import { isCompletion } from '@jobcard/domain';
+import { isCompletion, jobOpenedBy, referencesOf, type Client } from '@jobcard/domain';
 import type { DecidedItem, ItemState, LocalFile, OutboxItem } from '../../../types/phone';
+import type { CachedJob } from '../storage/cache';
 import {
   entriesOf,
   entryId,
@@ -21,6 +22,8 @@ export interface Delivery {
 export interface Digest {
   jobId: string;
   ops: OpEntry[];
+  /** For a call-out: what stands in for the server's copy until that comes. */
+  opened: (CachedJob & { client: Client }) | undefined;
   /** The ops whose effect may not be in the cached card yet. */
   unsettled: OpEntry[];
   /** Those of them that edit the client. */
@@ -80,15 +83,26 @@ function isCompletionBlocked(unconfirmed: OpEntry[]): boolean {
   return firstFailed >= 0 && unconfirmed.slice(firstFailed).some(({ op }) => isCompletion(op));
 }
 
-export function digestOf(outbox: JobOutbox, delivery: Delivery, jobId: string): Digest {
+function openedBy(ops: OpEntry[], epoch: string | null, userId: string): Digest['opened'] {
+  for (const entry of ops) {
+    const job = jobOpenedBy(entry.op, userId);
+    // If a pull has since brought no copy of it, the office has already taken the job away.
+    if (job && !job.recovered)
+      return { card: job.card, client: job.client, removed: isSettled(entry, epoch) };
+  }
+  return undefined;
+}
+
+export function digestOf(outbox: JobOutbox, delivery: Delivery, jobId: string, userId: string): Digest {
   const [{ ops }, { epoch }] = [outbox, delivery];
   const items = itemsOf(outbox, delivery, jobId);
   const unsettled = ops.filter((entry) => !isSettled(entry, epoch));
   return {
     jobId,
     ops,
+    opened: openedBy(ops, epoch, userId),
     unsettled,
-    contactOps: unsettled.filter(({ op }) => op.entity === 'client'),
+    contactOps: unsettled.filter(({ op }) => referencesOf(op).clientId),
     inReview: ops.filter((entry) => isSettled(entry, epoch) && stateOf(entry, epoch) === 'held'),
     items,
     decided: decidedOf(ops, epoch),

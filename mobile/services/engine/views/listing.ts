@@ -1,4 +1,4 @@
-import { mergeContact, type Client, type FindTemplate } from '@jobcard/domain';
+import { merge, type Client, type FindTemplate, type JobCard, type MergeContext } from '@jobcard/domain';
 import { lruMemoize, weakMapMemoize } from 'reselect';
 import type { JobView } from '../../../types/phone';
 import type { CachedJob } from '../storage/cache';
@@ -37,12 +37,12 @@ function contactOpsByClient(digests: Digest[]): Map<string, OpEntry[]> {
   return byClient;
 }
 
-const withContactEdits = (cached: Client, ...entries: OpEntry[]): Client =>
-  entries.reduce(
-    (client, { op }) =>
-      op.entity === 'client' ? mergeContact(client, op.payload, {}, { changed: false, lost: [] }) : client,
-    cached,
-  );
+const withContactEdits = (
+  pulled: Client,
+  card: JobCard,
+  context: MergeContext,
+  ...edits: OpEntry[]
+): Client => edits.reduce((client, { op }) => merge({ card, client }, op, context).client, pulled);
 
 /** Each job is memoised by itself, so a save replays one card however many wait. */
 export function createListingSelector(userId: string, outbox: Outbox): ListingSelector {
@@ -54,13 +54,15 @@ export function createListingSelector(userId: string, outbox: Outbox): ListingSe
 
   return lruMemoize<ListingSelector>((_outboxVersion, cachedJobs, clients, findTemplate, delivery) => {
     const ids = new Set([...cachedJobs.keys(), ...outbox.jobs.keys(), ...outbox.unreadable.keys()]);
-    const digests = [...ids].map((id) => selectDigest(outbox.of(id), delivery, id));
+    const digests = [...ids].map((id) => selectDigest(outbox.of(id), delivery, id, userId));
     const contactOps = contactOpsByClient(digests);
     const context = selectContext(findTemplate);
     const jobs = digests.flatMap((digest) => {
-      const cached = cachedJobs.get(digest.jobId);
-      const pulled = cached && clients.get(cached.card.clientId);
-      const client = pulled && selectClient(pulled, ...(contactOps.get(pulled.id) ?? []));
+      const { opened } = digest;
+      const cached = cachedJobs.get(digest.jobId) ?? opened;
+      const pulled = cached && (clients.get(cached.card.clientId) ?? opened?.client);
+      const edits = pulled && contactOps.get(pulled.id);
+      const client = edits ? selectClient(pulled, cached.card, context, ...edits) : pulled;
       return selectJob(digest, cached, client, outbox.unreadable.get(digest.jobId) ?? null, context) ?? [];
     });
     return {

@@ -1,4 +1,4 @@
-import { templateFinder, type FindTemplate } from '@jobcard/domain';
+import type { FindTemplate, Naming } from '@jobcard/domain';
 import { lruMemoize } from 'reselect';
 import type { CatalogueView, JobView } from '../../../types/phone';
 import { WAITS_FOR_WIFI, type PhotoPolicy } from '../files/photoPolicy';
@@ -7,6 +7,7 @@ import type { Collection } from '../storage/collection';
 import type { Outbox } from '../storage/outbox';
 import type { Delivery } from './digest';
 import { compareText, createListingSelector, type Listing } from './listing';
+import { namingFrom, selectTemplateFinder } from './naming';
 
 /** A selector over a collection's rows, which is worked out again only when they change. */
 function selectFrom<Row, Result>(
@@ -46,7 +47,7 @@ export class Views {
     this.select = {
       jobs: selectFrom(cache.jobs, (jobs) => new Map(jobs.map((job) => [job.card.id, job]))),
       clients: selectFrom(cache.clients, byId),
-      templates: selectFrom(cache.templates, (all) => ({ all, find: templateFinder(all) })),
+      templates: selectFrom(cache.templates, (templates) => templates),
       stores: selectFrom(cache.stores, (stores) => [...stores].sort((a, b) => compareText(a.name, b.name))),
       products: selectFrom(cache.products, byId),
       onHand: selectFrom(
@@ -61,7 +62,11 @@ export class Views {
   }
 
   get findTemplate(): FindTemplate {
-    return this.select.templates().find;
+    return selectTemplateFinder(this.select.templates());
+  }
+
+  get naming(): Naming {
+    return namingFrom(this.catalogue());
   }
 
   job(jobId: string): JobView | undefined {
@@ -82,7 +87,7 @@ export class Views {
     const { select, cache } = this;
     return select.catalogue(
       cache.catalogueLoaded,
-      select.templates().all,
+      select.templates(),
       select.stores(),
       select.products(),
       select.onHand(),

@@ -8,7 +8,12 @@ import { create, type Font, type GlyphRun } from 'fontkit';
  */
 function unshapedRun(font: Font, text: string): Pick<GlyphRun, 'glyphs' | 'positions' | 'advanceWidth'> {
   const glyphs = font.glyphsForString(text);
-  const positions = glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth, yAdvance: 0, xOffset: 0, yOffset: 0 }));
+  const positions = glyphs.map((glyph) => ({
+    xAdvance: glyph.advanceWidth,
+    yAdvance: 0,
+    xOffset: 0,
+    yOffset: 0,
+  }));
   return {
     glyphs,
     positions,

@@ -43,6 +43,8 @@ export async function jobCardPdf({ job, company, readLogo, readFile, now }: PdfS
     ]);
   };
   // The pictures are prepared while the text is laid out. Awaiting them here too catches an early failure.
-  const [pdf] = await Promise.all([draw(), signature, ...shown.map((photo) => photo.picture)]).finally(() => pictures.clear());
+  const [pdf] = await Promise.all([draw(), signature, ...shown.map((photo) => photo.picture)]).finally(() =>
+    pictures.clear(),
+  );
   return pdf;
 }
