@@ -15,7 +15,8 @@ export async function invoicesFor(
   const pause = pacer();
   const productIds = new Set<string>();
   for (const { bill } of jobs)
-    for (const { product } of bill.lines) if (product) productIds.add(product.productId);
+    for (const { product } of bill.lines)
+      if (product?.productId && !product.keptName) productIds.add(product.productId);
   const productRows = await inChunks(productIds, async (ids) => {
     await pause();
     return db

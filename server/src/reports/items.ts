@@ -1,23 +1,14 @@
-import type { Bill, BillLine, Product } from '@jobcard/domain';
+import { lineName, type Bill, type BillLine, type ProductName } from '@jobcard/domain';
 
-export type ItemName = Pick<Product, 'sku' | 'name' | 'unit'>;
-export type Item = Omit<BillLine, 'product'> & ItemName;
+export type Item = Omit<BillLine, 'product'> & ProductName;
 
-const LABOUR: ItemName = { sku: 'LABOUR', name: 'Labour', unit: 'h' };
+const LABOUR: ProductName = { sku: 'LABOUR', name: 'Labour', unit: 'h' };
 
-/** A bill's lines under the names that the PDF and the CSV print. */
-export function itemsOn(bill: Bill, products: Map<string, ItemName>): Item[] {
+/** A bill's lines under the names that the PDF and the CSV print. `products` names those that kept no name. */
+export function itemsOn(bill: Bill, products: Map<string | null, ProductName>): Item[] {
+  const catalogue = { findProduct: (id: string) => products.get(id) };
   return bill.lines.map(({ product, quantity, unitPriceCents, amountCents, vatCents }) => {
-    const named = product ? products.get(product.productId) : LABOUR;
-    if (!named) throw new Error(`A job names product ${product?.productId}, which does not exist.`);
-    return {
-      sku: named.sku,
-      name: named.name,
-      unit: named.unit,
-      quantity,
-      unitPriceCents,
-      amountCents,
-      vatCents,
-    };
+    const { sku, name, unit } = product ? lineName(product, catalogue) : LABOUR;
+    return { sku, name, unit, quantity, unitPriceCents, amountCents, vatCents };
   });
 }

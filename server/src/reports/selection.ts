@@ -64,7 +64,7 @@ export async function countJobs(jobs: JobQuery): Promise<number> {
 
 /** All that a job is billed for, as text to compare. */
 export const billText = ({ rates, lines }: Bill): string =>
-  `${rates.vatRate};${lines.map((line) => `${line.product?.productId} ${line.quantity} ${line.unitPriceCents}`).join()}`;
+  `${rates.vatRate};${lines.map((line) => `${line.product?.productId ?? line.product?.description} ${line.quantity} ${line.unitPriceCents}`).join()}`;
 
 /** Oldest first. It holds no lock, and lets other requests through between its queries. */
 async function* readyJobs(

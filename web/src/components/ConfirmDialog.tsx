@@ -15,6 +15,8 @@ interface Props {
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
+  /** Shown under the text. */
+  warning?: ReactNode;
   /** The dialog closes when this resolves, and shows the reason when it rejects. */
   onConfirm: () => unknown;
   onClose: () => void;
@@ -26,6 +28,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   danger,
+  warning,
   onConfirm,
   onClose,
   children,
@@ -48,6 +51,7 @@ export function ConfirmDialog({
       <DialogContent>
         <Stack spacing={2}>
           <DialogContentText>{children}</DialogContentText>
+          {warning}
           <ProblemAlert error={attempt.error} />
         </Stack>
       </DialogContent>

@@ -7,6 +7,7 @@ import { Loaded } from '../components/Loaded';
 import { MeContext, useMe } from '../hooks/useMe';
 import { useSignOut } from '../hooks/useSignOut';
 import { PhoneAppGuide } from '../pages/account/PhoneAppGuide';
+import { CheckUsersNotice } from '../pages/users/CheckUsersNotice';
 import { useMeQuery } from '../store/accountApi';
 import { useAppSelector } from '../store/hooks';
 import { Navigation } from './Navigation';
@@ -51,6 +52,7 @@ function Frame(): ReactElement {
         }}
       >
         <SubscriptionNotice />
+        <CheckUsersNotice />
         <Outlet />
       </Box>
     </Box>

@@ -1,10 +1,10 @@
-import { MINUTE, toTimestamp, type JobDetail, type OutboxOp, type Payloads } from '@jobcard/domain';
+import { MINUTE, toTimestamp, type ChangeOf, type JobDetail, type OutboxOp } from '@jobcard/domain';
 import { randomUUID } from 'node:crypto';
 import { ok } from '../../testing/caller';
 import { opOf, startField, type Field } from '../../testing/field';
 import { TEST_START, type TestServer } from '../../testing/server';
 
-type Line = Partial<Payloads['jobProduct']>;
+type Line = Partial<ChangeOf<'productLine'>['payload']>;
 
 export interface Work {
   completedAt?: string;

@@ -31,6 +31,8 @@ export function sampleDetail(fields: Partial<JobDetail> = {}): JobDetail {
     reviewVersion: 0,
     heldOps: [],
     flags: [],
+    signed: null,
+    review: null,
     history: [],
     totals: billFor(card, sampleCompany()).totals,
     ...fields,

@@ -6,7 +6,13 @@ import { AccountCard } from './AccountCard';
 export const PHONE_APP_PATH = '/app/';
 
 /** Where an employee lands, since the office is for managers and admins. */
-export function PhoneAppGuide({ me, children }: { me: Me; children?: ReactNode }): ReactElement {
+export function PhoneAppGuide({
+  me,
+  children,
+}: {
+  me: Pick<Me, 'user' | 'company'>;
+  children?: ReactNode;
+}): ReactElement {
   const { origin } = window.location;
   return (
     <AccountCard

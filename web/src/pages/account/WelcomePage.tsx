@@ -17,7 +17,7 @@ export function WelcomePage(): ReactElement {
   const navigate = useNavigate();
   const beginSession = useBeginSession();
   const [setPassword] = useSetPasswordMutation();
-  const [employee, setEmployee] = useState<Me & { token: string }>();
+  const [employee, setEmployee] = useState<Pick<Me, 'user' | 'company'> & { token: string }>();
   const form = useOfficeForm({
     initial: { password: '' },
     schema: passwordSchema,
