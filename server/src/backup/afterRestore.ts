@@ -1,14 +1,14 @@
-import { DAY, toTimestamp, type Timestamp } from '@jobcard/domain';
+import { toTimestamp, type Timestamp } from '@jobcard/domain';
 import { startNewEpoch } from '../db/epoch';
-import type { Database, Tables } from '../db/tables';
+import type { Database } from '../db/tables';
 import { writeCompany, type CompanyWrite } from '../db/write';
+import { markRecovered } from '../jobs/recovered';
 import { carryAccounts, carryDeactivations, distrustAccounts } from './accounts';
-import { carryJobs, newlyInvoicedJobIds } from './carryJobs';
-import { carryCompany, carryExports, carrySubscription } from './carryRecords';
+import { carryJobs, jobIdsToCarry } from './carryJobs';
+import { carryCompany, carryExports, carryRates, carrySubscription } from './carryRecords';
+import { countersIn, skipCounters, type Counters } from './counters';
 import { decidedJobIds, possiblyDecidedJobIds } from './decidedJobs';
 import { continues, recordLineage } from './lineage';
-
-const JOB_NUMBERS_A_DAY = 1_000;
 
 export interface RestoreOptions {
   newId: () => string;
@@ -31,13 +31,6 @@ interface Replaced {
   isLater: boolean;
 }
 
-type Counters = Pick<Tables['companies'], 'id' | 'changeClock' | 'lastJobNumber'>;
-
-async function countersIn(db: Database | undefined): Promise<Map<string, Counters>> {
-  const rows = await db?.selectFrom('companies').select(['id', 'changeClock', 'lastJobNumber']).execute();
-  return new Map(rows?.map((row) => [row.id, row]));
-}
-
 /** Another installation's records say nothing about this one's. */
 async function relate(db: Database, { replaced, takenAt }: RestoreOptions): Promise<Replaced | undefined> {
   const idOf = async (database: Database): Promise<string | undefined> =>
@@ -47,15 +40,20 @@ async function relate(db: Database, { replaced, takenAt }: RestoreOptions): Prom
 }
 
 /** Gives the number of jobs carried over. */
-async function restoreCompany(write: CompanyWrite, backedUp: Counters, replaced?: Replaced): Promise<number> {
-  const carried = replaced ? await newlyInvoicedJobIds(write, replaced.db, replaced.isLater) : [];
+async function restoreCompany(
+  write: CompanyWrite,
+  backedUp: Counters & { takenAt: Timestamp },
+  replaced?: Replaced,
+): Promise<number> {
+  const carried = replaced ? await jobIdsToCarry(write, replaced.db, replaced.isLater) : [];
   if (replaced) {
     await carryJobs(write, replaced.db, carried);
     await carryExports(write, replaced.db);
   }
   if (replaced?.isLater) {
     await carrySubscription(write, replaced.db);
-    const decided = new Set(await decidedJobIds(write, replaced.db, backedUp.changeClock));
+    await carryRates(write, replaced.db);
+    const decided = new Set(await decidedJobIds(write, replaced.db, backedUp.changeClock, backedUp.takenAt));
     for (const id of carried) decided.delete(id);
     await markRecovered(write, [...decided]);
   } else {
@@ -63,8 +61,6 @@ async function restoreCompany(write: CompanyWrite, backedUp: Counters, replaced?
   }
   return carried.length;
 }
-
-async function markRecovered(_write: CompanyWrite, _jobIds: string[]): Promise<void> {}
 
 /**
  * Readies a restored database. What must not be undone is carried over from the replaced one, jobs that may
@@ -78,13 +74,14 @@ export async function afterRestore(
     await startNewEpoch(db, options);
     await db
       .updateTable('companies')
-      .set((row) => ({ lastJobNumber: row('lastJobNumber', '+', JOB_NUMBERS_A_DAY) }))
+      .set((row) => ({ lastJobNumber: row('lastJobNumber', '+', 1_000) }))
       .execute();
     return { accountedFor: false, carriedJobs: 0 };
   }
   const { newId, now, takenAt } = options;
   const replaced = await relate(db, options);
-  const [backedUp, later] = [await countersIn(db), await countersIn(replaced?.db)];
+  const backedUp = await countersIn(db);
+  const later = replaced ? await countersIn(replaced.db) : backedUp;
 
   if (replaced) {
     await db.transaction().execute(async (transaction) => {
@@ -94,21 +91,11 @@ export async function afterRestore(
   }
   if (!replaced?.isLater) await distrustAccounts(db, takenAt);
 
-  // Job numbers skip past any that may already be on a printed card.
-  const skipped = JOB_NUMBERS_A_DAY * Math.max(1, Math.ceil((now - Date.parse(takenAt)) / DAY));
   let carriedJobs = 0;
   for (const company of backedUp.values()) {
-    const { changeClock, lastJobNumber } = later.get(company.id) ?? company;
-    await db
-      .updateTable('companies')
-      .set({
-        changeClock: Math.max(company.changeClock, changeClock),
-        lastJobNumber: Math.max(company.lastJobNumber + skipped, lastJobNumber),
-      })
-      .where('id', '=', company.id)
-      .execute();
+    await skipCounters(db, company, later.get(company.id) ?? company, now - Date.parse(takenAt));
     carriedJobs += await writeCompany({ db, newId, now: () => now }, company.id, (write) =>
-      restoreCompany(write, company, replaced),
+      restoreCompany(write, { ...company, takenAt }, replaced),
     );
   }
 

@@ -2,30 +2,44 @@ import { inChunks, insertAll } from '../db/chunks';
 import type { Database, Tables } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { moveStock, type Movement } from '../stock/ledger';
+import { carryReceipts } from './carryReceipts';
 import { carryNamedRecords } from './carryRecords';
 import { eachBatch, eachSlice, tablesOf, type RowSet } from './tables';
 
 const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
-/** The jobs that were invoiced after the backup, and with `isLater` those that changed after being invoiced. */
-export async function newlyInvoicedJobIds(
+/**
+ * The jobs that were invoiced after the backup, and with `isLater` those that changed after being invoiced.
+ * Their follow-ups come too, since the late work that those bill will not be held again.
+ */
+export async function jobIdsToCarry(
   { db, companyId }: CompanyWrite,
   replaced: Database,
   isLater: boolean,
 ): Promise<string[]> {
-  const invoicedIn = (source: Database) =>
+  const jobsIn = (source: Database) =>
     source
       .selectFrom('jobs')
-      .select(['id', 'changedAt', 'reviewVersion'])
-      .where((job) => job.and({ companyId, status: 'invoiced' }))
+      .select(['id', 'status', 'changedAt', 'reviewVersion', 'followUpOf'])
+      .where('companyId', '=', companyId)
       .execute();
-  const backedUp = new Map((await invoicedIn(db)).map((job) => [job.id, job]));
-  return (await invoicedIn(replaced))
-    .filter(({ id, changedAt, reviewVersion }) => {
-      const before = backedUp.get(id);
-      return !before || (isLater && (changedAt > before.changedAt || reviewVersion > before.reviewVersion));
-    })
-    .map(({ id }) => id);
+  const backedUp = new Map((await jobsIn(db)).map((job) => [job.id, job]));
+  const jobs = await jobsIn(replaced);
+  const carried = new Set<string>();
+  for (const { id, status, changedAt, reviewVersion } of jobs) {
+    const before = backedUp.get(id);
+    const isNews =
+      before?.status !== 'invoiced' ||
+      (isLater && (changedAt > before.changedAt || reviewVersion > before.reviewVersion));
+    if (status === 'invoiced' && isNews) carried.add(id);
+  }
+  const followUps = jobs.flatMap(({ id, followUpOf }) =>
+    followUpOf && !backedUp.has(id) ? { id, followUpOf } : [],
+  );
+  // An invoiced follow-up brings its first job, which would otherwise offer the same late work for billing again.
+  for (const { id, followUpOf } of followUps) if (carried.has(id)) carried.add(followUpOf);
+  for (const { id, followUpOf } of followUps) if (carried.has(followUpOf)) carried.add(id);
+  return [...carried];
 }
 
 const movementsOf = (db: Database, companyId: string, jobIds: string[]): Promise<Movement[]> =>
@@ -63,6 +77,7 @@ async function upsertJobs(db: Database, jobs: Tables['jobs'][]): Promise<void> {
 export async function carryJobs(write: CompanyWrite, replaced: Database, jobIds: string[]): Promise<void> {
   const { db, companyId } = write;
   await carryStockLevels(write, replaced, jobIds);
+  await carryReceipts(write, replaced, jobIds);
 
   const parts = await tablesOf(replaced, 'companyId', 'jobId');
   const rowSets: RowSet[] = [

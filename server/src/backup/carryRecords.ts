@@ -1,3 +1,4 @@
+import { loadCompany } from '../accounts/company';
 import { productOf, productRow } from '../db/schema/catalogue';
 import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
@@ -87,6 +88,17 @@ export async function carrySubscription(write: CompanyWrite, replaced: Database)
     .executeTakeFirstOrThrow();
   await write.db.updateTable('companies').set(subscription).where('id', '=', write.companyId).execute();
   await addRows(write, replaced, 'purchases', await missingIds(write, replaced, 'purchases'));
+}
+
+/** Jobs take these on completion, so a lost change to them would misbill every job from now on. */
+export async function carryRates({ db, companyId, now }: CompanyWrite, replaced: Database): Promise<void> {
+  const { hourlyRateCents, vatRate } = await loadCompany(replaced, companyId, now);
+  await db.updateTable('companies').set({ vatRate }).where('id', '=', companyId).execute();
+  await db
+    .updateTable('products')
+    .set({ unitPriceCents: hourlyRateCents })
+    .where((product) => product.and({ companyId, labour: 1 }))
+    .execute();
 }
 
 /** A company that signed up after the backup has nothing to go back to, so it stays as it is. */

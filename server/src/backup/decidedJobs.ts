@@ -1,4 +1,4 @@
-import type { HistoryKind } from '@jobcard/domain';
+import type { HistoryKind, Timestamp } from '@jobcard/domain';
 import { loadCompany } from '../accounts/company';
 import { withCards } from '../db/schema/jobCards';
 import { cardOf, OFF_PHONE } from '../db/schema/jobs';
@@ -45,19 +45,29 @@ async function repricedJobIds(
   return ids;
 }
 
-/** The jobs that will not come out as they were in `replaced` when phones send their work again. */
+/**
+ * The jobs that may not come out as they were in `replaced` when phones send their work again.
+ * `since` and `takenAt` are the backup's moment, on the company's change clock and in time.
+ */
 export async function decidedJobIds(
   write: CompanyWrite,
   replaced: Database,
   since: ClockReading,
+  takenAt: Timestamp,
 ): Promise<string[]> {
-  const decisions = await replaced
+  const { companyId } = write;
+  const markedByEarlierRestore = replaced
+    .selectFrom('jobs')
+    .select('id as jobId')
+    .where('companyId', '=', companyId)
+    .where('restoredAt', '>=', takenAt);
+  const decided = await replaced
     .selectFrom('history')
     .select('jobId')
-    .distinct()
-    .where('companyId', '=', write.companyId)
+    .where('companyId', '=', companyId)
     .where('changedAt', '>', since)
     .where('kind', 'not in', REPEATABLE)
+    .union(markedByEarlierRestore)
     .execute();
-  return [...decisions.map(({ jobId }) => jobId), ...(await repricedJobIds(write, replaced, since))];
+  return [...decided.map(({ jobId }) => jobId), ...(await repricedJobIds(write, replaced, since))];
 }

@@ -1,4 +1,5 @@
 import type { Plan, SubscriptionStatus, Timestamp } from '@jobcard/domain';
+import type { Generated } from 'kysely';
 import { required, type ClockReading, type JsonText, type SchemaKit } from './parts';
 
 export interface CompanyTables {
@@ -31,6 +32,8 @@ export interface CompanyTables {
     createdAt: Timestamp;
     changeClock: ClockReading;
     lastJobNumber: number;
+    /** An edited form's version is above this. A restore raises it, so that no lost version's number is used again. */
+    versionFloor: Generated<number>;
   };
   purchases: {
     companyId: string;

@@ -32,6 +32,10 @@ async function addRestoreSafeguards({ db, text }: SchemaKit): Promise<void> {
     .addColumn('syncOnly', 'integer', (column) => column.notNull().defaultTo(0))
     .execute();
   await db.schema.alterTable('users').addColumn('checkUsersSince', text).execute();
+  await db.schema
+    .alterTable('companies')
+    .addColumn('versionFloor', 'integer', (column) => column.notNull().defaultTo(0))
+    .execute();
 }
 
 async function letInvitationsBeWithdrawn({ db }: SchemaKit): Promise<void> {
