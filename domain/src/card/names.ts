@@ -16,7 +16,7 @@ export function lineName(
   { productId, description, keptName }: Line,
   { findProduct }: Catalogue,
 ): ProductName {
-  const known = keptName ?? (productId === null ? undefined : findProduct?.(productId));
+  const known = keptName ?? (productId === null ? undefined : findProduct(productId));
   return { name: known?.name ?? description ?? 'A product', sku: known?.sku ?? '', unit: known?.unit ?? '' };
 }
 

@@ -10,4 +10,3 @@ export type * from './lastWrite';
 export * from './queries';
 export * from './readOp';
 export { removalOf, ROW_ENTITIES, type RowEntity, type Void } from './removal';
-export * from './moving';

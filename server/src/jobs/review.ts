@@ -88,9 +88,19 @@ async function accept(review: Review): Promise<void> {
   job.flags = [];
 }
 
+/** Dismisses late work or, where there is none, a call-out itself. */
 async function dismiss(review: Review): Promise<void> {
+  const { job, managerId } = review;
+  const callOutFlags =
+    job.card.status === 'invoiced' ? [] : job.flags.filter(({ kind }) => kind === 'call_out');
   begin(review, 'dismissed');
-  setHeldAside(review, 'dismissed');
+  if (job.held.length > 0) {
+    setHeldAside(review, 'dismissed');
+    job.flags = callOutFlags;
+  } else if (callOutFlags.length > 0) {
+    job.card = { ...job.card, status: 'cancelled' };
+    job.events.push({ kind: 'cancelled', userId: managerId, summary: 'Call-out dismissed' });
+  }
 }
 
 async function followUp(review: Review): Promise<void> {
@@ -143,7 +153,8 @@ export async function reviewJob(
   if (!job.row.needsReview) return;
 
   await DECISIONS[input.decision]({ unit, job, managerId, input });
-  if (hasUnlistedClient(unit, job) && job.card.status !== 'cancelled') {
+  const isKept = job.card.status !== 'cancelled' && !job.flags.some(({ kind }) => kind === 'call_out');
+  if (isKept && hasUnlistedClient(unit, job)) {
     const { client } = stateOf(unit, job);
     unit.editedClients.set(client.id, { ...client, deleted: false });
   }

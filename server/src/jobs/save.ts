@@ -90,7 +90,7 @@ async function saveJobRecords({ scope: write, jobs }: Unit): Promise<void> {
         position,
       })),
     );
-  const clear = (table: 'heldOps' | 'reviewFlags', some: JobDraft[]): Promise<unknown> =>
+  const clear = (table: 'heldOps' | 'reviewFlags' | 'signedCards', some: JobDraft[]): Promise<unknown> =>
     inChunks(
       some.map((job) => job.row.id),
       (ids) => db.deleteFrom(table).where('companyId', '=', companyId).where('jobId', 'in', ids).execute(),
@@ -122,6 +122,11 @@ async function saveJobRecords({ scope: write, jobs }: Unit): Promise<void> {
         }
       : [],
   );
+  // A call-out that was dismissed can be completed again, under a new signature.
+  await clear(
+    'signedCards',
+    drafts.filter((job) => job.signed && job.stored.card.completedAt),
+  );
   await insertAll(db, 'signedCards', signedCards);
   await insertAll(
     db,
@@ -143,10 +148,10 @@ async function saveClients({ scope: write, editedClients }: Unit): Promise<void>
 
 /** Stock moves when a card is completed, and whenever its lines change after that. */
 function movementsOf({ card, stored, changedBy = card.assigneeId }: JobDraft): Movement[] {
-  if (!isFinished(card.status)) return [];
-  const completing = !isFinished(stored.card.status);
-  const reason = completing ? 'job_use' : 'job_edit';
-  return stockChanges(completing ? [] : stored.card.jobProducts, card.jobProducts).map((change) => {
+  const used = ({ status, jobProducts }: JobCard): JobCard['jobProducts'] =>
+    isFinished(status) ? jobProducts : [];
+  const reason = isFinished(stored.card.status) ? 'job_edit' : 'job_use';
+  return stockChanges(used(stored.card), used(card)).map((change) => {
     return { ...change, reason, jobId: card.id, userId: changedBy };
   });
 }

@@ -11,6 +11,7 @@ import { loadClients } from '../clients/clients';
 import { inChunks } from '../db/chunks';
 import type { ClientChange } from './clientChanges';
 import type { CardRow, NewEvent, StoredEvent } from './history';
+import { loadReferences } from './references';
 import type { CompanyRead, JobDraft, UnitOfWork } from './unitOfWork';
 
 /** What the client signed for, and the card as it stood when the completion was applied. */
@@ -130,5 +131,7 @@ export async function summaryOfCompletion(
     formResponses: signedAnswers(completion.card, stored.card, signedAt),
     clientId: client.id,
   };
-  return signedSummary({ card, client }, references);
+  const isNamed = card.jobProducts.every(({ productId }) => !productId || references.findProduct(productId));
+  const naming = isNamed ? references : await loadReferences(scope.db, scope.companyId, [card], []);
+  return signedSummary({ card, client }, naming);
 }
