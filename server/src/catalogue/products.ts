@@ -16,7 +16,7 @@ export const LABOUR_SKU_TAKEN = 'This SKU is kept for labour, which is billed at
 export interface ProductQuery extends PageQuery {
   lowOnly: boolean;
   withInactive: boolean;
-  /** Narrows the levels, and `lowOnly`, to one store. */
+  /** The one store that `lowOnly` and `stockedOnly` look at. */
   storeId?: string;
   /** Leaves out products that have no level. */
   stockedOnly: boolean;
@@ -27,15 +27,18 @@ export async function listProducts(
   companyId: string,
   { q, lowOnly, withInactive, storeId, stockedOnly, ...asked }: ProductQuery,
 ): Promise<Page<ProductListItem>> {
-  const levelsShown = db.selectFrom('stockLevels').where((level) => level.and({ companyId, storeId }));
+  const held = db
+    .selectFrom('stockLevels')
+    .select('productId')
+    .where((level) => level.and({ companyId, storeId }));
   const matches = db
     .selectFrom('products')
     .selectAll()
     .where('companyId', '=', companyId)
     .where('labour', '=', 0)
     .$if(!withInactive, (query) => query.where('active', '=', 1))
-    .$if(stockedOnly, (query) => query.where('id', 'in', levelsShown.select('productId')))
-    .$if(lowOnly, (query) => query.where('id', 'in', levelsShown.select('productId').where(LOW_OR_NEGATIVE)))
+    .$if(stockedOnly, (query) => query.where('id', 'in', held))
+    .$if(lowOnly, (query) => query.where('id', 'in', held.where(LOW_OR_NEGATIVE)))
     .where(hasWords('searchText', q));
   const page = await pageByName(matches, SORT_NAME, asked, (row): ProductListItem => ({
     ...productOf(row),
@@ -43,7 +46,14 @@ export async function listProducts(
   }));
   const byId = new Map(page.items.map((product) => [product.id, product]));
   const levels = await inChunks(byId.keys(), (ids) =>
-    levelsShown.selectAll().where('productId', 'in', ids).orderBy('productId').orderBy('storeId').execute(),
+    db
+      .selectFrom('stockLevels')
+      .selectAll()
+      .where('companyId', '=', companyId)
+      .where('productId', 'in', ids)
+      .orderBy('productId')
+      .orderBy('storeId')
+      .execute(),
   );
   for (const level of levels) byId.get(level.productId)?.levels.push(levelOf(level));
   return page;

@@ -1,4 +1,4 @@
-import { Checkbox, FormControlLabel, Stack, Tab, Tabs } from '@mui/material';
+import { Autocomplete, Checkbox, FormControlLabel, Stack, Tab, Tabs, TextField } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { Link as RouterLink } from 'react-router';
 import { useAddressParam } from '../hooks/useAddressParam';
@@ -26,6 +26,29 @@ export function FilterTick({ name, label }: { name: string; label: string }): Re
           onChange={(_event, checked) => setValue(checked ? 'true' : undefined)}
         />
       }
+    />
+  );
+}
+
+interface PickerProps {
+  name: string;
+  label: string;
+  options: { id: string; label: string }[];
+}
+
+/** A choice that is kept in the address as `?name=<id>`. */
+export function FilterPicker({ name, label, options }: PickerProps): ReactElement {
+  const [id, setId] = useAddressParam(name);
+  return (
+    <Autocomplete
+      size="small"
+      autoHighlight
+      options={options}
+      value={options.find((option) => option.id === id) ?? null}
+      getOptionKey={(option) => option.id}
+      onChange={(_event, option) => setId(option?.id)}
+      renderInput={(input) => <TextField {...input} label={label} />}
+      sx={{ flex: '1 1 120px', maxWidth: { sm: 240 } }}
     />
   );
 }

@@ -30,7 +30,7 @@ export function SearchField({ label, value = '', onSearch }: Props): ReactElemen
       placeholder={label}
       value={text}
       onChange={(event) => setText(event.target.value)}
-      sx={{ flex: '1 1 220px', maxWidth: 380 }}
+      sx={{ flex: { xs: '1 1 100%', sm: '1 1 220px' }, maxWidth: { sm: 380 } }}
       slotProps={{
         htmlInput: { 'aria-label': label, maxLength: LIMITS.nameLength },
         input: {

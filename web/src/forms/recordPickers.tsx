@@ -61,7 +61,7 @@ export function ProductPicker(props: Props<Option & { product: Product }>): Reac
 
 export const namedOption = ({ id, name }: { id: string; name: string }): Option => ({ id, label: name });
 
-export function StorePicker(props: Props): ReactElement {
+export function StorePicker(props: Props & { name?: string; label?: string }): ReactElement {
   const { data, error } = useAllStoresQuery();
   return (
     <Picker

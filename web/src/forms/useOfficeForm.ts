@@ -52,6 +52,7 @@ export function useOfficeForm<Typed extends FieldValues, Input extends object, S
   function restart(typed: Typed): void {
     session.current = { id: uuid(), opened: structuredClone(typed), inDoubt: [] };
     methods.reset(typed);
+    setError(undefined);
   }
 
   function showRefusal(thrown: unknown, typed: Typed): void {

@@ -4,6 +4,7 @@ import { api } from './api';
 import { needsSubscription, problemOf } from './requestError';
 import { sessionSet, sessionSlice, type Session } from './sessionSlice';
 import { toastSlice } from './toastSlice';
+import { untickedJobsSlice } from './untickedJobsSlice';
 
 const SESSION_KEY = 'jobcard.office.session.v1';
 
@@ -27,7 +28,12 @@ const noticeExpiry: Middleware =
   };
 
 export const store = configureStore({
-  reducer: { session: sessionSlice.reducer, toast: toastSlice.reducer, [api.reducerPath]: api.reducer },
+  reducer: {
+    session: sessionSlice.reducer,
+    toast: toastSlice.reducer,
+    untickedJobs: untickedJobsSlice.reducer,
+    [api.reducerPath]: api.reducer,
+  },
   preloadedState: { session: { current: storedSession(), endedBecause: null } },
   middleware: (defaults) => defaults().concat(api.middleware, noticeExpiry),
 });

@@ -15,6 +15,8 @@ export interface JobFilter extends PageArgs {
   q?: string;
   needsReview?: true;
   assigneeId?: string;
+  scheduledFrom?: string;
+  scheduledBefore?: string;
 }
 
 export const {

@@ -10,6 +10,8 @@ import type {
   Store,
   StoreInput,
   ThresholdInput,
+  TransferInput,
+  TransferReply,
 } from '@jobcard/domain';
 import { allPages, api, type PageArgs, type WithId } from './api';
 
@@ -17,6 +19,8 @@ export interface ProductFilter extends PageArgs {
   q?: string;
   low?: true;
   inactive?: true;
+  storeId?: string;
+  stocked?: true;
 }
 
 export const {
@@ -28,6 +32,7 @@ export const {
   useCreateStoreMutation,
   useUpdateStoreMutation,
   useAdjustStockMutation,
+  useTransferStockMutation,
   useSetThresholdMutation,
   useAlertsQuery,
   useAcknowledgeAlertMutation,
@@ -63,6 +68,10 @@ export const {
     }),
     adjustStock: build.mutation<StockLevel, AdjustmentInput>({
       query: (body) => ({ url: '/stock/adjustments', method: 'POST', body }),
+      invalidatesTags: ['Product', 'Alert'],
+    }),
+    transferStock: build.mutation<TransferReply, TransferInput>({
+      query: (body) => ({ url: '/stock/transfers', method: 'POST', body }),
       invalidatesTags: ['Product', 'Alert'],
     }),
     setThreshold: build.mutation<StockLevel, ThresholdInput>({

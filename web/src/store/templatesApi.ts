@@ -1,4 +1,4 @@
-import type { FormTemplate, Page, TemplateInput } from '@jobcard/domain';
+import type { FormTemplate, Page, TemplateInput, TemplateVersionInput } from '@jobcard/domain';
 import { allPages, api, type PageArgs, type WithId } from './api';
 
 export const {
@@ -22,12 +22,13 @@ export const {
       query: (id) => `/templates/${encodeURIComponent(id)}`,
       // The builder starts from what it is first given, which must not be an old version.
       keepUnusedDataFor: 0,
+      providesTags: ['Template'],
     }),
     createTemplate: build.mutation<FormTemplate, TemplateInput>({
       query: (body) => ({ url: '/templates', method: 'POST', body }),
       invalidatesTags: ['Template'],
     }),
-    saveVersion: build.mutation<FormTemplate, WithId<TemplateInput>>({
+    saveVersion: build.mutation<FormTemplate, WithId<TemplateVersionInput>>({
       query: ({ id, ...body }) => ({ url: `/templates/${id}`, method: 'PUT', body }),
       invalidatesTags: ['Template'],
     }),

@@ -7,6 +7,7 @@ import { saveRecord } from '../../forms/saveRecord';
 import { useOfficeForm } from '../../forms/useOfficeForm';
 import { useToast } from '../../hooks/useToast';
 import { useCreateClientMutation, useUpdateClientMutation } from '../../store/clientsApi';
+import { useSharedCodeQuestion } from './useSharedCodeQuestion';
 
 interface Props {
   client?: Client;
@@ -19,6 +20,7 @@ export function ClientDialog({ client, nested, onSaved, onClose }: Props): React
   const [create] = useCreateClientMutation();
   const [update] = useUpdateClientMutation();
   const toast = useToast();
+  const sharedCode = useSharedCodeQuestion();
   const form = useOfficeForm({
     initial: {
       name: client?.name ?? '',
@@ -29,7 +31,10 @@ export function ClientDialog({ client, nested, onSaved, onClose }: Props): React
       accountCode: client?.accountCode ?? '',
     },
     schema: clientSchema,
-    save: saveRecord(client, create, update),
+    async save(submission) {
+      await sharedCode.ask(submission.changed.accountCode, client?.id ?? submission.id);
+      return saveRecord(client, create, update)(submission);
+    },
     onSaved(saved: Client) {
       toast.show('Client saved');
       onSaved?.(saved);
@@ -52,6 +57,7 @@ export function ClientDialog({ client, nested, onSaved, onClose }: Props): React
           helperText="As in your accounting package."
         />
       </FieldRow>
+      {sharedCode.dialog}
     </FormDialog>
   );
 }

@@ -17,6 +17,7 @@ import { useEditGate } from '../../hooks/useEditGate';
 import { usePaging } from '../../hooks/usePaging';
 import { useToast } from '../../hooks/useToast';
 import { useClientsQuery, useDeleteClientMutation } from '../../store/clientsApi';
+import { ImportButton } from '../imports/ImportButton';
 import { ClientContact } from './ClientContact';
 import { ClientDialog } from './ClientDialog';
 
@@ -37,8 +38,13 @@ export function ClientsPage(): ReactElement {
         <TwoLines first={name} second={accountCode && `Account ${accountCode}`} />
       ),
     },
-    { heading: 'Address', cell: (client) => client.address },
-    { heading: 'Contact', width: '30%', cell: (client) => <ClientContact client={client} /> },
+    { heading: 'Address', selfEvident: true, cell: (client) => client.address },
+    {
+      heading: 'Contact',
+      width: '30%',
+      selfEvident: true,
+      cell: (client) => <ClientContact client={client} />,
+    },
     {
       heading: 'Actions',
       align: 'right',
@@ -62,7 +68,15 @@ export function ClientsPage(): ReactElement {
   ];
 
   return (
-    <Page title="Clients" actions={<AddButton onClick={() => setEditing({})}>New client</AddButton>}>
+    <Page
+      title="Clients"
+      actions={
+        <>
+          <ImportButton list="clients" />
+          <AddButton onClick={() => setEditing({})}>New client</AddButton>
+        </>
+      }
+    >
       <FilterRow>
         <SearchField label="Search clients" value={q} onSearch={setQ} />
       </FilterRow>
@@ -76,7 +90,7 @@ export function ClientsPage(): ReactElement {
             <NoMatches />
           ) : (
             <EmptyState title="No clients yet">
-              Choose New client to add the first. Every job is done for a client.
+              Choose New client to add the first, or Import to bring in your list.
             </EmptyState>
           )
         }

@@ -1,6 +1,6 @@
 import Add from '@mui/icons-material/Add';
-import { Button, Card, Stack } from '@mui/material';
-import type { ReactElement } from 'react';
+import { Alert, AlertTitle, Button, Card, Stack } from '@mui/material';
+import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
 import { LIMITS, type FormTemplate } from '@jobcard/domain';
@@ -19,11 +19,37 @@ import {
   useTemplateQuery,
 } from '../../store/templatesApi';
 import { FieldCard } from './FieldCard';
+import { describeEdits, mergeTemplates } from './mergeTemplates';
 import { blankField, TEMPLATE_RULES, typedTemplate } from './typedTemplate';
 
 const BACK = { to: '/forms', label: 'Forms' };
 
+interface NewerVersionProps {
+  version: number;
+  edits: string[];
+  onChoose: (combine: boolean) => void;
+}
+
+function NewerVersion({ version, edits, onChoose }: NewerVersionProps): ReactElement {
+  return (
+    <Alert severity="warning">
+      <AlertTitle>Version {version} was saved while you were editing</AlertTitle>
+      {edits.length > 0 && `It ${edits.join(', ')}. `}What you typed is still here, and is not saved yet.
+      <Stack direction="row" spacing={1} sx={{ flexWrap: 'wrap', mt: 1 }}>
+        <Button variant="outlined" onClick={() => onChoose(true)}>
+          Combine both
+        </Button>
+        <Button color="inherit" onClick={() => onChoose(false)}>
+          Keep only mine
+        </Button>
+      </Stack>
+    </Alert>
+  );
+}
+
+/** `template` is the newest version, and `base` the one that is being edited. */
 function Builder({ template }: { template?: FormTemplate }): ReactElement {
+  const [base, setBase] = useState(template);
   const [create] = useCreateTemplateMutation();
   const [saveVersion] = useSaveVersionMutation();
   const navigate = useNavigate();
@@ -33,7 +59,9 @@ function Builder({ template }: { template?: FormTemplate }): ReactElement {
     initial: typedTemplate(template),
     // A version is whole, so any change sends all of it.
     save: (submission) =>
-      saveRecord(template, create, ({ id }) => saveVersion({ ...submission.input, id }))(submission),
+      saveRecord(base, create, ({ id }) =>
+        saveVersion({ ...submission.input, id, baseVersion: base?.version }),
+      )(submission),
     onSaved({ version }) {
       toast.show(`Saved as version ${version}`);
       return navigate(BACK.to);
@@ -41,6 +69,14 @@ function Builder({ template }: { template?: FormTemplate }): ReactElement {
   });
   const { fields, append, move, remove } = useFieldArray({ control: form.methods.control, name: 'fields' });
   const addField = (): void => append(blankField(), { focusName: `fields.${fields.length}.label` });
+  const newer = template?.version === base?.version ? undefined : template;
+
+  function moveOntoNewer(combine: boolean): void {
+    const [mine, theirs] = [form.methods.getValues(), typedTemplate(newer)];
+    form.restart(theirs);
+    form.methods.reset(combine ? mergeTemplates(typedTemplate(base), mine, theirs) : mine);
+    setBase(newer);
+  }
 
   return (
     <Form form={form} spacing={1.5} sx={{ maxWidth: 900 }}>
@@ -56,7 +92,15 @@ function Builder({ template }: { template?: FormTemplate }): ReactElement {
           onDelete={remove}
         />
       ))}
-      <ProblemAlert error={form.error} />
+      {newer ? (
+        <NewerVersion
+          version={newer.version}
+          edits={describeEdits(typedTemplate(base), typedTemplate(newer))}
+          onChoose={moveOntoNewer}
+        />
+      ) : (
+        <ProblemAlert error={form.error} />
+      )}
       <Stack direction="row" sx={{ justifyContent: 'space-between' }}>
         <Button
           variant="outlined"

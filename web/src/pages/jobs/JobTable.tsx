@@ -22,6 +22,7 @@ const COLUMNS: Column<JobListItem>[] = [
   },
   {
     heading: 'Client and work',
+    selfEvident: true,
     cell: (job) => <TwoLines first={job.clientName} second={excerpt(job.description, 90)} />,
   },
   { heading: 'Assigned to', cell: (job) => job.assigneeName },
@@ -38,6 +39,7 @@ const COLUMNS: Column<JobListItem>[] = [
   },
   {
     heading: 'Status',
+    selfEvident: true,
     tight: true,
     cell: (job) => (
       <Stack spacing={0.5} sx={{ alignItems: 'start' }}>

@@ -1,10 +1,10 @@
-import { Alert, Autocomplete, Button, TextField } from '@mui/material';
-import { useState, type ReactElement } from 'react';
+import { Alert, Button, ToggleButton, ToggleButtonGroup } from '@mui/material';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Link as RouterLink, useSearchParams } from 'react-router';
 import { countOf } from '@jobcard/domain';
 import { AddButton } from '../../components/AddButton';
 import { EmptyState } from '../../components/EmptyState';
-import { FilterRow, LinkTabs, NoMatches } from '../../components/Filters';
+import { FilterPicker, FilterRow, LinkTabs, NoMatches } from '../../components/Filters';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { SearchField } from '../../components/SearchField';
@@ -13,7 +13,7 @@ import { LIVE } from '../../store/api';
 import { useJobsQuery, type JobFilter } from '../../store/jobsApi';
 import { useAllUsersQuery } from '../../store/usersApi';
 import { FirstSteps } from './FirstSteps';
-import { JobBoard } from './JobBoard';
+import { BOARD_SPANS, JobBoard, type BoardSpan } from './JobBoard';
 import { JobDialog } from './JobDialog';
 import { JobTable } from './JobTable';
 
@@ -22,7 +22,7 @@ const LISTS: { view: string; label: string; filter: JobFilter; hint: string }[] 
     view: 'review',
     label: 'Needs review',
     filter: { needsReview: true },
-    hint: 'Work that arrives after a job was cancelled, reassigned or completed waits here for you.',
+    hint: 'Late work, call-outs and cards that differ from what was signed wait here for you.',
   },
   {
     view: 'invoiced',
@@ -39,21 +39,9 @@ const LISTS: { view: string; label: string; filter: JobFilter; hint: string }[] 
 ];
 
 function AssigneeFilter(): ReactElement {
-  const [assigneeId, setAssigneeId] = useAddressParam('assignee');
-  const users = useAllUsersQuery().data ?? [];
-  return (
-    <Autocomplete
-      size="small"
-      autoHighlight
-      options={users}
-      value={users.find((user) => user.id === assigneeId) ?? null}
-      getOptionLabel={(user) => user.fullName}
-      getOptionKey={(user) => user.id}
-      onChange={(_event, user) => setAssigneeId(user?.id)}
-      renderInput={(input) => <TextField {...input} label="Assigned to" />}
-      sx={{ width: 260 }}
-    />
-  );
+  const { data: users } = useAllUsersQuery();
+  const options = useMemo(() => (users ?? []).map(({ id, fullName }) => ({ id, label: fullName })), [users]);
+  return <FilterPicker name="assignee" label="Assigned to" options={options} />;
 }
 
 function ReviewNotice(): ReactElement | null {
@@ -80,6 +68,8 @@ function JobViews(): ReactElement {
   const [params] = useSearchParams();
   const [q, setQ] = useAddressParam('q');
   const [assigneeId] = useAddressParam('assignee');
+  const [when, setWhen] = useAddressParam('when');
+  const span = when === 'today' || when === 'overdue' ? when : 'all';
   const list = LISTS.find(({ view }) => view === params.get('view'));
   const tabs = [{ view: 'board', label: 'Board' }, ...LISTS].map(({ view, label }) => ({
     label,
@@ -94,12 +84,29 @@ function JobViews(): ReactElement {
       <FilterRow>
         <SearchField label="Search by number, client or work" value={q} onSearch={setQ} />
         <AssigneeFilter />
+        {!list && !q && (
+          <ToggleButtonGroup
+            exclusive
+            size="small"
+            color="primary"
+            aria-label="Show"
+            value={span}
+            onChange={(_event, chosen: BoardSpan | null) => setWhen(chosen ?? undefined)}
+            sx={{ bgcolor: 'background.paper' }}
+          >
+            {Object.entries(BOARD_SPANS).map(([value, label]) => (
+              <ToggleButton key={value} value={value} sx={{ px: 1.5 }}>
+                {label}
+              </ToggleButton>
+            ))}
+          </ToggleButtonGroup>
+        )}
       </FilterRow>
       {/* A search from the board covers every status, since nobody remembers which one a job has. */}
       {list || q ? (
         <JobTable key={list?.view} filter={{ ...list?.filter, q, assigneeId }} empty={empty} />
       ) : (
-        <JobBoard assigneeId={assigneeId} />
+        <JobBoard assigneeId={assigneeId} span={span} />
       )}
     </>
   );

@@ -1,43 +1,67 @@
 import EditOutlined from '@mui/icons-material/EditOutlined';
 import NotificationAddOutlined from '@mui/icons-material/NotificationAddOutlined';
+import SwapHoriz from '@mui/icons-material/SwapHoriz';
 import { Button } from '@mui/material';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { formatRand, type ProductListItem } from '@jobcard/domain';
 import { AddButton } from '../../components/AddButton';
 import type { Column } from '../../components/DataTable';
 import { EmptyState } from '../../components/EmptyState';
-import { FilterRow, FilterTick, NoMatches } from '../../components/Filters';
+import { FilterPicker, FilterRow, FilterTick, NoMatches } from '../../components/Filters';
 import { Loaded } from '../../components/Loaded';
 import { PagedTable } from '../../components/PagedTable';
 import { Pill } from '../../components/Pill';
 import { RowButton } from '../../components/RowButton';
 import { SearchField } from '../../components/SearchField';
 import { TwoLines } from '../../components/TwoLines';
+import { namedOption } from '../../forms/recordPickers';
 import { useAddressParam } from '../../hooks/useAddressParam';
 import { useEditGate } from '../../hooks/useEditGate';
 import { usePaging } from '../../hooks/usePaging';
 import { LIVE } from '../../store/api';
 import { useAllStoresQuery, useProductsQuery, type ProductFilter } from '../../store/stockApi';
+import { ImportButton } from '../imports/ImportButton';
 import { ProductDialog } from './ProductDialog';
-import { AdjustmentDialog, ThresholdDialog } from './stockDialogs';
+import { AdjustmentDialog, ThresholdDialog, TransferDialog } from './stockDialogs';
 import { standsOut, StockLevels } from './StockLevels';
 import { StockPage } from './StockPage';
 
+const STOCK_DIALOGS = { adjust: AdjustmentDialog, move: TransferDialog, threshold: ThresholdDialog };
+
 type Task =
-  { kind: 'edit'; product?: ProductListItem } | { kind: 'adjust' | 'threshold'; product: ProductListItem };
+  | { kind: 'edit'; product?: ProductListItem }
+  | { kind: keyof typeof STOCK_DIALOGS; product: ProductListItem };
 
 export function ProductsPage(): ReactElement {
   const [q, setQ] = useAddressParam('q');
   const [low] = useAddressParam('low');
   const [retired] = useAddressParam('retired');
-  const filter: ProductFilter = { q, low: low ? true : undefined, inactive: retired ? true : undefined };
+  const [storeId] = useAddressParam('store');
+  const [stocked] = useAddressParam('stocked');
+  const filter: ProductFilter = {
+    q,
+    storeId,
+    low: low ? true : undefined,
+    inactive: retired ? true : undefined,
+    stocked: stocked ? true : undefined,
+  };
   const paging = usePaging(filter);
   const query = useProductsQuery({ ...filter, after: paging.after }, LIVE);
   const storesQuery = useAllStoresQuery();
   const stores = storesQuery.data ?? [];
+  const storeOptions = useMemo(() => storesQuery.data?.map(namedOption) ?? [], [storesQuery.data]);
+  const shownStores = stores.filter(({ id }) => !storeId || id === storeId);
   const [task, setTask] = useState<Task>();
   const gate = useEditGate();
   const close = (): void => setTask(undefined);
+
+  function dialogFor({ kind, product }: Task): ReactElement {
+    if (kind === 'edit') return <ProductDialog product={product} onClose={close} />;
+    const StockDialog = STOCK_DIALOGS[kind];
+    // The levels move on while the dialog is open, not least by a save whose reply was lost.
+    const latest = query.data?.items.find(({ id }) => id === product.id) ?? product;
+    return <StockDialog product={latest} stores={shownStores} onClose={close} />;
+  }
 
   const columns: Column<ProductListItem>[] = [
     {
@@ -54,7 +78,7 @@ export function ProductsPage(): ReactElement {
       ),
     },
     { heading: 'Price excl. VAT', align: 'right', cell: (product) => formatRand(product.unitPriceCents) },
-    { heading: 'In stock', cell: (product) => <StockLevels product={product} stores={stores} /> },
+    { heading: 'In stock', cell: (product) => <StockLevels product={product} stores={shownStores} /> },
     {
       heading: 'Actions',
       align: 'right',
@@ -67,6 +91,15 @@ export function ProductsPage(): ReactElement {
           >
             Adjust stock
           </Button>
+          {stores.length > 1 && (
+            <RowButton
+              action="Move stock of"
+              hint="Move stock between stores"
+              subject={product.name}
+              icon={<SwapHoriz />}
+              onClick={gate(() => setTask({ kind: 'move', product }))}
+            />
+          )}
           <RowButton
             action="Set threshold for"
             hint="Set a low-stock threshold"
@@ -88,10 +121,17 @@ export function ProductsPage(): ReactElement {
   return (
     <StockPage
       tab="Products"
-      action={<AddButton onClick={() => setTask({ kind: 'edit' })}>New product</AddButton>}
+      action={
+        <>
+          <ImportButton list="products" />
+          <AddButton onClick={() => setTask({ kind: 'edit' })}>New product</AddButton>
+        </>
+      }
     >
       <FilterRow>
         <SearchField label="Search by name or SKU" value={q} onSearch={setQ} />
+        {stores.length > 1 && <FilterPicker name="store" label="Store" options={storeOptions} />}
+        <FilterTick name="stocked" label="Stocked only" />
         <FilterTick name="low" label="Low stock only" />
         <FilterTick name="retired" label="Include retired" />
       </FilterRow>
@@ -102,24 +142,22 @@ export function ProductsPage(): ReactElement {
             query={query}
             paging={paging}
             columns={columns}
-            highlighted={(product) => product.levels.some(standsOut)}
+            highlighted={(product) =>
+              product.levels.some((level) => standsOut(level) && (!storeId || level.storeId === storeId))
+            }
             empty={
-              q || low ? (
+              q || low || stocked ? (
                 <NoMatches />
               ) : (
                 <EmptyState title="No products yet">
-                  Choose New product for each part that you bill, then Adjust stock to say how many you have.
+                  Choose New product, or Import a price list. Then Adjust stock to say how many you have.
                 </EmptyState>
               )
             }
           />
         )}
       </Loaded>
-      {task?.kind === 'edit' && <ProductDialog product={task.product} onClose={close} />}
-      {task?.kind === 'adjust' && <AdjustmentDialog product={task.product} stores={stores} onClose={close} />}
-      {task?.kind === 'threshold' && (
-        <ThresholdDialog product={task.product} stores={stores} onClose={close} />
-      )}
+      {task && dialogFor(task)}
     </StockPage>
   );
 }

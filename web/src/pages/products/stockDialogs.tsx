@@ -4,9 +4,11 @@ import { useWatch } from 'react-hook-form';
 import {
   adjustmentSchema,
   fromThousandths,
+  parseQuantity,
   parseStockAmount,
   thresholdSchema,
   toThousandths,
+  transferSchema,
   understood,
   type Parsed,
   type ProductListItem,
@@ -20,7 +22,11 @@ import type { Fields } from '../../forms/readForm';
 import { namedOption, StorePicker } from '../../forms/recordPickers';
 import { useOfficeForm } from '../../forms/useOfficeForm';
 import { useToast } from '../../hooks/useToast';
-import { useAdjustStockMutation, useSetThresholdMutation } from '../../store/stockApi';
+import {
+  useAdjustStockMutation,
+  useSetThresholdMutation,
+  useTransferStockMutation,
+} from '../../store/stockApi';
 
 export interface StockDialogProps {
   product: ProductListItem;
@@ -42,6 +48,20 @@ const inStore =
 const parseThreshold = (typed: string): Parsed<number | null> =>
   typed.trim() ? parseStockAmount(typed) : understood(null);
 
+/** `3 on hand, and 5 after this.` */
+function onHandText(
+  product: ProductListItem,
+  store: Option | null,
+  change: Parsed<number>,
+  sign = 1,
+): string | undefined {
+  if (!store) return undefined;
+  const level = levelIn(product, store);
+  const now = level ? `${level.quantity} on hand` : 'Not stocked';
+  if (!change.ok) return `${now}.`;
+  return `${now}, and ${fromThousandths(toThousandths(level?.quantity ?? 0) + sign * toThousandths(change.value))} after this.`;
+}
+
 export function AdjustmentDialog({ product, stores, onClose }: StockDialogProps): ReactElement {
   const [adjust] = useAdjustStockMutation();
   const toast = useToast();
@@ -57,17 +77,12 @@ export function AdjustmentDialog({ product, stores, onClose }: StockDialogProps)
     },
   });
   const [store, typed] = useWatch({ control: form.methods.control, name: ['storeId', 'delta'] });
-  const onHand = levelIn(product, store)?.quantity ?? 0;
-  const delta = parseStockAmount(typed);
-  const after = delta.ok
-    ? `, and ${fromThousandths(toThousandths(onHand) + toThousandths(delta.value))} after this`
-    : '';
   return (
     <FormDialog title="Adjust stock" form={form} onClose={onClose}>
       <DialogContentText>{product.name}</DialogContentText>
       <StorePicker
         autoFocus={stores.length > 1}
-        helperText={store ? `${onHand} on hand${after}.` : undefined}
+        helperText={onHandText(product, store, parseStockAmount(typed))}
       />
       <TextInput
         name="delta"
@@ -76,6 +91,45 @@ export function AdjustmentDialog({ product, stores, onClose }: StockDialogProps)
         after={product.unit}
         helperText="To take stock out, type a minus: -2."
       />
+    </FormDialog>
+  );
+}
+
+export function TransferDialog({ product, onClose }: StockDialogProps): ReactElement {
+  const [transfer] = useTransferStockMutation();
+  const toast = useToast();
+  const form = useOfficeForm({
+    initial: { fromStoreId: null as Option | null, toStoreId: null as Option | null, quantity: '' },
+    schema: transferSchema,
+    parsers: { quantity: parseQuantity },
+    toInput: ({ fromStoreId, toStoreId, quantity }) => ({
+      productId: product.id,
+      fromStoreId: chosenId(fromStoreId),
+      toStoreId: chosenId(toStoreId),
+      quantity,
+    }),
+    save: ({ input, id }) => transfer({ ...input, id }).unwrap(),
+    onSaved() {
+      toast.show('Stock moved');
+      onClose();
+    },
+  });
+  const [from, to, typed] = useWatch({
+    control: form.methods.control,
+    name: ['fromStoreId', 'toStoreId', 'quantity'],
+  });
+  const quantity = parseQuantity(typed);
+  return (
+    <FormDialog title="Move stock" form={form} submitLabel="Move" onClose={onClose}>
+      <DialogContentText>{product.name}</DialogContentText>
+      <StorePicker
+        name="fromStoreId"
+        label="From"
+        autoFocus
+        helperText={onHandText(product, from, quantity, -1)}
+      />
+      <StorePicker name="toStoreId" label="To" helperText={onHandText(product, to, quantity)} />
+      <TextInput name="quantity" label="Quantity" inputMode="decimal" after={product.unit} />
     </FormDialog>
   );
 }

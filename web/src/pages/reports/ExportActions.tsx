@@ -16,27 +16,32 @@ import { useCreateExportMutation } from './exportsApi';
 
 interface Props {
   range: ExportRange;
+  /** Of the jobs that are ticked. */
   preview: ExportPreview;
+  exceptJobIds: string[];
   onExported: (reply: ExportReply) => void;
   children: ReactNode;
 }
 
 /** What the manager is asked to confirm. A refresh behind the dialog does not change it. */
-interface Proposal {
+interface Proposal extends Pick<Props, 'preview' | 'exceptJobIds'> {
   id: string;
-  preview: ExportPreview;
 }
 
-export function ExportActions({ range, preview, onExported, children }: Props): ReactElement {
+export function ExportActions({ range, preview, exceptJobIds, onExported, children }: Props): ReactElement {
   const [createExport, { isLoading }] = useCreateExportMutation();
   const [proposal, setProposal] = useState<Proposal>();
   const [error, setError] = useState<unknown>();
   const blocked = isLoading || preview.uncodedClients.length > 0;
+  const propose = (): Proposal => ({ id: uuid(), preview, exceptJobIds });
 
-  async function send({ id, preview: { fingerprint } }: Proposal, markInvoiced: boolean): Promise<void> {
+  async function send(
+    { preview: { fingerprint }, ...asked }: Proposal,
+    markInvoiced: boolean,
+  ): Promise<void> {
     setError(undefined);
     try {
-      onExported(await createExport({ ...range, id, fingerprint, markInvoiced }).unwrap());
+      onExported(await createExport({ ...range, ...asked, fingerprint, markInvoiced }).unwrap());
     } catch (thrown) {
       // The dialog stays open to try the same export again, unless the jobs have changed.
       if (markInvoiced && problemOf(thrown).status !== 409) throw thrown;
@@ -57,15 +62,11 @@ export function ExportActions({ range, preview, onExported, children }: Props): 
               variant="outlined"
               disabled={blocked}
               loading={isLoading && !proposal}
-              onClick={() => void send({ id: uuid(), preview }, false)}
+              onClick={() => void send(propose(), false)}
             >
               Export only
             </Button>
-            <Button
-              variant="contained"
-              disabled={blocked}
-              onClick={() => setProposal({ id: uuid(), preview })}
-            >
+            <Button variant="contained" disabled={blocked} onClick={() => setProposal(propose())}>
               Export and mark as invoiced
             </Button>
           </Stack>

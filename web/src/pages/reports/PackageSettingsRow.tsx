@@ -6,6 +6,7 @@ import {
   PACKAGE_SETTINGS_SCHEMAS,
   parseNumber,
   type ExportFormat,
+  type ExportSettings,
   type PackageSettings,
 } from '@jobcard/domain';
 import { ProblemAlert } from '../../components/ProblemAlert';
@@ -24,17 +25,19 @@ const taxLabel = (format: ExportFormat): string => (format === 'pastel' ? 'Tax t
 interface DialogProps {
   format: ExportFormat;
   settings: PackageSettings;
+  reload: () => Promise<ExportSettings>;
   onClose: () => void;
 }
 
-function SettingsDialog({ format, settings, onClose }: DialogProps): ReactElement {
+function SettingsDialog({ format, settings, reload, onClose }: DialogProps): ReactElement {
   const [saveSettings] = useSaveExportSettingsMutation();
   const name = EXPORT_FORMAT_LABELS[format];
   const form = useOfficeForm({
     schema: PACKAGE_SETTINGS_SCHEMAS[format],
     parsers: { dueDays: parseNumber, yearEndMonth: parseNumber },
     initial: { ...settings, dueDays: String(settings.dueDays), yearEndMonth: String(settings.yearEndMonth) },
-    save: ({ input }) => saveSettings({ ...input, format }).unwrap(),
+    // Settings are saved whole, so those that this form left alone are read again, and not put back.
+    save: async ({ changed }) => saveSettings({ ...(await reload())[format], ...changed, format }).unwrap(),
     onSaved: onClose,
   });
   return (
@@ -79,7 +82,12 @@ export function PackageSettingsRow({ format }: { format: ExportFormat }): ReactE
         Change
       </Button>
       {editing && (
-        <SettingsDialog format={format} settings={data[format]} onClose={() => setEditing(false)} />
+        <SettingsDialog
+          format={format}
+          settings={data[format]}
+          reload={() => refetch().unwrap()}
+          onClose={() => setEditing(false)}
+        />
       )}
     </Stack>
   );

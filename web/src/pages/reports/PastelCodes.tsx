@@ -6,19 +6,30 @@ import { TextInput } from '../../forms/fields';
 import { Form } from '../../forms/Form';
 import { useOfficeForm } from '../../forms/useOfficeForm';
 import { useUpdateClientMutation } from '../../store/clientsApi';
+import { useSharedCodeQuestion } from '../clients/useSharedCodeQuestion';
 
 const AT_ONCE = 10;
 
 function CodeForm({ client }: { client: UncodedClient }): ReactElement {
   const [updateClient] = useUpdateClientMutation();
+  const sharedCode = useSharedCodeQuestion();
   const form = useOfficeForm({
     schema: pastelCodeSchema,
     initial: { accountCode: client.accountCode ?? '' },
-    save: ({ input }) => updateClient({ ...input, id: client.id }).unwrap(),
+    async save({ input }) {
+      await sharedCode.ask(input.accountCode, client.id);
+      return updateClient({ ...input, id: client.id }).unwrap();
+    },
   });
   return (
     <Form form={form} spacing={1}>
-      <Stack role="group" aria-label={client.name} direction="row" spacing={1} sx={{ alignItems: 'start' }}>
+      <Stack
+        role="group"
+        aria-label={client.name}
+        direction="row"
+        spacing={1}
+        sx={{ alignItems: 'start', flexWrap: { xs: 'wrap', sm: 'nowrap' } }}
+      >
         <Typography variant="body2" sx={{ flex: '0 1 280px', pt: 1.25, overflowWrap: 'anywhere' }}>
           {client.name}
         </Typography>
@@ -34,6 +45,7 @@ function CodeForm({ client }: { client: UncodedClient }): ReactElement {
         </Button>
       </Stack>
       <ProblemAlert error={form.error} />
+      {sharedCode.dialog}
     </Form>
   );
 }
