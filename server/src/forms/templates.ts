@@ -66,6 +66,16 @@ export async function createTemplate(write: CompanyWrite, input: TemplateInput):
   return earlier ?? insertVersion(write, { id, name, version: 1, fields, archived: false });
 }
 
+/** A restore raises the floor, since a phone may hold answers to a version that the backup lacks. */
+async function nextVersion({ db, companyId }: CompanyWrite, newest: FormTemplate): Promise<number> {
+  const { versionFloor } = await db
+    .selectFrom('companies')
+    .select('versionFloor')
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
+  return Math.max(newest.version, versionFloor) + 1;
+}
+
 export async function addVersion(
   write: CompanyWrite,
   id: string,
@@ -73,7 +83,7 @@ export async function addVersion(
 ): Promise<FormTemplate> {
   const newest = await loadTemplate(write.db, write.companyId, id);
   if (baseVersion === undefined || baseVersion === newest.version) {
-    return insertVersion(write, { ...newest, name, fields, version: newest.version + 1 });
+    return insertVersion(write, { ...newest, name, fields, version: await nextVersion(write, newest) });
   }
   const isRepeat = name === newest.name && isDeepStrictEqual(fields, newest.fields);
   if (isRepeat) return newest;

@@ -14,7 +14,6 @@ const HEAVY = { config: { ...OFFICE.config, heavy: true } } as const;
 
 export async function reportRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
-  const { db } = context;
 
   app.get('/exports/preview', HEAVY, async (request) =>
     previewExport(context, request.user.companyId, readQuery(request, exportRangeSchema)),
@@ -26,7 +25,7 @@ export async function reportRoutes(app: FastifyInstance): Promise<void> {
 
   app.get('/exports', OFFICE, async (request) => {
     const { after, limit } = readQuery(request, pageQuery);
-    return listExports(db, request.user.companyId, limit, readAfter(after, [0])?.[0]);
+    return listExports(context.db, request.user.companyId, limit, readAfter(after, [0])?.[0]);
   });
 
   // A file goes out as it is stored, and is unzipped only for a caller that does not take gzip.
@@ -36,17 +35,17 @@ export async function reportRoutes(app: FastifyInstance): Promise<void> {
   };
   app.get<{ Params: { name: string } }>('/exports/:id/files/:name', stillZipped, async (request, reply) => {
     const { name } = request.params;
-    const bytes = await readExportFile(db, request.user.companyId, readId(request, 'file'), name);
+    const bytes = await readExportFile(context.db, request.user.companyId, readId(request, 'file'), name);
     return sendFile(reply, 'text/csv; charset=utf-8', name, bytes);
   });
 
-  app.get('/exports/settings', OFFICE, async (request) => loadSettings(db, request.user.companyId));
+  app.get('/exports/settings', OFFICE, async (request) => loadSettings(context.db, request.user.companyId));
 
   app.put<{ Params: { format: string } }>('/exports/settings/:format', OFFICE, async (request) => {
     const format = EXPORT_FORMATS.find((known) => known === request.params.format);
     if (!format) throw errors.notFound('format');
     return saveSettings(
-      db,
+      context.db,
       request.user.companyId,
       format,
       readBody(request, PACKAGE_SETTINGS_SCHEMAS[format]),
