@@ -1,7 +1,7 @@
 import { PALETTE } from '@jobcard/domain';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { shared } from '../constants/sharedStyles';
 import { brandTheme } from '../constants/theme';
@@ -18,10 +18,15 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     <PaperProvider theme={theme}>
       {/* Android draws edge to edge, so it too leaves making room for the keyboard to the app. */}
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-        <SafeAreaView style={shared.fill}>
-          {children}
-          <ToastHost />
-        </SafeAreaView>
+        {/* Dialogs are drawn in here, so that they too stay clear of the keyboard. */}
+        <View style={shared.fill}>
+          <Portal.Host>
+            <SafeAreaView style={shared.fill}>
+              {children}
+              <ToastHost />
+            </SafeAreaView>
+          </Portal.Host>
+        </View>
       </KeyboardAvoidingView>
     </PaperProvider>
   );

@@ -1,4 +1,4 @@
-import { PALETTE, RADII, STATUS_COLOURS, STATUS_LABELS } from '@jobcard/domain';
+import { PALETTE, RADII, STATUS_COLOURS, STATUS_LABELS, type Decision } from '@jobcard/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -24,12 +24,26 @@ export function Badge({ tone, icon, label }: BadgeLook): ReactElement {
   );
 }
 
-export const SYNC_BADGES: Record<SyncBadge, BadgeLook> = {
+const SYNC_BADGES: Record<SyncBadge, BadgeLook> = {
   synced: { tone: 'success', icon: 'cloud-check-outline', label: 'Synced' },
   waiting: { tone: 'warning', icon: 'cloud-upload-outline', label: 'Waiting to sync' },
   failed: { tone: 'danger', icon: 'alert-circle-outline', label: 'Sync failed' },
   in_review: { tone: 'neutral', icon: 'account-eye-outline', label: 'Sent for review' },
 };
+
+export const DECISION_BADGES: Record<Decision, BadgeLook> = {
+  accepted: { tone: 'success', icon: 'account-check-outline', label: 'Accepted by the office' },
+  dismissed: { tone: 'warning', icon: 'account-cancel-outline', label: 'Dismissed by the office' },
+  follow_up: { tone: 'success', icon: 'account-check-outline', label: 'Billed as a follow-up' },
+};
+
+/** Where a job's work stands. Once nothing waits, that is the office's last decision, if it made one. */
+export function syncBadgeOf({ badge, decided }: JobView): BadgeLook {
+  const decision = decided.at(-1)?.decision;
+  return badge === 'synced' && decision ? DECISION_BADGES[decision] : SYNC_BADGES[badge];
+}
+
+export const ADDED_BADGE: BadgeLook = { tone: 'neutral', icon: 'plus', label: 'Added after signing' };
 
 export const PENDING_SYNC = 'Completed-pending-sync';
 

@@ -66,6 +66,7 @@ export function SearchList<Item extends { id: string; name: string }>(props: Pro
         )}
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"
+        ListFooterComponentStyle={shared.page}
         windowSize={3}
         {...results}
       />

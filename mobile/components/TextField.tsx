@@ -29,13 +29,16 @@ export type TextFieldProps = Omit<TextInputProps, 'error' | 'label' | 'style'> &
   label: string;
   required?: boolean;
   error?: string;
+  /** Shown under the input while it has no error. */
+  hint?: string;
   /** Buttons to the right of the input. */
   beside?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The label stands above the input, where a long one can wrap. */
-export function TextField({ label, required, error, beside, style, ...input }: TextFieldProps): ReactElement {
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, required, error, hint, beside, style, ...input } = props;
   const reveal = useContext(RevealContext);
   const field = useRef<View>(null);
   return (
@@ -59,6 +62,11 @@ export function TextField({ label, required, error, beside, style, ...input }: T
         {beside}
       </View>
       <FieldMessage message={error} />
+      {hint && !error && (
+        <HelperText type="info" padding="none" style={styles.message}>
+          {hint}
+        </HelperText>
+      )}
     </View>
   );
 }

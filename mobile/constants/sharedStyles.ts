@@ -5,6 +5,7 @@ import { SIDE_MARGIN } from './theme';
 
 export const shared = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
+  grow: { flexGrow: 1 },
   page: { paddingHorizontal: SIDE_MARGIN, paddingVertical: 16, gap: 12 },
   stack: { gap: 12 },
   tight: { gap: 4 },

@@ -11,6 +11,7 @@ import {
 import type { AnyObjectSchema } from 'yup';
 import { offerDraft } from '../store/draftThunks';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { parseDraft, type Draft } from '../utils/drafts';
 import { fieldOf, messageOf } from '../utils/failures';
 import { useAttempt } from './useAttempt';
 import { useThrottledWriter } from './useThrottledWriter';
@@ -20,8 +21,10 @@ interface Options<Values> {
   schema: AnyObjectSchema;
   context?: object;
   initial(): Values;
-  /** True for a draft that was saved just before the app was killed. */
-  isSaved?(draft: Partial<Values>): boolean;
+  /** True for a draft that no longer applies, such as one that was saved just before the app was killed. */
+  isObsolete?(draft: Draft<Values>): boolean;
+  /** For a record that others edit too: the draft leaves out untouched fields, so it hides nothing newer. */
+  changesOnly?: boolean;
 }
 
 export interface DraftForm<Values extends FieldValues> {
@@ -33,35 +36,39 @@ export interface DraftForm<Values extends FieldValues> {
   busy: boolean;
   /** A failure that belongs to no one field. */
   error: string | null;
+  /** Sets fields from a button or a picker. */
+  change(fields: Partial<Values>): void;
   /** Validates and saves. If that fails, the typed values stay. Never rejects. */
   submit(save: (values: Values) => Promise<void>, onSaved: () => void): Promise<void>;
 }
 
 /** A form with a Save button, whose half-typed values survive leaving it and a restart. */
 export function useDraftForm<Values extends FieldValues>(options: Options<Values>): DraftForm<Values> {
-  const { draftKey, schema, context, isSaved } = options;
+  const { draftKey, schema, context, isObsolete, changesOnly } = options;
   const dispatch = useAppDispatch();
   const writer = useThrottledWriter();
   const { busy, error, run } = useAttempt();
   const stored = useAppSelector((state) => state.drafts[draftKey]);
   const [initial] = useState(options.initial);
   const [draft, setDraft] = useState(() => {
-    const kept = JSON.parse(stored ?? '{}') as Partial<Values>;
-    return Object.keys(kept).some((name) => name !== 'id') && !isSaved?.(kept) ? kept : undefined;
+    const kept = parseDraft<Values>(stored);
+    return kept && !isObsolete?.(kept) ? kept : undefined;
   });
   const defaultValues = { ...initial, ...draft } as DefaultValues<Values>;
   const form = useForm<Values>({ defaultValues, context, resolver: yupResolver(schema) as Resolver<Values> });
+  const { isSubmitted } = form.formState;
 
   useEffect(() => {
     const keep = ({ values }: { values: Values }): void => {
-      // Only what was changed, so that an old draft hides nothing newer. The id is for `isSaved`.
       const changed = Object.entries(values).filter(
-        ([name, value]) => name === 'id' || value !== initial[name],
+        ([name, value]) => name !== 'id' && value !== initial[name],
       );
-      writer.schedule(() => dispatch(offerDraft(draftKey, JSON.stringify(Object.fromEntries(changed)))));
+      const kept = changesOnly ? { id: values.id as unknown, ...Object.fromEntries(changed) } : values;
+      const text = changed.length > 0 ? JSON.stringify(kept) : null;
+      writer.schedule(() => dispatch(offerDraft(draftKey, text)));
     };
     return form.subscribe({ formState: { values: true }, callback: keep });
-  }, [dispatch, draftKey, form, initial, writer]);
+  }, [changesOnly, dispatch, draftKey, form, initial, writer]);
 
   function forgetDraft(): void {
     writer.schedule(() => dispatch(offerDraft(draftKey, null)));
@@ -72,6 +79,11 @@ export function useDraftForm<Values extends FieldValues>(options: Options<Values
     form.reset(initial);
     setDraft(undefined);
     forgetDraft();
+  }
+
+  function change(fields: Partial<Values>): void {
+    for (const [name, value] of Object.entries(fields)) form.setValue(name as Path<Values>, value);
+    if (isSubmitted) void form.trigger();
   }
 
   function submit(save: (values: Values) => Promise<void>, onSaved: () => void): Promise<void> {
@@ -89,5 +101,5 @@ export function useDraftForm<Values extends FieldValues>(options: Options<Values
       }),
     );
   }
-  return { form, initial, busy, error, submit, discardDraft: draft && startAgain };
+  return { form, initial, busy, error, change, submit, discardDraft: draft && startAgain };
 }

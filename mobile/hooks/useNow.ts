@@ -1,14 +1,22 @@
+import { MINUTE, SECOND } from '@jobcard/domain';
 import { useEffect, useState } from 'react';
 import { useAppDispatch } from '../store/hooks';
 import { readNow } from '../store/syncSlice';
 
-/** The corrected time, read again at this interval. */
-export function useNow(interval: number): number {
+const minuteOf = (time: number): number => Math.floor(time / MINUTE);
+
+/** The corrected time, which moves on as each minute begins. */
+export function useNow({ paused = false } = {}): number {
   const dispatch = useAppDispatch();
   const [now, setNow] = useState(() => dispatch(readNow()));
   useEffect(() => {
-    const timer = setInterval(() => setNow(dispatch(readNow())), interval);
+    if (paused) return;
+    // Read each second, since the phone may sleep and its clock may be corrected.
+    const timer = setInterval(() => {
+      const read = dispatch(readNow());
+      if (minuteOf(read) !== minuteOf(now)) setNow(read);
+    }, SECOND);
     return () => clearInterval(timer);
-  }, [dispatch, interval]);
+  }, [dispatch, now, paused]);
   return now;
 }

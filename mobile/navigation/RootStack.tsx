@@ -15,6 +15,8 @@ import { CrashBoundary } from '../components/CrashBoundary';
 import { PhotoRecovery } from '../components/PhotoRecovery';
 import { SyncStrip } from '../components/SyncStrip';
 import { TopBar } from '../components/TopBar';
+import { AddNoteScreen } from '../screens/AddNoteScreen';
+import { CallOutScreen } from '../screens/CallOut/CallOutScreen';
 import { ContactScreen } from '../screens/ContactScreen';
 import { FormFillScreen } from '../screens/FormFill/FormFillScreen';
 import { JobCardScreen } from '../screens/JobCard/JobCardScreen';
@@ -68,12 +70,14 @@ export function RootStack(): ReactElement {
         {signedIn ? (
           <Stack.Group navigationKey={userId}>
             <Stack.Screen name="MyJobs" component={MyJobsScreen} />
+            <Stack.Screen name="CallOut" component={CallOutScreen} />
             <Stack.Screen name="JobCard" component={JobCardScreen} getId={({ params }) => params.jobId} />
             <Stack.Screen name="Contact" component={ContactScreen} />
             <Stack.Screen name="TimeEntry" component={TimeEntryScreen} />
             <Stack.Screen name="ProductLine" component={ProductLineScreen} />
             <Stack.Screen name="FormFill" component={FormFillScreen} />
             <Stack.Screen name="Photo" component={PhotoScreen} />
+            <Stack.Screen name="AddNote" component={AddNoteScreen} />
             {/* A signature that starts at the left edge must not swipe the screen away. */}
             <Stack.Screen name="SignOff" component={SignOffScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Outbox" component={OutboxScreen} />

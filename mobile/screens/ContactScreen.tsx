@@ -1,5 +1,5 @@
 import { CONTACT_FIELDS, CONTACT_LABELS, parseContactField, type ContactField } from '@jobcard/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { object } from 'yup';
 import { DraftNotice } from '../components/DraftNotice';
@@ -16,9 +16,11 @@ import { capture } from '../store/jobsSlice';
 import type { JobView } from '../types/phone';
 import type { ScreenProps } from '../types/routes';
 import { DRAFT_KEYS } from '../utils/draftKeys';
+import { isOtherClient } from '../utils/jobRows';
 import { typedText } from '../utils/schemas';
 
-type Contact = Record<ContactField, string>;
+/** `id` is the client that it is typed for. The office may give the job another meanwhile. */
+type Contact = Record<ContactField | 'id', string>;
 
 const schema = object(
   Object.fromEntries(
@@ -35,18 +37,20 @@ const KEYPADS: Record<ContactField, Pick<TextInputProps, 'inputMode' | 'autoCapi
 function ContactForm({ job }: { job: JobView }): ReactElement {
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
-  const { contactName, phone, email, name } = job.client;
+  const [{ id, contactName, phone, email, name }] = useState(job.client);
   const { form, initial, busy, error, submit, discardDraft } = useDraftForm<Contact>({
     draftKey: DRAFT_KEYS.contact(job.id),
     schema,
-    initial: () => ({ contactName: contactName ?? '', phone: phone ?? '', email: email ?? '' }),
+    changesOnly: true,
+    isObsolete: (draft) => isOtherClient(job, draft.id),
+    initial: () => ({ id, contactName: contactName ?? '', phone: phone ?? '', email: email ?? '' }),
   });
 
   async function save(typed: Contact): Promise<void> {
     // A field that was left alone must not undo what the office changed while this was open.
     const edited = CONTACT_FIELDS.filter((field) => typed[field] !== initial[field]);
     await dispatch(
-      capture('saveContact', job.id, Object.fromEntries(edited.map((field) => [field, typed[field]]))),
+      capture('saveContact', job.id, Object.fromEntries(edited.map((field) => [field, typed[field]])), id),
     );
   }
 

@@ -1,4 +1,4 @@
-import { formatMoment, LIMITS, PALETTE } from '@jobcard/domain';
+import { formatPhotoDate, LIMITS, PALETTE } from '@jobcard/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -17,13 +17,13 @@ import { capture } from '../store/jobsSlice';
 import type { JobView } from '../types/phone';
 import type { ScreenProps } from '../types/routes';
 import { DRAFT_KEYS } from '../utils/draftKeys';
-import { canCapture } from '../utils/jobRows';
+import { canChangeRow } from '../utils/jobRows';
 
 function FullPhoto({ job, photoId }: { job: JobView; photoId: string }): ReactElement {
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
   const [removing, setRemoving] = useState(false);
-  const photo = job.card.photos.find(({ id }) => id === photoId);
+  const photo = job.cardWithAdditions.photos.find(({ id }) => id === photoId);
   if (!photo)
     return (
       <EmptyState
@@ -34,7 +34,7 @@ function FullPhoto({ job, photoId }: { job: JobView; photoId: string }): ReactEl
       />
     );
 
-  const open = canCapture(job);
+  const open = canChangeRow(job, photoId);
   async function remove(): Promise<void> {
     await dispatch(capture('removeRow', job.id, photoId));
     leave('Photo removed');
@@ -53,7 +53,7 @@ function FullPhoto({ job, photoId }: { job: JobView; photoId: string }): ReactEl
             <UploadBadge job={job} photo={photo} />
           </View>
           <Text variant="bodyMedium" style={[shared.fill, shared.muted]}>
-            {formatMoment(photo.takenAt)}
+            {formatPhotoDate(photo)}
           </Text>
           {open && (
             <IconAction

@@ -1,5 +1,12 @@
-import { durationOf, formatDuration, formatSpan, spanProblem, toTimestamp } from '@jobcard/domain';
-import type { ReactElement } from 'react';
+import {
+  durationOf,
+  formatDuration,
+  formatSpan,
+  isLongEntry,
+  spanProblem,
+  toTimestamp,
+} from '@jobcard/domain';
+import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
@@ -7,6 +14,7 @@ import { ChoiceItem } from '../components/ChoiceItem';
 import { DayField } from '../components/DayField';
 import { DraftNotice } from '../components/DraftNotice';
 import { Heading } from '../components/Heading';
+import { LongEntryDialog } from '../components/LongEntryDialog';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { SaveFooter } from '../components/SaveFooter';
@@ -21,7 +29,7 @@ import { useAppDispatch } from '../store/hooks';
 import { capture } from '../store/jobsSlice';
 import { readNow } from '../store/syncSlice';
 import type { JobView } from '../types/phone';
-import type { Correction, ScreenProps } from '../types/routes';
+import type { ScreenProps } from '../types/routes';
 import { DRAFT_KEYS } from '../utils/draftKeys';
 import { hasRow } from '../utils/jobRows';
 import { fieldsOf, lasting, spanOf, timeSchema, type TimeFields } from '../utils/timeForm';
@@ -41,32 +49,29 @@ const CLOCK = {
   style: shared.fill,
 } as const;
 
-function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'timeEntry'> }): ReactElement {
+function TimeForm({ job, corrects }: { job: JobView; corrects?: string }): ReactElement {
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
   const now = (): number => dispatch(readNow());
-  const { form, busy, error, submit, discardDraft } = useDraftForm<Values>({
-    draftKey: DRAFT_KEYS.time(job.id, corrects?.id),
+  const [original] = useState(job.cardWithAdditions.timeEntries.find(({ id }) => id === corrects));
+  const [asking, setAsking] = useState(false);
+  const { form, busy, error, change, submit, discardDraft } = useDraftForm<Values>({
+    draftKey: DRAFT_KEYS.time(job.id, corrects),
     schema: timeSchema,
-    context: { original: corrects },
-    isSaved: ({ id }) => hasRow(job.card, id ?? ''),
+    context: { original },
+    isObsolete: ({ id }) => hasRow(job, id),
     initial: () => ({
       id: newId(),
-      billable: corrects?.billable ?? true,
-      ...(corrects
-        ? fieldsOf(corrects)
+      billable: original?.billable ?? true,
+      ...(original
+        ? fieldsOf(original)
         : { ...fieldsOf({ start: toTimestamp(now()), end: null }), start: '' }),
     }),
   });
   const { control } = form;
   const values = useWatch({ control }) as Values;
-  const { errors, isSubmitted } = useFormState({ control });
-  const span = spanOf(values, corrects);
-
-  function change(fields: Partial<Values>): void {
-    for (const [name, value] of Object.entries(fields)) form.setValue(name as keyof Values, value);
-    if (isSubmitted) void form.trigger();
-  }
+  const { errors } = useFormState({ control });
+  const span = spanOf(values, original);
 
   function last(minutes: number): void {
     const fields = lasting(minutes, values, now());
@@ -75,10 +80,12 @@ function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'time
   }
 
   async function save({ id, billable, ...fields }: Values): Promise<void> {
-    const typed = spanOf(fields, corrects);
+    const typed = spanOf(fields, original);
     if (!typed) throw new Error('the times could not be read');
-    await dispatch(capture('addTime', job.id, { id, billable, replaces: corrects?.id, ...typed }));
+    await dispatch(capture('addTime', job.id, { id, billable, replaces: corrects, ...typed }));
   }
+
+  const saveAndLeave = (): Promise<void> => submit(save, () => leave('Time saved'));
 
   return (
     <Page
@@ -87,7 +94,7 @@ function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'time
           label="Save"
           busy={busy}
           error={error}
-          onPress={() => submit(save, () => leave('Time saved'))}
+          onPress={async () => (span && isLongEntry(span) ? setAsking(true) : saveAndLeave())}
         />
       }
     >
@@ -132,7 +139,7 @@ function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'time
                 spoken={`Took ${minutes} minutes`}
                 mode="outlined"
                 compact
-                style={{ flexGrow: 1 }}
+                style={shared.grow}
                 onPress={() => last(minutes)}
               />
             ))}
@@ -158,6 +165,9 @@ function TimeForm({ job, corrects }: { job: JobView; corrects?: Correction<'time
           tone="neutral"
           message={`${formatDuration(durationOf(span))}: ${formatSpan(span.start, span.end)}`}
         />
+      )}
+      {asking && span && (
+        <LongEntryDialog span={span} onConfirm={saveAndLeave} onClose={() => setAsking(false)} />
       )}
     </Page>
   );

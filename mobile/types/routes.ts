@@ -1,21 +1,21 @@
-import type { Payloads } from '@jobcard/domain';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type CardTab = 'time' | 'products' | 'forms' | 'photos' | 'notes';
 
-/** A row to be replaced, with its present values. */
-export type Correction<Entity extends 'timeEntry' | 'jobProduct'> = Payloads[Entity] & { id: string };
-
 export type Routes = {
   SignIn: undefined;
   MyJobs: undefined;
-  JobCard: { jobId: string; tab?: CardTab; showMissing?: boolean };
+  CallOut: undefined;
+  /** `adding` is set by "Add something" on a finished card. */
+  JobCard: { jobId: string; tab?: CardTab; showMissing?: boolean; adding?: boolean };
   Contact: { jobId: string };
-  TimeEntry: { jobId: string; corrects?: Correction<'timeEntry'> };
-  ProductLine: { jobId: string; corrects?: Correction<'jobProduct'> };
+  /** `corrects` is the id of a row to be replaced. */
+  TimeEntry: { jobId: string; corrects?: string };
+  ProductLine: { jobId: string; corrects?: string };
   /** With `missingKey`, what is missing is highlighted and that field is scrolled to. */
   FormFill: { jobId: string; templateId: string; missingKey?: string };
   Photo: { jobId: string; photoId: string };
+  AddNote: { jobId: string };
   SignOff: { jobId: string };
   Outbox: undefined;
   Settings: undefined;

@@ -1,6 +1,7 @@
 import {
   formatDayNumeric,
   isAnswered,
+  isBlankForm,
   LIMITS,
   ownValue,
   parseDay,
@@ -50,7 +51,12 @@ export function answersSchema(fields: FormField[], completing: boolean): AnyObje
 }
 
 /** `4 of 6 answered` */
-export function formProgress({ template: { fields }, answers }: CardForm): string {
+export function formProgress(form: Pick<CardForm, 'template' | 'answers'>): string {
+  if (isBlankForm(form)) return 'Empty';
+  const {
+    template: { fields },
+    answers,
+  } = form;
   const answered = fields.filter((field) => isAnswered(field, ownValue(answers, field.key)));
   return `${answered.length} of ${fields.length} answered`;
 }

@@ -2,6 +2,8 @@
 export const DRAFT_KEYS = {
   lastStore: 'lastStore',
   picker: 'picker',
+  callOut: 'callOut',
+  addedNote: (jobId: string): string => `${jobId}/addedNote`,
   notes: (jobId: string): string => `${jobId}/notes`,
   contact: (jobId: string): string => `${jobId}/contact`,
   signer: (jobId: string): string => `${jobId}/signer`,

@@ -1,22 +1,35 @@
-import { SECOND, toTimestamp, type JobCard, type TimeEntry } from '@jobcard/domain';
+import { durationOf, formatDuration, type JobCard, type Span } from '@jobcard/domain';
 import type { JobView, OutboxItem } from '../types/phone';
 
-/** Whether a time entry or product line with this id was ever added. */
-export const hasRow = (card: JobCard, id: string): boolean =>
-  card.voidedIds.includes(id) || [...card.timeEntries, ...card.jobProducts].some((row) => row.id === id);
+const isOnCard = ({ timeEntries, jobProducts, photos }: JobCard, id: string): boolean =>
+  [timeEntries, jobProducts, photos].some((rows) => rows.some((row) => row.id === id));
 
-export const isFailure = ({ state }: OutboxItem): boolean => state === 'failed' || state === 'stalled';
+/** Whether a row with this id was ever added. */
+export const hasRow = ({ cardWithAdditions: card }: JobView, id = ''): boolean =>
+  card.voidedIds.includes(id) || isOnCard(card, id);
+
+/** Whether a row was added after the client signed. */
+export const isAddition = (job: JobView, rowId: string): boolean =>
+  job.card !== job.cardWithAdditions && !isOnCard(job.card, rowId);
 
 /** Capture waits for Start, which pins the forms and stamps the place. */
 export const canCapture = (job: JobView): boolean => job.editable && job.card.status !== 'scheduled';
+
+export const canChangeRow = (job: JobView, rowId: string): boolean =>
+  canCapture(job) || (job.canAdd && isAddition(job, rowId));
+
+/** Whether a contact draft was typed for a client that the job no longer has. */
+export const isOtherClient = ({ client }: JobView, clientId = client.id): boolean => clientId !== client.id;
+
+export const isFailure = ({ state }: OutboxItem): boolean => state === 'failed' || state === 'stalled';
 
 /** Why the office refused a row, if it did. */
 export const failureOfRow = (job: JobView, rowId: string): string | null =>
   job.outbox.find((item) => item.kind === 'op' && item.op.entityId === rowId && isFailure(item))?.lastError ??
   null;
 
-/** A running timer as it would be if it were stopped now. */
-export const stoppedAt = (timer: TimeEntry, now: number): TimeEntry => ({
-  ...timer,
-  end: toTimestamp(Math.max(now, Date.parse(timer.start) + SECOND)),
-});
+export const byStart = (a: Span, b: Span): number => Date.parse(a.start) - Date.parse(b.start);
+
+/** `1 h 30 min, not billable` */
+export const describeTime = (entry: Span & { billable: boolean }): string =>
+  `${formatDuration(durationOf(entry))}${entry.billable ? '' : ', not billable'}`;

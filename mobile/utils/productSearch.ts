@@ -1,4 +1,6 @@
-import { searchable, searchWords, type Product } from '@jobcard/domain';
+import { searchable, searchWords, type JobCard, type Product } from '@jobcard/domain';
+
+const MOST_RECENT = 8;
 
 /** The active products by name, each with its name and SKU as searches compare them. */
 export type ProductIndex = { product: Product; text: string }[];
@@ -20,4 +22,18 @@ export function searchProducts(index: ProductIndex, query: string): Product[] {
     else found.push(product);
   }
   return found;
+}
+
+/** Jobs that are still open come after the finished ones. */
+const workOrder = ({ completedAt, startedAt }: JobCard): string => completedAt ?? `open ${startedAt}`;
+
+/** The active products on the jobs that were worked on last, newest first. */
+export function recentProducts(jobs: { card: JobCard }[], products: ReadonlyMap<string, Product>): Product[] {
+  const used = jobs
+    .map(({ card }) => card)
+    .filter(({ startedAt }) => startedAt !== null)
+    .sort((a, b) => (workOrder(a) < workOrder(b) ? -1 : 1))
+    .flatMap(({ jobProducts }) => jobProducts.flatMap(({ productId }) => products.get(productId ?? '') ?? []))
+    .reverse();
+  return [...new Set(used)].filter(({ active }) => active).slice(0, MOST_RECENT);
 }

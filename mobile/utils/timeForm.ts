@@ -27,7 +27,7 @@ export interface ClosedSpan {
   end: Timestamp;
 }
 
-function momentOf(day: string, time: string, daysLater = 0): Timestamp | undefined {
+export function momentOf(day: string, time: string, daysLater = 0): Timestamp | undefined {
   const [date, clock] = [parseDay(day), parseTimeOfDay(time)];
   return date.ok && clock.ok ? fromLocal(addDays(date.value, daysLater), clock.value) : undefined;
 }
@@ -57,6 +57,8 @@ export function lasting(minutes: number, fields: TimeFields, now: number): TimeF
   const start = typedStart ? Date.parse(typedStart) : now - minutes * MINUTE;
   return fieldsOf({ start: toTimestamp(start), end: toTimestamp(start + minutes * MINUTE) });
 }
+
+export const stopSchema = object({ day: typedText(parseDay), end: typedText(parseTimeOfDay) });
 
 export const timeSchema = object({
   id: string().required(),

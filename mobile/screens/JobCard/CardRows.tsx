@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
+import { ADDED_BADGE, Badge } from '../../components/Badges';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconAction } from '../../components/IconAction';
 import { FieldMessage } from '../../components/TextField';
@@ -9,7 +10,7 @@ import { shared } from '../../constants/sharedStyles';
 import { useAppDispatch } from '../../store/hooks';
 import { capture } from '../../store/jobsSlice';
 import type { JobView } from '../../types/phone';
-import { canCapture, failureOfRow } from '../../utils/jobRows';
+import { canChangeRow, failureOfRow, isAddition } from '../../utils/jobRows';
 
 const ROWS_AT_ONCE = 25;
 
@@ -25,7 +26,6 @@ export function CardRows({ job, rows }: { job: JobView; rows: CardRow[] }): Reac
   const dispatch = useAppDispatch();
   const [limit, setLimit] = useState(ROWS_AT_ONCE);
   const [removing, setRemoving] = useState<CardRow>();
-  const open = canCapture(job);
   return (
     <View role="list" style={shared.card}>
       {rows
@@ -38,12 +38,13 @@ export function CardRows({ job, rows }: { job: JobView; rows: CardRow[] }): Reac
               <Text variant="bodyMedium" style={shared.muted}>
                 {row.detail}
               </Text>
+              {isAddition(job, row.id) && <Badge {...ADDED_BADGE} />}
               <FieldMessage message={failureOfRow(job, row.id)} />
             </View>
-            {open && row.correct && (
+            {canChangeRow(job, row.id) && row.correct && (
               <IconAction icon="pencil-outline" label={`Correct ${row.title}`} onPress={row.correct} />
             )}
-            {open && (
+            {canChangeRow(job, row.id) && (
               <IconAction
                 icon="trash-can-outline"
                 label={`Remove ${row.title}`}

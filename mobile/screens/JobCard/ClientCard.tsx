@@ -1,4 +1,4 @@
-import { formatLocation, formatMoment, localPhone, type Timestamp } from '@jobcard/domain';
+import { clientOn, formatLocation, formatMoment, localPhone, type Timestamp } from '@jobcard/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -10,17 +10,19 @@ import type { JobView } from '../../types/phone';
 import type { Navigation } from '../../types/routes';
 import { toast } from '../../utils/toast';
 
-function Stamp(props: {
+function Stamp({
+  label,
+  at,
+  place,
+}: {
   label: string;
   at: Timestamp | null;
-  lat: number | null;
-  lng: number | null;
+  place: string;
 }): ReactElement | null {
-  const { label, at, lat, lng } = props;
   if (!at) return null;
   return (
     <View accessible style={styles.stamp}>
-      {[`${label} ${formatMoment(at)}`, formatLocation(lat, lng)].map((part) => (
+      {[`${label} ${formatMoment(at)}`, place].map((part) => (
         <Text key={part} variant="bodySmall" style={shared.muted}>
           {part}
         </Text>
@@ -36,7 +38,8 @@ const call = (phone: string): void =>
 export function ClientCard({ job }: { job: JobView }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { primary } = useBrand();
-  const { card, client } = job;
+  const { card } = job;
+  const client = clientOn(card, job.client);
   const { contactName, phone, email } = client;
   const contact = [contactName, localPhone(phone), email].filter(Boolean);
   return (
@@ -72,8 +75,16 @@ export function ClientCard({ job }: { job: JobView }): ReactElement {
         <Text selectable variant="bodyLarge">
           {card.description}
         </Text>
-        <Stamp label="Started" at={card.startedAt} lat={card.startLat} lng={card.startLng} />
-        <Stamp label="Completed" at={card.completedAt} lat={card.completeLat} lng={card.completeLng} />
+        <Stamp
+          label="Started"
+          at={card.startedAt}
+          place={formatLocation(card.startLat, card.startLng, card.startAccuracy)}
+        />
+        <Stamp
+          label="Completed"
+          at={card.completedAt}
+          place={formatLocation(card.completeLat, card.completeLng, card.completeAccuracy)}
+        />
       </View>
     </View>
   );

@@ -1,7 +1,8 @@
-import { formsOn } from '@jobcard/domain';
+import { formsOn, isBlankForm, type CardForm } from '@jobcard/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
+import type { BadgeLook } from '../../components/Badges';
 import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/LinkRow';
 import { Skeleton } from '../../components/Skeleton';
@@ -11,6 +12,13 @@ import { useAppSelector } from '../../store/hooks';
 import type { JobView } from '../../types/phone';
 import type { Navigation } from '../../types/routes';
 import { formProgress } from '../../utils/answerText';
+
+function lookOf(form: CardForm): Pick<BadgeLook, 'icon' | 'tone'> {
+  if (form.missing.length > 0) return { icon: 'progress-pencil', tone: 'warning' };
+  return isBlankForm(form)
+    ? { icon: 'circle-outline', tone: 'neutral' }
+    : { icon: 'check-circle-outline', tone: 'success' };
+}
 
 export function FormsTab({ job }: { job: JobView }): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -41,8 +49,7 @@ export function FormsTab({ job }: { job: JobView }): ReactElement {
         return (
           <LinkRow
             key={template.id}
-            icon={ready ? 'check-circle-outline' : 'progress-pencil'}
-            tone={ready ? 'success' : 'warning'}
+            {...lookOf(form)}
             title={template.name}
             detail={`${formProgress(form)}${ready ? '' : `, ${missing.length} still required`}`}
             onPress={() => navigation.navigate('FormFill', { jobId: job.id, templateId: template.id })}

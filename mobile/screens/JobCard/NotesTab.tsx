@@ -9,16 +9,18 @@ import { canCapture } from '../../utils/jobRows';
 export function NotesTab({ job }: { job: JobView }): ReactElement | null {
   const dispatch = useAppDispatch();
   const open = canCapture(job);
-  if (job.card.status === 'scheduled' && !job.card.notes) return null;
+  const { notes } = job.cardWithAdditions;
+  if (job.card.status === 'scheduled' && !notes) return null;
   return (
     <AutosaveText
       label="Work notes"
       placeholder={open ? 'What you found, and what you did' : 'No notes'}
       numberOfLines={6}
       editable={open}
-      stored={job.card.notes}
+      hint={notes === job.card.notes ? undefined : 'With what you added after signing.'}
+      stored={notes}
       draftKey={DRAFT_KEYS.notes(job.id)}
-      save={(notes) => dispatch(capture('saveNotes', job.id, notes))}
+      save={(typed) => dispatch(capture('saveNotes', job.id, typed))}
     />
   );
 }

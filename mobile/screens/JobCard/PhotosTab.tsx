@@ -4,11 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
+import { ADDED_BADGE, Badge } from '../../components/Badges';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Glyph, type GlyphName } from '../../components/Glyph';
 import { Notice } from '../../components/Notice';
 import { StoredImage } from '../../components/StoredImage';
 import { UploadBadge } from '../../components/UploadBadge';
+import { WaitingPhotosNotice } from '../../components/WaitingPhotosNotice';
 import { shared } from '../../constants/sharedStyles';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useBrand } from '../../hooks/useBrand';
@@ -18,7 +20,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { attachPhotos, pickPhotos, type Picked } from '../../store/photoThunks';
 import type { JobView } from '../../types/phone';
 import type { Navigation } from '../../types/routes';
-import { canCapture } from '../../utils/jobRows';
+import { canCapture, canChangeRow, isAddition } from '../../utils/jobRows';
 
 function SourceTile({
   icon,
@@ -63,21 +65,25 @@ function PhotoTile({ job, photo, number }: { job: JobView; photo: Photo; number:
         <StoredImage path={job.files[photo.id]?.path} label={label} style={styles.thumbnail} />
         <View style={styles.state}>
           <UploadBadge job={job} photo={photo} />
+          {photo.source === 'gallery' && (
+            <Badge tone="neutral" icon="image-multiple-outline" label="From the gallery" />
+          )}
+          {isAddition(job, photo.id) && <Badge {...ADDED_BADGE} />}
         </View>
         <Text variant="bodyMedium" numberOfLines={2} style={[styles.caption, !photo.caption && shared.muted]}>
-          {photo.caption ?? (canCapture(job) ? 'Add a caption' : 'No caption')}
+          {photo.caption ?? (canChangeRow(job, photo.id) ? 'Add a caption' : 'No caption')}
         </Text>
       </View>
     </TouchableRipple>
   );
 }
 
-export function PhotosTab({ job }: { job: JobView }): ReactElement | null {
+export function PhotosTab({ job, adding }: { job: JobView; adding: boolean }): ReactElement | null {
   const dispatch = useAppDispatch();
   const { error, run } = useAttempt();
   const [cameraDenied, setCameraDenied] = useState(false);
   const [unsaved, setUnsaved] = useState<Picked>();
-  const { photos, status } = job.card;
+  const { photos, status } = job.cardWithAdditions;
   if (status === 'scheduled') return null;
 
   async function attach(picked: Picked): Promise<void> {
@@ -96,7 +102,7 @@ export function PhotosTab({ job }: { job: JobView }): ReactElement | null {
   const count = `${photos.length} of ${LIMITS.photosPerJobOnPhone} photos${room ? '' : '. Remove one to add another.'}`;
   return (
     <>
-      {canCapture(job) && room && (
+      {(canCapture(job) || (adding && job.canAdd)) && room && (
         <View style={styles.grid}>
           <SourceTile icon="camera-outline" label="Camera" onPress={() => add('camera')} />
           <SourceTile icon="image-multiple-outline" label="Gallery" onPress={() => add('gallery')} />
@@ -107,6 +113,7 @@ export function PhotosTab({ job }: { job: JobView }): ReactElement | null {
           <ActionButton label="Save again" mode="outlined" onPress={() => void run(() => attach(unsaved))} />
         )}
       </Notice>
+      {job.outbox.some((item) => item.kind === 'file' && item.waitsFor) && <WaitingPhotosNotice />}
       <Text aria-live="polite" variant="bodyMedium" style={shared.muted}>
         {unsaved && !error ? 'Saving…' : photos.length > 0 ? count : 'No photos. They are optional.'}
       </Text>
@@ -133,6 +140,6 @@ const styles = StyleSheet.create({
   cell: { width: '48%' },
   source: { alignItems: 'center', gap: 4, paddingVertical: 16 },
   thumbnail: { aspectRatio: 4 / 3 },
-  state: { position: 'absolute', top: 6, left: 6, right: 6 },
+  state: { position: 'absolute', top: 6, left: 6, right: 6, gap: 4 },
   caption: { margin: 8 },
 });

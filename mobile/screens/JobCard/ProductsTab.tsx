@@ -1,8 +1,10 @@
+import { describeLine, formatRand, lineName } from '@jobcard/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Skeleton } from '../../components/Skeleton';
+import { selectNaming } from '../../store/catalogueSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { JobView } from '../../types/phone';
 import type { Navigation } from '../../types/routes';
@@ -11,18 +13,22 @@ import { CardRows } from './CardRows';
 
 export function ProductsTab({ job }: { job: JobView }): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const { loaded, products, stores } = useAppSelector((state) => state.catalogue);
+  const { loaded, stores } = useAppSelector((state) => state.catalogue);
+  const naming = useAppSelector(selectNaming);
   if (!loaded) return <Skeleton cards={1} />;
 
-  const { id: jobId, card } = job;
+  const { id: jobId, cardWithAdditions: card } = job;
   const rows = card.jobProducts.map((line) => {
-    const product = products.get(line.productId);
+    const { sku, unit } = lineName(line, naming);
     const store = stores.find(({ id }) => id === line.storeId);
+    const price =
+      line.unitPriceCents === null ? 'the office prices it' : `${formatRand(line.unitPriceCents)} each`;
+    const details = line.productId === null ? ['Not in the catalogue', price] : [sku, unit, store?.name];
     return {
       id: line.id,
-      title: `${line.quantity} × ${product?.name ?? 'a product'}`,
-      detail: [product?.sku, product?.unit, store?.name].filter(Boolean).join(' · '),
-      correct: () => navigation.navigate('ProductLine', { jobId, corrects: line }),
+      title: describeLine(line, naming),
+      detail: details.filter(Boolean).join(' · '),
+      correct: () => navigation.navigate('ProductLine', { jobId, corrects: line.id }),
     };
   });
   return (

@@ -4,37 +4,30 @@ import {
   formatDuration,
   formatMoment,
   formatSpan,
-  HOUR,
-  SECOND,
-  toTimestamp,
   workedMilliseconds,
   type TimeEntry,
 } from '@jobcard/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { Notice } from '../../components/Notice';
+import { StopTimeDialog } from '../../components/StopTimeDialog';
 import { shared } from '../../constants/sharedStyles';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useNow } from '../../hooks/useNow';
+import { needsStopTime, runningTimer, withTimersStopped } from '../../services/engine/capture/timers';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { capture } from '../../store/jobsSlice';
-import { selectAccount } from '../../store/sessionSlice';
+import { capture, selectTimesheet } from '../../store/jobsSlice';
+import { readNow } from '../../store/syncSlice';
 import type { JobView } from '../../types/phone';
 import type { Navigation } from '../../types/routes';
-import { canCapture, stoppedAt } from '../../utils/jobRows';
+import { byStart, canCapture, describeTime } from '../../utils/jobRows';
 import { CardRows, type CardRow } from './CardRows';
 
 /** Start and Stop share a place, so a double tap would otherwise do both. */
 const DOUBLE_TAP_MS = 500;
-
-/** `1:05:09` */
-function stopwatch(milliseconds: number): string {
-  const elapsed = Math.max(0, milliseconds);
-  return `${Math.floor(elapsed / HOUR)}:${toTimestamp(elapsed).slice(14, 19)}`;
-}
 
 function Figure({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -49,14 +42,20 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
   );
 }
 
-function Totals({ entries, timer }: { entries: TimeEntry[]; timer: TimeEntry | undefined }): ReactElement {
-  const now = useNow(timer ? SECOND : HOUR);
-  const counted = entries.map((entry) => (entry === timer ? stoppedAt(entry, now) : entry));
+/** A running timer counts as it would be stored if it were stopped now. */
+function Totals({ job, timer }: { job: JobView; timer: TimeEntry | undefined }): ReactElement {
+  const timesheet = useAppSelector(selectTimesheet);
+  const now = useNow();
+  const counted = (timer ? withTimersStopped(timesheet, job, now) : job.card).timeEntries;
+  const timed = counted.find(({ id }) => id === timer?.id);
   return (
     <View style={styles.totals}>
-      <Figure label="Total" value={formatDuration(workedMilliseconds(counted))} />
+      <Figure
+        label={job.cardWithAdditions.timeEntries.length > counted.length ? 'Signed for' : 'Total'}
+        value={formatDuration(workedMilliseconds(counted))}
+      />
       <Figure label="Billable" value={`${billableHours(counted)} h`} />
-      {timer && <Figure label="Timer" value={stopwatch(now - Date.parse(timer.start))} />}
+      {timed && <Figure label="Timer" value={formatDuration(durationOf(timed))} />}
     </View>
   );
 }
@@ -64,36 +63,34 @@ function Totals({ entries, timer }: { entries: TimeEntry[]; timer: TimeEntry | u
 export function TimeTab({ job, showMissing }: { job: JobView; showMissing: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<Navigation>();
-  const userId = useAppSelector((state) => selectAccount(state)?.user.id);
+  const { userId } = useAppSelector(selectTimesheet);
   const { busy, error, run } = useAttempt();
-  const { id: jobId, card } = job;
+  const { id: jobId, cardWithAdditions: card } = job;
   const open = canCapture(job);
-  const timer = open
-    ? card.timeEntries.find((entry) => entry.end === null && entry.userId === userId)
-    : undefined;
+  const timer = open ? runningTimer(job, userId) : undefined;
+  const [askingStop, setAskingStop] = useState(false);
 
   async function toggleTimer(): Promise<void> {
+    if (timer && needsStopTime(timer, dispatch(readNow()))) return setAskingStop(true);
     await dispatch(timer ? capture('stopTimer', jobId) : capture('startTimer', jobId, true));
     await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
   }
 
   function rowOf(entry: TimeEntry): CardRow {
-    const { id, start, end, billable } = entry;
+    const { id, start, end } = entry;
     if (end === null) {
       return {
         id,
-        title: entry === timer ? 'Timer running' : 'Timer not stopped',
+        title: id === timer?.id ? 'Timer running' : 'Timer not stopped',
         detail: `Since ${formatMoment(start)}`,
       };
     }
     return {
       id,
-      title: `${formatDuration(durationOf(entry))}${billable ? '' : ', not billable'}`,
+      title: describeTime(entry),
       detail: formatSpan(start, end),
       correct:
-        entry.userId === userId
-          ? () => navigation.navigate('TimeEntry', { jobId, corrects: entry })
-          : undefined,
+        entry.userId === userId ? () => navigation.navigate('TimeEntry', { jobId, corrects: id }) : undefined,
     };
   }
 
@@ -104,7 +101,7 @@ export function TimeTab({ job, showMissing }: { job: JobView; showMissing: boole
       )}
       {card.status !== 'scheduled' && (
         <View style={[shared.card, shared.padded, shared.stack]}>
-          <Totals key={timer?.id} entries={card.timeEntries} timer={timer} />
+          <Totals job={job} timer={timer} />
           {open && (
             <View style={shared.wrap}>
               <ActionButton
@@ -115,7 +112,7 @@ export function TimeTab({ job, showMissing }: { job: JobView; showMissing: boole
                 destructive={Boolean(timer)}
                 disabled={busy}
                 onPress={() => void run(toggleTimer)}
-                style={styles.half}
+                style={shared.grow}
               />
               <ActionButton
                 label="Add time"
@@ -123,18 +120,16 @@ export function TimeTab({ job, showMissing }: { job: JobView; showMissing: boole
                 mode="outlined"
                 compact
                 onPress={() => navigation.navigate('TimeEntry', { jobId })}
-                style={styles.half}
+                style={shared.grow}
               />
             </View>
           )}
           <Notice tone="danger" message={error} />
         </View>
       )}
+      {askingStop && timer && <StopTimeDialog timer={timer} onClose={() => setAskingStop(false)} />}
       {card.timeEntries.length > 0 && (
-        <CardRows
-          job={job}
-          rows={[...card.timeEntries].sort((a, b) => (a.start < b.start ? -1 : 1)).map(rowOf)}
-        />
+        <CardRows job={job} rows={[...card.timeEntries].sort(byStart).map(rowOf)} />
       )}
     </>
   );
@@ -143,5 +138,4 @@ export function TimeTab({ job, showMissing }: { job: JobView; showMissing: boole
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 28, rowGap: 8 },
   digits: { fontVariant: ['tabular-nums'] },
-  half: { flexGrow: 1 },
 });

@@ -1,8 +1,8 @@
-import { formatDay, localDate, localTime, PALETTE } from '@jobcard/domain';
+import { clientOn, formatDay, localDate, localTime, PALETTE } from '@jobcard/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { Badge, StatusPill, SYNC_BADGES } from '../../components/Badges';
+import { Badge, StatusPill, syncBadgeOf } from '../../components/Badges';
 import { shared } from '../../constants/sharedStyles';
 import { useBrand } from '../../hooks/useBrand';
 import type { JobView } from '../../types/phone';
@@ -16,11 +16,12 @@ interface Props {
 /** A job keeps its identity until it changes, so a save draws one row again. */
 export const JobRow = memo(function JobRow({ job, today, onOpen }: Props) {
   const { primary } = useBrand();
-  const { card, client } = job;
+  const { card } = job;
+  const client = clientOn(card, job.client);
   const date = localDate(card.scheduledAt);
   const day = date === today ? 'Today' : formatDay(date);
   const time = localTime(card.scheduledAt);
-  const badge = SYNC_BADGES[job.badge];
+  const badge = syncBadgeOf(job);
   const timing = job.editable && card.timeEntries.some((entry) => entry.end === null);
   return (
     <TouchableRipple

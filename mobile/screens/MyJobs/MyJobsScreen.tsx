@@ -1,11 +1,12 @@
-import { localDate, MINUTE, STATUS_LABELS, toTimestamp } from '@jobcard/domain';
+import { localDate, STATUS_LABELS, toTimestamp } from '@jobcard/domain';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { PENDING_SYNC } from '../../components/Badges';
 import { EmptyState } from '../../components/EmptyState';
 import { Heading } from '../../components/Heading';
 import { Notice } from '../../components/Notice';
+import { Footer } from '../../components/Page';
 import { Skeleton } from '../../components/Skeleton';
 import { SubscriptionNotice } from '../../components/SubscriptionNotice';
 import { shared } from '../../constants/sharedStyles';
@@ -35,8 +36,11 @@ const rowsOf = (jobs: JobView[], doneShown: boolean): Row[] =>
     if (members.length === 0) return [];
     const heading = { id, title, count: members.length };
     if (id !== 'done') return [heading, ...members];
-    // Work that the office has still to decide on stays in view.
-    return [heading, ...members.filter((job) => doneShown || job.badge !== 'synced').reverse()];
+    // Work that went for review stays in view, as does the decision on it.
+    return [
+      heading,
+      ...members.filter((job) => doneShown || job.badge !== 'synced' || job.decided.length > 0).reverse(),
+    ];
   });
 
 function Top(): ReactElement {
@@ -81,8 +85,9 @@ function NoJobs(): ReactElement {
 
 export function MyJobsScreen({ navigation }: ScreenProps<'MyJobs'>): ReactElement {
   const jobs = useAppSelector((state) => state.jobs);
-  const today = localDate(toTimestamp(useNow(MINUTE)));
+  const today = localDate(toTimestamp(useNow()));
   const { syncing, sync } = useSyncRequest();
+  const expired = useSubscription() === 'expired';
   const [doneShown, setDoneShown] = useState(false);
   const rows = useMemo(() => rowsOf(jobs, doneShown), [jobs, doneShown]);
   const open = useCallback((jobId: string) => navigation.navigate('JobCard', { jobId }), [navigation]);
@@ -98,17 +103,27 @@ export function MyJobsScreen({ navigation }: ScreenProps<'MyJobs'>): ReactElemen
   );
 
   return (
-    <FlatList
-      data={rows}
-      renderItem={renderRow}
-      initialNumToRender={6}
-      windowSize={7}
-      refreshing={syncing}
-      onRefresh={sync}
-      contentContainerStyle={shared.page}
-      ListHeaderComponent={Top}
-      ListHeaderComponentStyle={shared.stack}
-      ListEmptyComponent={NoJobs}
-    />
+    <View style={shared.fill}>
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={6}
+        windowSize={7}
+        refreshing={syncing}
+        onRefresh={sync}
+        contentContainerStyle={shared.page}
+        ListHeaderComponent={Top}
+        ListHeaderComponentStyle={shared.stack}
+        ListEmptyComponent={NoJobs}
+      />
+      <Footer>
+        <ActionButton
+          label="New call-out"
+          icon="plus"
+          disabled={expired}
+          onPress={() => navigation.navigate('CallOut')}
+        />
+      </Footer>
+    </View>
   );
 }

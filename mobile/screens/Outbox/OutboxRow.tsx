@@ -1,4 +1,4 @@
-import { formatAge, PALETTE, RADII, type Entity } from '@jobcard/domain';
+import { formatAge, isFinished, PALETTE, RADII } from '@jobcard/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,20 +14,10 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { capture } from '../../store/jobsSlice';
 import { syncNow } from '../../store/syncSlice';
-import type { ItemState, OutboxItem } from '../../types/phone';
+import type { ItemState, JobView, OutboxItem } from '../../types/phone';
 import type { Navigation } from '../../types/routes';
-import { isFailure } from '../../utils/jobRows';
-import { correctionOf } from './correction';
-
-const ICONS: Record<Entity, GlyphName> = {
-  job: 'clipboard-text-outline',
-  client: 'account-outline',
-  timeEntry: 'clock-outline',
-  jobProduct: 'package-variant-closed',
-  formResponse: 'format-list-checks',
-  photo: 'camera-outline',
-  signature: 'draw',
-};
+import { canChangeRow, hasRow, isFailure } from '../../utils/jobRows';
+import { kindViewOf } from './changeKinds';
 
 const STATES: Record<ItemState, { tone: Tone; label: string }> = {
   waiting: { tone: 'neutral', label: 'Waiting' },
@@ -38,31 +28,33 @@ const STATES: Record<ItemState, { tone: Tone; label: string }> = {
 
 interface Props {
   item: OutboxItem;
-  editable: boolean;
-  signedOff: boolean;
+  job: JobView;
   /** Its job's last row, which closes the card. */
   last: boolean;
   now: number;
 }
 
-function FailureActions({
-  item,
-  editable,
-  signedOff,
-}: Pick<Props, 'item' | 'editable' | 'signedOff'>): ReactElement {
+function FailureActions({ item, job }: Pick<Props, 'item' | 'job'>): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<Navigation>();
   const { busy, error, run } = useAttempt();
   const [discarding, setDiscarding] = useState(false);
-  const correct = editable ? correctionOf(item) : undefined;
-  const button = { mode: 'outlined', compact: true, style: styles.action } as const;
+  const canCorrectAddition = (id: string): boolean => hasRow(job, id) && canChangeRow(job, id);
+  const correct =
+    item.kind === 'op' &&
+    (job.editable || canCorrectAddition(item.op.entityId)) &&
+    kindViewOf(item.op, job).correct;
+  const button = { mode: 'outlined', compact: true, style: shared.grow } as const;
 
   async function retry(): Promise<void> {
     await dispatch(capture('retry', item.jobId, item.id));
     void dispatch(syncNow());
   }
 
-  const reopens = signedOff && item.kind === 'op' ? ' The job then has to be signed off again.' : '';
+  const reopens =
+    job.editable && isFinished(job.card.status) && item.kind === 'op'
+      ? ' The job then has to be signed off again.'
+      : '';
   return (
     <>
       <FieldMessage message={error ?? item.lastError} />
@@ -105,7 +97,7 @@ function FailureActions({
   );
 }
 
-export const OutboxRow = memo(function OutboxRow({ item, last, now, ...job }: Props) {
+export const OutboxRow = memo(function OutboxRow({ item, last, now, job }: Props) {
   const percent = useAppSelector(({ sync }) => {
     const uploading = sync.progress?.uploading;
     return uploading?.id === item.id ? Math.round(uploading.fraction * 100) : null;
@@ -119,7 +111,7 @@ export const OutboxRow = memo(function OutboxRow({ item, last, now, ...job }: Pr
           <StoredImage path={item.path} label={item.summary} style={styles.preview} />
         ) : (
           <View style={[styles.preview, { backgroundColor: wash }]}>
-            <Glyph name={ICONS[item.op.entity]} colour={ink} size={22} />
+            <Glyph name={kindViewOf(item.op, job).icon} colour={ink} size={22} />
           </View>
         )}
         <View style={shared.fill}>
@@ -130,7 +122,7 @@ export const OutboxRow = memo(function OutboxRow({ item, last, now, ...job }: Pr
           {item.waitsFor && <Text variant="bodyMedium">{item.waitsFor}</Text>}
         </View>
       </View>
-      {isFailure(item) && <FailureActions item={item} {...job} />}
+      {isFailure(item) && <FailureActions item={item} job={job} />}
     </View>
   );
 });
@@ -152,5 +144,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.control,
   },
-  action: { flexGrow: 1 },
 });

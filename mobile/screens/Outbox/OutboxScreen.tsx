@@ -1,4 +1,4 @@
-import { countOf, isFinished, MINUTE, PALETTE } from '@jobcard/domain';
+import { countOf, PALETTE } from '@jobcard/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -102,7 +102,7 @@ function EmptyOutbox(): ReactElement {
 export function OutboxScreen(): ReactElement {
   const jobs = useAppSelector((state) => state.jobs);
   const rows = useMemo(() => rowsOf(jobs), [jobs]);
-  const now = useNow(MINUTE);
+  const now = useNow();
   const { syncing, sync } = useSyncRequest();
   return (
     <View style={shared.fill}>
@@ -110,17 +110,7 @@ export function OutboxScreen(): ReactElement {
         data={rows}
         extraData={now}
         renderItem={({ item: { job, item, last = false } }) =>
-          item ? (
-            <OutboxRow
-              item={item}
-              editable={job.editable}
-              signedOff={isFinished(job.card.status)}
-              last={last}
-              now={now}
-            />
-          ) : (
-            <JobTitle job={job} />
-          )
+          item ? <OutboxRow item={item} job={job} last={last} now={now} /> : <JobTitle job={job} />
         }
         windowSize={7}
         refreshing={syncing}

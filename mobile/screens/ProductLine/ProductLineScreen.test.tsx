@@ -113,3 +113,50 @@ describe('a product line', () => {
     expect(screen.getByRole('radio', { name: /^Van/ })).toBeChecked();
   });
 });
+
+describe('the picker', () => {
+  it('opens on the product that was used last', async () => {
+    await openProducts();
+    await tap('Add product');
+    const listed = () => screen.getAllByText(/^(Ball valve|Copper pipe)$/).map(({ props }) => props.children);
+    expect(listed()).toEqual(['Ball valve', 'Copper pipe']);
+    await tap(/^Copper pipe/);
+    await tap('Add');
+    await tap('Add product');
+    expect(listed()).toEqual(['Copper pipe', 'Ball valve']);
+  });
+});
+
+describe('a part that is not in the catalogue', () => {
+  async function typePart() {
+    server.stores = STORES;
+    await openProducts();
+    await tap('Add product');
+    type('Search products', 'Flexi hose ');
+    await tap('Add an unlisted part');
+  }
+
+  it('is named from the search, and needs no store or price', async () => {
+    await typePart();
+    await tap('Add');
+    expect(screen.getByText('1 × Flexi hose')).toBeVisible();
+    expect(job().card.jobProducts).toMatchObject([
+      { description: 'Flexi hose', productId: null, storeId: null, unitPriceCents: null },
+    ]);
+  });
+
+  it('takes a price as people type it, refuses an ambiguous one, and can be corrected', async () => {
+    await typePart();
+    type('Price each', '1,250');
+    await tap('Add');
+    expect(screen.getByText(/could be read two ways/)).toBeVisible();
+    type('Price each', 'R 85,50');
+    await tap('Add');
+    await tap('Correct 1 × Flexi hose');
+    await tap('One more');
+    await tap('Save');
+    expect(job().card.jobProducts).toMatchObject([
+      { description: 'Flexi hose', quantity: 2, unitPriceCents: 8_550 },
+    ]);
+  });
+});

@@ -1,79 +1,78 @@
 import { fromThousandths, parseQuantity, toThousandths } from '@jobcard/domain';
 import type { ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { object, string } from 'yup';
 import { ActionButton } from '../../components/ActionButton';
-import { ChoiceItem } from '../../components/ChoiceItem';
 import { DraftNotice } from '../../components/DraftNotice';
 import { Heading } from '../../components/Heading';
 import { IconAction } from '../../components/IconAction';
 import { Page } from '../../components/Page';
 import { SaveFooter } from '../../components/SaveFooter';
-import { FieldLabel, FieldMessage, FormText } from '../../components/TextField';
+import { FormText } from '../../components/TextField';
 import { WithJob } from '../../components/WithJob';
 import { DIGITS } from '../../constants/keypads';
 import { shared } from '../../constants/sharedStyles';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useLeaveSaved } from '../../hooks/useLeaveSaved';
-import { stockKey } from '../../services/engine';
 import { newId } from '../../services/platform/ids';
 import { offerDraft } from '../../store/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { capture } from '../../store/jobsSlice';
 import type { JobView } from '../../types/phone';
-import type { Correction, ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../../types/routes';
 import { DRAFT_KEYS } from '../../utils/draftKeys';
 import { hasRow } from '../../utils/jobRows';
-import { typedText, valueOf } from '../../utils/schemas';
+import { lineFieldsOf, lineSchema, parseOptionalPrice, type LineFields } from '../../utils/lineForm';
+import { valueOf } from '../../utils/schemas';
 import { ProductPicker } from './ProductPicker';
+import { StoreChoice } from './StoreChoice';
 
-type Values = { id: string; productId: string; storeId: string; quantity: string };
-
-const schema = object({
-  id: string().required(),
-  productId: string().required(),
-  storeId: string().required('Choose the store that it came from.'),
-  quantity: typedText(parseQuantity),
-});
-
-function LineForm({ job, corrects }: { job: JobView; corrects?: Correction<'jobProduct'> }): ReactElement {
+function LineForm({ job, corrects }: { job: JobView; corrects?: string }): ReactElement {
   const dispatch = useAppDispatch();
   const leave = useLeaveSaved(job);
-  const { products, stores, onHand } = useAppSelector((state) => state.catalogue);
+  const { products, stores } = useAppSelector((state) => state.catalogue);
   const lastStoreId = useAppSelector((state) => state.drafts[DRAFT_KEYS.lastStore]);
-  const { form, busy, error, submit, discardDraft } = useDraftForm<Values>({
-    draftKey: DRAFT_KEYS.product(job.id, corrects?.id),
-    schema,
-    isSaved: ({ id }) => hasRow(job.card, id ?? ''),
+  const { form, busy, error, change, submit, discardDraft } = useDraftForm<LineFields>({
+    draftKey: DRAFT_KEYS.product(job.id, corrects),
+    schema: lineSchema,
+    isObsolete: ({ id }) => hasRow(job, id),
     initial() {
-      const wanted = corrects?.storeId ?? lastStoreId;
+      const line = job.cardWithAdditions.jobProducts.find(({ id }) => id === corrects);
+      const wanted = line?.storeId ?? lastStoreId;
       // Among several stores none is guessed, since the wrong one would lose the stock.
       const store = stores.length === 1 ? stores[0] : stores.find(({ id }) => id === wanted);
-      const quantity = String(corrects?.quantity ?? 1);
-      return { id: newId(), productId: corrects?.productId ?? '', storeId: store?.id ?? '', quantity };
+      return { id: newId(), storeId: store?.id ?? '', ...lineFieldsOf(line) };
     },
   });
   const { control } = form;
-  const [productId, storeId, quantity] = useWatch({ control, name: ['productId', 'storeId', 'quantity'] });
-  const { errors, isSubmitted } = useFormState({ control });
-  const set = (name: keyof Values, value: string): void =>
-    form.setValue(name, value, { shouldValidate: isSubmitted });
+  const [typed, productId, quantity] = useWatch({ control, name: ['typed', 'productId', 'quantity'] });
 
   const product = products.get(productId);
-  if (!product) return <ProductPicker storeId={storeId} onChoose={(id) => set('productId', id)} />;
-
-  function step(by: number): void {
-    const typed = parseQuantity(quantity);
-    const next = typed.ok ? fromThousandths(toThousandths(typed.value + by)) : 1;
-    if (next > 0) set('quantity', String(next));
+  if (!product && !typed) {
+    return (
+      <ProductPicker
+        storeId={form.getValues('storeId')}
+        onChoose={(id) => change({ productId: id })}
+        onTypePart={(description) => change({ typed: true, productId: '', description })}
+      />
+    );
   }
 
-  async function save(line: Values): Promise<void> {
-    const input = { ...line, quantity: valueOf(parseQuantity(line.quantity)), replaces: corrects?.id };
-    await dispatch(capture('addProduct', job.id, input));
-    void dispatch(offerDraft(DRAFT_KEYS.lastStore, line.storeId));
+  function step(by: number): void {
+    const parsed = parseQuantity(quantity);
+    const next = parsed.ok ? fromThousandths(toThousandths(parsed.value + by)) : 1;
+    if (next > 0) change({ quantity: String(next) });
+  }
+
+  async function save({ id, storeId, description, price }: LineFields): Promise<void> {
+    const line = { id, quantity: valueOf(parseQuantity(quantity)), replaces: corrects };
+    if (typed) {
+      const unitPriceCents = valueOf(parseOptionalPrice(price));
+      return dispatch(capture('addPart', job.id, { ...line, description, unitPriceCents }));
+    }
+    await dispatch(capture('addProduct', job.id, { ...line, productId, storeId }));
+    void dispatch(offerDraft(DRAFT_KEYS.lastStore, storeId));
   }
 
   return (
@@ -94,18 +93,21 @@ function LineForm({ job, corrects }: { job: JobView; corrects?: Correction<'jobP
       <DraftNotice onDiscard={discardDraft} />
       <View style={[shared.card, shared.padded, shared.row]}>
         <View style={shared.fill}>
-          <Text variant="titleMedium">{product.name}</Text>
-          <Text variant="bodyMedium" style={shared.muted}>{`${product.sku} · ${product.unit}`}</Text>
+          <Text variant="titleMedium">{product?.name ?? 'Not in the catalogue'}</Text>
+          <Text variant="bodyMedium" style={shared.muted}>
+            {product ? `${product.sku} · ${product.unit}` : 'It takes no stock'}
+          </Text>
         </View>
         <ActionButton
           label="Change"
           spoken="Change the product"
           mode="text"
           compact
-          onPress={() => set('productId', '')}
+          onPress={() => change({ productId: '', typed: false, description: '', price: '' })}
         />
       </View>
       <View style={[shared.card, shared.padded, shared.stack]}>
+        {typed && <FormText control={control} name="description" label="Description" autoComplete="off" />}
         <FormText
           control={control}
           name="quantity"
@@ -120,20 +122,18 @@ function LineForm({ job, corrects }: { job: JobView; corrects?: Correction<'jobP
             </>
           }
         />
-        <View role="radiogroup" aria-label="Store">
-          <FieldLabel label="Store" />
-          <FieldMessage message={errors.storeId?.message} />
-          {stores.map((store) => (
-            <ChoiceItem
-              key={store.id}
-              role="radio"
-              label={store.name}
-              detail={`${onHand.get(stockKey(store.id, product.id)) ?? 0} on hand at the last sync`}
-              checked={store.id === storeId}
-              onPress={() => set('storeId', store.id)}
-            />
-          ))}
-        </View>
+        {typed ? (
+          <FormText
+            control={control}
+            name="price"
+            label="Price each"
+            hint="In rand, without VAT. Leave it empty for the office to price."
+            keyboardType={DIGITS}
+            autoComplete="off"
+          />
+        ) : (
+          <StoreChoice control={control} productId={productId} />
+        )}
       </View>
     </Page>
   );

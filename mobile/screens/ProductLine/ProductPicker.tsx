@@ -1,8 +1,10 @@
+import type { Product } from '@jobcard/domain';
 import { useMemo, useState, type ReactElement } from 'react';
+import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchList } from '../../components/SearchList';
 import { stockKey } from '../../services/engine';
-import { selectProductIndex } from '../../store/catalogueSlice';
+import { selectProductIndex, selectRecentProducts } from '../../store/catalogueSlice';
 import { useAppSelector } from '../../store/hooks';
 import { searchProducts } from '../../utils/productSearch';
 
@@ -16,14 +18,28 @@ interface Props {
   /** The store whose stock is shown. */
   storeId: string;
   onChoose(productId: string): void;
+  onTypePart(description: string): void;
 }
 
-export function ProductPicker({ storeId, onChoose }: Props): ReactElement {
+export function ProductPicker({ storeId, onChoose, onTypePart }: Props): ReactElement {
   const { onHand, stores } = useAppSelector((state) => state.catalogue);
   const index = useAppSelector(selectProductIndex);
+  const recent = useAppSelector(selectRecentProducts);
   const store = stores.find(({ id }) => id === storeId);
   const [query, setQuery] = useState('');
-  const found = useMemo(() => searchProducts(index, query), [index, query]);
+  const typed = query.trim();
+  const found = useMemo(() => {
+    const matches = searchProducts(index, typed);
+    return typed ? matches : [...new Set([...recent, ...matches])];
+  }, [index, recent, typed]);
+
+  function describe(product: Product): string {
+    const stock = store && `${onHand.get(stockKey(storeId, product.id)) ?? 0} on hand`;
+    return [product.sku, product.unit, stock, recent.includes(product) && 'used lately']
+      .filter(Boolean)
+      .join(' · ');
+  }
+
   return (
     <SearchList
       id="products"
@@ -33,12 +49,19 @@ export function ProductPicker({ storeId, onChoose }: Props): ReactElement {
       query={query}
       onSearch={setQuery}
       data={found}
-      describe={({ id, sku, unit }) =>
-        `${sku} · ${unit}${store ? ` · ${onHand.get(stockKey(storeId, id)) ?? 0} on hand` : ''}`
-      }
+      describe={describe}
       onChoose={({ id }) => onChoose(id)}
-      ListEmptyComponent={
-        <EmptyState icon="package-variant-closed" {...(query.trim() ? NO_MATCH : NO_PRODUCTS)} />
+      ListEmptyComponent={<EmptyState icon="package-variant-closed" {...(typed ? NO_MATCH : NO_PRODUCTS)} />}
+      // Also under matches, since none of them may be the part in hand.
+      ListFooterComponent={
+        typed || found.length === 0 ? (
+          <ActionButton
+            label="Add an unlisted part"
+            icon="plus"
+            mode="outlined"
+            onPress={() => onTypePart(typed)}
+          />
+        ) : null
       }
     />
   );

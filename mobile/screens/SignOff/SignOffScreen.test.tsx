@@ -1,6 +1,17 @@
+import { sampleId } from '@jobcard/domain/samples';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { files } from '../../services/platform/files';
-import { addAnHour, button, job, reconnect, settle, startJobOffline, tap, type } from '../../testing/app';
+import {
+  addAnHour,
+  button,
+  field,
+  job,
+  reconnect,
+  settle,
+  startJobOffline,
+  tap,
+  type,
+} from '../../testing/app';
 import { server, uploads } from '../../testing/cannedServer';
 import {
   drawStroke,
@@ -21,7 +32,89 @@ async function openSignOff() {
 
 afterEach(() => jest.restoreAllMocks());
 
+describe('something half typed', () => {
+  it('is listed at sign-off, and is on the card once it is saved', async () => {
+    await startJobOffline();
+    await addAnHour();
+    await tap('Products', 'tab');
+    await tap('Add product');
+    await tap(/^Copper pipe/);
+    type('Quantity', '3');
+    await tap('Back');
+    await tap('Complete');
+    expect(screen.getByText(/Product line not saved yet\s3 × Copper pipe/)).toBeVisible();
+    expect(button('Confirm')).toBeDisabled();
+    await tap('Finish and save the product line');
+    await tap('Add');
+    expect(screen.getByText('3 m')).toBeVisible();
+    expect(button('Confirm')).toBeEnabled();
+  });
+
+  it.each([
+    ['Add time', 'time entry'],
+    ['Correct 1 h', 'corrected time entry'],
+  ])('after "%s" can be discarded there', async (action, name) => {
+    await startJobOffline();
+    await addAnHour();
+    await tap(action);
+    type('Start', '1:0');
+    await tap('Back');
+    await tap('Complete');
+    expect(button('Confirm')).toBeDisabled();
+    await tap(`Discard the ${name}`);
+    expect(button('Confirm')).toBeEnabled();
+    expect(job().card.timeEntries).toHaveLength(1);
+  });
+
+  it('is not made of a form that was only looked at', async () => {
+    await startJobOffline();
+    await addAnHour();
+    await tap('Add time');
+    await tap('Billable', 'checkbox');
+    await tap('Billable', 'checkbox');
+    await tap('Back');
+    await tap('Complete');
+    expect(button('Confirm')).toBeEnabled();
+  });
+});
+
 describe('sign-off', () => {
+  it('names the client, and offers their contact as the signer', async () => {
+    server.client = { ...server.client, contactName: 'Sample Contact' };
+    await startJobOffline();
+    await addAnHour();
+    await tap('Complete');
+    expect(screen.getByText(server.client.address)).toBeVisible();
+    expect(field("Signer's name").props.value).toBe('Sample Contact');
+    drawStroke();
+    await tap('Confirm');
+    expect(job().card.signature.signerName).toBe('Sample Contact');
+  });
+
+  it('asks for the signature again when a sync changes the card under it', async () => {
+    await openSignOff();
+    drawStroke();
+    await reconnect();
+    expect(strokesOnPad()).toHaveLength(1);
+
+    const part = {
+      productId: null,
+      storeId: null,
+      description: 'Issued part',
+      quantity: 1,
+      unitPriceCents: 100,
+    };
+    server.card = { ...server.card, jobProducts: [{ id: sampleId(70), jobId: server.card.id, ...part }] };
+    await reconnect();
+    expect(screen.getByText('Issued part')).toBeVisible();
+    expect(screen.getByText(/^The card has just changed/)).toBeVisible();
+    await tap('Confirm');
+    expect(job().card.status).toBe('in_progress');
+    drawStroke();
+    await tap('Confirm');
+    expect(job().card.status).toBe('completed');
+  });
+
   it('leads to the time tab when no time is recorded', async () => {
     await startJobOffline();
     await tap('Notes', 'tab');

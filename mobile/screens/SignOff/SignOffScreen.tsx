@@ -1,40 +1,50 @@
-import { isFinished, SECOND } from '@jobcard/domain';
+import { isFinished } from '@jobcard/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { Heading } from '../../components/Heading';
 import { LinkRow } from '../../components/LinkRow';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { StopTimeDialog } from '../../components/StopTimeDialog';
 import { WithJob } from '../../components/WithJob';
 import { shared } from '../../constants/sharedStyles';
 import { useNow } from '../../hooks/useNow';
-import { selectFindTemplate } from '../../store/catalogueSlice';
+import { previewSignOff } from '../../services/engine/capture/signOff';
+import { needsStopTime, runningTimer } from '../../services/engine/capture/timers';
+import { selectNaming } from '../../store/catalogueSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectAccount } from '../../store/sessionSlice';
+import { selectTimesheet } from '../../store/jobsSlice';
 import type { JobView } from '../../types/phone';
 import type { Navigation, ScreenProps } from '../../types/routes';
-import { stoppedAt } from '../../utils/jobRows';
 import { obstaclesTo } from './obstacles';
 import { SignatureForm } from './SignatureForm';
 import { Summary } from './Summary';
+import { unsavedEntries } from './unsavedEntries';
+import { UnsavedEntryNotice } from './UnsavedEntryNotice';
 
 function SignOff({ job }: { job: JobView }): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const findTemplate = useAppSelector(selectFindTemplate);
-  const userId = useAppSelector((state) => selectAccount(state)?.user.id);
+  const timesheet = useAppSelector(selectTimesheet);
+  const catalogue = useAppSelector((state) => state.catalogue);
+  const naming = useAppSelector(selectNaming);
   const drafts = useAppSelector((state) => state.drafts);
-  const now = useNow(SECOND);
-
-  const timers = job.card.timeEntries.filter((entry) => entry.end === null && entry.userId === userId);
-  const timeEntries = job.card.timeEntries.map((entry) =>
-    timers.includes(entry) ? stoppedAt(entry, now) : entry,
+  const [askingStop, setAskingStop] = useState(true);
+  // The clock stands still from the first stroke, so that a running timer is stored as it was shown.
+  const [signing, setSigning] = useState(false);
+  const now = useNow({ paused: signing });
+  const preview = useMemo(
+    () => previewSignOff({ ...timesheet, catalogue }, job, now),
+    [timesheet, catalogue, job, now],
   );
-  const card = { ...job.card, timeEntries };
-  const obstacles = obstaclesTo(job, card, findTemplate, (key) => key in drafts);
-  const heading = <Heading title="Sign-off" detail={`${card.number} · ${job.client.name}`} />;
-  const summary = <Summary card={card} timing={timers.length > 0} />;
+
+  const timer = job.editable ? runningTimer(job, timesheet.userId) : undefined;
+  const longTimer = timer && needsStopTime(timer, now) ? timer : undefined;
+  const obstacles = obstaclesTo(job, preview.card, naming.findTemplate, drafts);
+  const unsaved = unsavedEntries(job, drafts, naming);
+  const heading = <Heading title="Sign-off" detail={job.card.number} />;
+  const summary = <Summary preview={preview} timing={timer !== undefined} />;
 
   if (!job.editable) {
     return (
@@ -42,15 +52,15 @@ function SignOff({ job }: { job: JobView }): ReactElement {
         {heading}
         <Notice
           tone="neutral"
-          message={isFinished(card.status) ? 'This card is completed.' : 'This card is closed.'}
+          message={isFinished(job.card.status) ? 'This card is completed.' : 'This card is closed.'}
         />
         {summary}
       </Page>
     );
   }
-  if (obstacles.length === 0) {
+  if (!longTimer && obstacles.length === 0 && unsaved.length === 0) {
     return (
-      <SignatureForm job={job}>
+      <SignatureForm job={job} shown={preview} onSigning={setSigning}>
         {heading}
         {summary}
       </SignatureForm>
@@ -62,6 +72,18 @@ function SignOff({ job }: { job: JobView }): ReactElement {
       <Text role="alert" variant="titleMedium" style={shared.danger}>
         This job cannot be completed yet
       </Text>
+      {longTimer && (
+        <LinkRow
+          icon="timer-alert-outline"
+          tone="danger"
+          title="Say when you stopped the timer."
+          onPress={() => setAskingStop(true)}
+        />
+      )}
+      {longTimer && askingStop && <StopTimeDialog timer={longTimer} onClose={() => setAskingStop(false)} />}
+      {unsaved.map((entry) => (
+        <UnsavedEntryNotice key={entry.draftKey} {...entry} />
+      ))}
       {obstacles.map(({ key, message, open }) => (
         <LinkRow
           key={key}

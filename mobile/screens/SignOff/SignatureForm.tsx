@@ -1,6 +1,6 @@
 import { LIMITS, PALETTE, RADII, trimmedText } from '@jobcard/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 import { ActionButton } from '../../components/ActionButton';
@@ -15,6 +15,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { newId } from '../../services/platform/ids';
 import { useAppDispatch } from '../../store/hooks';
 import { completeJob } from '../../store/jobsSlice';
+import type { SignOffPreview } from '../../types/capture';
 import type { JobView } from '../../types/phone';
 import type { Drawing } from '../../types/platform';
 import type { Navigation } from '../../types/routes';
@@ -24,13 +25,22 @@ import { toast } from '../../utils/toast';
 
 const schema = object({ signerName: trimmedText(LIMITS.nameLength).required("Enter the signer's name.") });
 
-function padProblem(drawing: Drawing | undefined): string | undefined {
+function padProblem(drawing: Drawing | undefined, outdated: boolean): string | undefined {
+  if (!drawing && outdated) return 'The card has just changed. Ask the client to check it and sign again.';
   if (!drawing) return 'Ask the client to sign in the box.';
   return isSignature(drawing.strokes) ? undefined : 'That is too small to be a signature. Sign again.';
 }
 
-/** `children` is what is being signed for. */
-export function SignatureForm({ job, children }: { job: JobView; children: ReactNode }): ReactElement {
+interface Props {
+  job: JobView;
+  /** What is being signed for, which `children` shows. */
+  shown: SignOffPreview;
+  /** Told whether there are strokes on the pad. */
+  onSigning(signing: boolean): void;
+  children: ReactNode;
+}
+
+export function SignatureForm({ job, shown, onSigning, children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<Navigation>();
   const { outline } = useBrand();
@@ -38,13 +48,28 @@ export function SignatureForm({ job, children }: { job: JobView; children: React
   const [drawing, setDrawing] = useState<Drawing>();
   const [touching, setTouching] = useState(false);
   const [tried, setTried] = useState(false);
+  const [outdated, setOutdated] = useState(false);
   const { form, busy, error, submit } = useDraftForm({
     draftKey: DRAFT_KEYS.signer(job.id),
     schema,
-    initial: () => ({ signerName: '' }),
+    initial: () => ({ signerName: job.client.contactName ?? '' }),
   });
-  const problem = padProblem(drawing);
-  const shownProblem = tried ? problem : undefined;
+  const problem = padProblem(drawing, outdated);
+  const shownProblem = tried || (outdated && !drawing) ? problem : undefined;
+
+  const signing = drawing !== undefined;
+  useEffect(() => {
+    onSigning(signing);
+    return () => onSigning(false);
+  }, [onSigning, signing]);
+
+  // A signature stands only for the summary under which it was drawn.
+  const summary = JSON.stringify(shown.summary);
+  const [lastSummary, setLastSummary] = useState(summary);
+  if (summary !== lastSummary) {
+    setLastSummary(summary);
+    if (signing) clear(true);
+  }
 
   function completed(): void {
     toast('success', `${job.card.number} is completed and saved on this phone`);
@@ -56,12 +81,13 @@ export function SignatureForm({ job, children }: { job: JobView; children: React
     if (!drawing || problem) return void (await form.trigger());
     const sourceUri = drawing.png;
     await submit(
-      ({ signerName }) => dispatch(completeJob(job.id, { signatureId, signerName, sourceUri })),
+      ({ signerName }) => dispatch(completeJob(job.id, { signatureId, signerName, sourceUri, shown })),
       completed,
     );
   }
 
-  function clear(): void {
+  function clear(cardChanged = false): void {
+    setOutdated(cardChanged);
     setDrawing(undefined);
     setTouching(false);
     setTried(false);
@@ -79,6 +105,7 @@ export function SignatureForm({ job, children }: { job: JobView; children: React
         name="signerName"
         onChange={() => form.clearErrors()}
         label="Signer's name"
+        selectTextOnFocus
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"

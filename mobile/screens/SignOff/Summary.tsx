@@ -1,4 +1,4 @@
-import { billableHours, formatDuration, formsOn, workedMilliseconds, type JobCard } from '@jobcard/domain';
+import { formatDuration, formatSpan, workedMilliseconds } from '@jobcard/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -7,35 +7,40 @@ import { SectionTitle } from '../../components/Heading';
 import { shared } from '../../constants/sharedStyles';
 import { selectFindTemplate } from '../../store/catalogueSlice';
 import { useAppSelector } from '../../store/hooks';
+import type { SignOffPreview } from '../../types/capture';
 import { formProgress } from '../../utils/answerText';
+import { byStart, describeTime } from '../../utils/jobRows';
 
 /** What the client signs for. */
-export function Summary({ card, timing }: { card: JobCard; timing: boolean }): ReactElement {
-  const products = useAppSelector((state) => state.catalogue.products);
-  const forms = formsOn(card, useAppSelector(selectFindTemplate));
+export function Summary({ preview, timing }: { preview: SignOffPreview; timing: boolean }): ReactElement {
+  const findTemplate = useAppSelector(selectFindTemplate);
+  const { client, timeEntries, billableHours, lines, forms } = preview.summary;
   return (
     <View style={shared.card}>
       <View style={styles.section}>
+        <SectionTitle>Client</SectionTitle>
+        <Text variant="titleSmall">{client.name}</Text>
+        <Text variant="bodyMedium" style={shared.muted}>
+          {client.address}
+        </Text>
+      </View>
+      <View style={[styles.section, shared.ruled]}>
         <SectionTitle>Hours</SectionTitle>
+        {[...timeEntries].sort(byStart).map((entry) => (
+          <Fact key={entry.id} label={formatSpan(entry.start, entry.end)} value={describeTime(entry)} />
+        ))}
         <Fact
           label={timing ? 'Worked, timer included' : 'Worked'}
-          value={formatDuration(workedMilliseconds(card.timeEntries))}
+          value={formatDuration(workedMilliseconds(preview.card.timeEntries))}
         />
-        <Fact label="Billable" value={`${billableHours(card.timeEntries)} h`} />
+        <Fact label="Billable" value={`${billableHours} h`} />
       </View>
       <View style={[styles.section, shared.ruled]}>
         <SectionTitle>Products</SectionTitle>
-        {card.jobProducts.map(({ id, productId, quantity }) => {
-          const product = products.get(productId);
-          return (
-            <Fact
-              key={id}
-              label={product?.name ?? 'A product'}
-              value={`${quantity} ${product?.unit ?? ''}`.trim()}
-            />
-          );
-        })}
-        {card.jobProducts.length === 0 && (
+        {lines.map(({ id, name, quantity, unit }) => (
+          <Fact key={id} label={name} value={`${quantity} ${unit}`.trim()} />
+        ))}
+        {lines.length === 0 && (
           <Text variant="bodyMedium" style={shared.muted}>
             None used
           </Text>
@@ -44,9 +49,14 @@ export function Summary({ card, timing }: { card: JobCard; timing: boolean }): R
       {forms.length > 0 && (
         <View style={[styles.section, shared.ruled]}>
           <SectionTitle>Forms</SectionTitle>
-          {forms.map((form) => (
-            <Fact key={form.template.id} label={form.template.name} value={formProgress(form)} />
-          ))}
+          {forms.map(({ templateId, version, answers }) => {
+            const template = findTemplate(templateId, version);
+            return (
+              template && (
+                <Fact key={templateId} label={template.name} value={formProgress({ template, answers })} />
+              )
+            );
+          })}
         </View>
       )}
     </View>

@@ -1,5 +1,5 @@
 import { completionGaps, formsOn, isCompletion, type FindTemplate, type JobCard } from '@jobcard/domain';
-import type { JobView } from '../../types/phone';
+import type { JobView, PhoneView } from '../../types/phone';
 import type { Navigation } from '../../types/routes';
 import { DRAFT_KEYS } from '../../utils/draftKeys';
 
@@ -15,8 +15,9 @@ export function obstaclesTo(
   job: JobView,
   card: JobCard,
   findTemplate: FindTemplate,
-  hasDraft: (key: string) => boolean,
+  drafts: PhoneView['drafts'],
 ): Obstacle[] {
+  const hasDraft = (key: string): boolean => key in drafts;
   const jobId = job.id;
   const found = new Map<string, Obstacle>();
   const add = (key: string, message: string, open: Obstacle['open']): void =>
