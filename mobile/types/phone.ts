@@ -8,6 +8,10 @@ export type * from './sync';
 /** Who is, or last was, signed in on this phone. */
 export interface Account {
   serverUrl: string;
+  /** Null until a server has named it, which release 0.1.0's does not. */
+  installationId: string | null;
+  /** What this user's work is filed under. */
+  home: string;
   user: User;
   company: Company;
   /** The logo as a `data:` URI, so that it shows offline. */

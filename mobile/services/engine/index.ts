@@ -1,3 +1,5 @@
+export { previewSignOff } from './capture/signOff';
+export { isLongEntry, needsStopTime, runningTimer, withTimersStopped } from './capture/timers';
 export { normaliseServerUrl } from './network/signIn';
 export { createPhone, type Phone } from './phone';
 export type { Clock, FileStorage, KeyValueStorage, Ports, SecretStorage } from './ports';

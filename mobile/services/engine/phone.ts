@@ -4,18 +4,28 @@ import { lruMemoize } from 'reselect';
 import type { Capture, Drafts } from '../../types/capture';
 import type { Account, PhoneView, SessionView, SignedOutReason } from '../../types/phone';
 import { createCapture } from './capture/capture';
-import { FaultLog } from './faults/faultLog';
+import type { FaultLog } from './faults/faultLog';
 import { createLocalBilling, type LocalBilling } from './localBilling';
 import { createHttp } from './network/http';
+import { fetchInstallationId } from './installation';
 import { normaliseServerUrl, requestSession } from './network/signIn';
 import type { Ports } from './ports';
 import { Refusal } from './refusal';
 import { Session } from './session';
 import { AccountStore, type StoredAccount } from './storage/accountStore';
+import { ownerOf } from './storage/owners';
+import { PhoneStorage } from './storage/phoneStorage';
 import { EMPTY_VIEW } from './views/emptyView';
-import { Workspace } from './workspace';
+import type { Workspace } from './workspace';
+import { Workspaces } from './workspaces';
 
-const signedOut = (reason: SignedOutReason, stored?: StoredAccount, workspace?: Workspace): SessionView => ({
+type SignedOutView = Extract<SessionView, { phase: 'signed_out' }>;
+
+const signedOut = (
+  reason: SignedOutReason,
+  stored?: StoredAccount,
+  workspace?: Workspace,
+): SignedOutView => ({
   phase: 'signed_out',
   reason,
   last: stored?.account ?? null,
@@ -47,7 +57,9 @@ export class Phone {
   });
   readonly faults: FaultLog;
 
+  private readonly storage: PhoneStorage;
   private readonly accounts: AccountStore;
+  private readonly workspaces: Workspaces;
   private readonly listeners = new Set<() => void>();
   /** Opening, signing in and signing out never overlap. */
   private readonly transitions = new Mutex();
@@ -61,8 +73,10 @@ export class Phone {
   private withoutSession: SessionView = { phase: 'opening' };
 
   constructor(private readonly ports: Ports) {
-    this.accounts = new AccountStore(ports);
-    this.faults = new FaultLog(this.accounts.root, ports.clock, this.notify);
+    this.storage = new PhoneStorage(ports, this.notify);
+    this.faults = this.storage.faults;
+    this.accounts = new AccountStore(this.storage.root, ports.secrets);
+    this.workspaces = new Workspaces(ports, this.storage, this.notify);
   }
 
   readonly view = (): PhoneView => {
@@ -98,18 +112,20 @@ export class Phone {
 
   async signIn(typed: { serverUrl: string; email: string; password: string }): Promise<void> {
     const serverUrl = normaliseServerUrl(typed.serverUrl);
-    const { user, company, ...tokens } = await requestSession(
-      createHttp(serverUrl, this.ports, this.closed.signal),
-      typed,
-    );
+    const {
+      user,
+      company,
+      installationId = null,
+      accessToken,
+      refreshToken,
+    } = await requestSession(createHttp(serverUrl, this.ports, this.closed.signal), typed);
     await this.transitions.runExclusive(async () => {
       await this.end('signed_out');
-      const stored = {
-        account: { serverUrl, user, company, logoUri: null },
-        logoFrom: null,
-        signedOut: null,
-      };
-      if (!(await this.faults.attempt('Store the sign-in', this.admit(stored, tokens)))) {
+      const admitted = this.admit(
+        { serverUrl, installationId, user, company, logoUri: null },
+        { accessToken, refreshToken },
+      );
+      if (!(await this.faults.attempt('Store the sign-in', admitted))) {
         throw new Refusal("The phone's storage cannot be used just now. Nothing was changed; try again.");
       }
     });
@@ -163,26 +179,29 @@ export class Phone {
   }
 
   private async resume(): Promise<void> {
-    const keys = await this.ports.storage.getAllKeys();
-    const reading = await this.accounts.read(keys);
-    if (reading.unreadable === 'for_now') return this.show({ phase: 'unreadable', reason: 'for_now' });
-    // Signing in again finds the user's work, which is filed under their id.
-    if (reading.unreadable || !reading.value)
-      return this.show(signedOut(reading.unreadable ? 'session_ended' : 'signed_out'));
+    const keys = await this.storage.listKeys();
+    const reading = await this.accounts.read();
+    if (reading.unreadable === 'damaged') return this.showSignedOut(signedOut('session_ended'));
+    if (reading.unreadable) return this.show({ phase: 'unreadable', reason: reading.unreadable });
     const stored = reading.value;
+    if (!stored) return this.showSignedOut(signedOut('signed_out'));
     const [workspace, hasTokens] = await Promise.all([
-      this.loadWorkspace(stored, keys),
+      this.workspaces.open(ownerOf(stored.account), keys),
       // A locked phone cannot say whether it has tokens, and capture goes on meanwhile.
       this.accounts.readTokens(stored.account).then(Boolean, () => true),
+      this.faults.attempt('Store the account', this.accounts.keepOwner(stored.account)),
     ]);
     if (stored.signedOut === null && hasTokens) this.begin(workspace, stored, keys);
-    else this.show(signedOut(stored.signedOut ?? 'session_ended', stored, workspace));
+    else
+      await this.showSignedOut(signedOut(stored.signedOut ?? 'session_ended', stored, workspace), workspace);
   }
 
-  private async admit(stored: StoredAccount, tokens: Tokens): Promise<void> {
-    const keys = await this.ports.storage.getAllKeys();
-    const workspace = await this.loadWorkspace(stored, keys);
-    await this.accounts.writeTokens(stored.account, tokens);
+  private async admit(signIn: Omit<Account, 'home'>, tokens: Tokens): Promise<void> {
+    const keys = await this.storage.listKeys();
+    const account = await this.workspaces.place(signIn, keys);
+    const stored = { account, logoFrom: null, signedOut: null };
+    const workspace = await this.workspaces.open(ownerOf(account), keys);
+    await this.accounts.writeTokens(account, tokens);
     // On a full phone the session lasts only for this launch, which still lets its waiting work go.
     await this.faults.attempt(
       'Store the account',
@@ -191,21 +210,39 @@ export class Phone {
     this.begin(workspace, stored, keys);
   }
 
-  private async loadWorkspace({ account }: StoredAccount, keys: readonly string[]): Promise<Workspace> {
-    const workspace = new Workspace(this.ports, this.accounts.root, account, this.faults, this.notify);
-    await workspace.load(keys);
-    return workspace;
-  }
-
   private begin(workspace: Workspace, stored: StoredAccount, keys: readonly string[]): void {
     if (this.closed.signal.aborted) return;
     const session: Session = new Session(workspace, stored, this.accounts, (reason) => {
-      void this.transitions.runExclusive(() => (this.session === session ? this.end(reason) : undefined));
+      void this.during(session, () => this.end(reason));
     });
     this.session = session;
     workspace.loadRest(keys);
     session.scheduler.start();
     this.notify();
+    const check = (): Promise<void> =>
+      this.during(session, () => this.workspaces.checkCopies(keys, workspace));
+    void this.faults.attempt('Check the second copies', workspace.catalogueReady.then(check));
+    void this.faults.attempt(
+      'Find earlier work',
+      session.firstPull.then(() => this.afterFirstPull(session)),
+    );
+  }
+
+  /** Finishes, with what only the server can tell, the filing of work that an earlier sign-in left. */
+  private async afterFirstPull(session: Session): Promise<void> {
+    await this.during(session, async () => {
+      const { workspace, stored } = session;
+      if (await this.workspaces.gatherInto(workspace, stored.account)) session.scheduler.afterSave();
+    });
+    if (session.stored.account.installationId) return;
+    const installationId = await fetchInstallationId(session.api.http);
+    if (installationId && this.session === session) await session.keepAccount({ installationId });
+  }
+
+  /** Runs work between transitions, unless the session has ended by then. */
+  private during(session: Session, work: () => Promise<void>): Promise<void> {
+    const isLive = (): boolean => this.session === session && !this.closed.signal.aborted;
+    return this.transitions.runExclusive(() => (isLive() ? work() : undefined));
   }
 
   private async end(reason: SignedOutReason): Promise<void> {
@@ -223,7 +260,12 @@ export class Phone {
       ))
     )
       await this.faults.attempt('Forget the account', this.accounts.forget());
-    this.show(signedOut(reason, session.stored, session.workspace));
+    await this.showSignedOut(signedOut(reason, session.stored, session.workspace), session.workspace);
+  }
+
+  private async showSignedOut(view: SignedOutView, loaded?: Workspace): Promise<void> {
+    const counted = this.workspaces.unsentWork(loaded).then((unsent) => this.show({ ...view, unsent }));
+    if (!(await this.faults.attempt('Count unsent work', counted))) this.show(view);
   }
 
   private show(view: SessionView): void {

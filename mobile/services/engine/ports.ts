@@ -42,7 +42,7 @@ export interface Ports {
   storage: KeyValueStorage;
   secrets: SecretStorage;
   files: FileStorage;
-  documents?: DocumentStorage;
+  documents: DocumentStorage;
   clock: Clock;
   appVersion?: string;
   /** Without it, every connection counts as Wi-Fi. */

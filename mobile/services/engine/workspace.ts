@@ -1,25 +1,26 @@
-import type { Account } from '../../types/phone';
 import { EditClock } from './editClock';
 import type { FaultLog } from './faults/faultLog';
 import { PhotoPolicy } from './files/photoPolicy';
 import type { Ports } from './ports';
 import { Refusal } from './refusal';
-import { ownerOf } from './storage/accountStore';
 import { Cache } from './storage/cache';
 import { stableHash } from './storage/collection';
 import { DraftStore } from './storage/drafts';
-import { entryId, isSettled, type Entry, type EntryTest } from './storage/entries';
-import { Outbox } from './storage/outbox';
+import { entriesOf, entryId, isSettled, keeping, type Entry, type EntryTest } from './storage/entries';
+import { LooseFiles } from './storage/looseFiles';
 import type { NamespacedStore } from './storage/namespacedStore';
-import { describeWriteFailure } from './storage/writeFailure';
+import { Outbox } from './storage/outbox';
+import { prefixOf, type WorkspaceId } from './storage/owners';
+import type { PhoneStorage } from './storage/phoneStorage';
+import { describeWriteFailure, isOutOfSpace } from './storage/writeFailure';
+import { countedIds } from './syncIds';
 import { Views } from './views/views';
 
-export const STORAGE_FULL = "The phone's storage is full or cannot be written.";
-
-/** All that one user has on this phone for one server. Signing out closes it and clears nothing. */
+/** All that one user has on this phone for one installation. Signing out closes it and clears nothing. */
 export class Workspace {
   readonly userId: string;
   readonly folder: string;
+  readonly faults: FaultLog;
   readonly outbox: Outbox;
   readonly cache: Cache;
   readonly drafts: DraftStore;
@@ -28,21 +29,28 @@ export class Workspace {
   readonly views: Views;
   /** Outbox values that were damaged and set aside. */
   readonly quarantine: NamespacedStore;
+  /** For the rows that the engine makes. */
+  readonly newRowId = countedIds(() => this.ports.newId());
   catalogueReady: Promise<void> = Promise.resolve();
-  /** Why the cache could not be stored, the last time that it could not, in words for the technician. */
-  cacheProblem = '';
+  private lastCacheError: unknown;
 
   constructor(
     readonly ports: Ports,
-    root: NamespacedStore,
-    account: Account,
-    readonly faults: FaultLog,
+    { root, faults }: PhoneStorage,
+    readonly id: WorkspaceId,
     readonly changed: () => void,
   ) {
-    const store = root.within(ownerOf(account));
-    this.userId = account.user.id;
-    this.folder = `${account.user.id}-${stableHash(account.serverUrl).toString(16)}`;
-    this.outbox = new Outbox(store.within('outbox'), ports.files, faults, changed);
+    const mirrored = root.within(prefixOf(id));
+    const store = mirrored.plain;
+    this.userId = id.userId;
+    this.folder = `${id.userId}-${stableHash(id.home).toString(16)}`;
+    this.faults = faults;
+    this.outbox = new Outbox(
+      mirrored.within('outbox'),
+      new LooseFiles(store, ports.files, faults),
+      faults,
+      changed,
+    );
     this.cache = new Cache(store.within('cache'));
     this.drafts = new DraftStore(
       store.within('drafts'),
@@ -51,7 +59,12 @@ export class Workspace {
     );
     this.quarantine = store.within('damaged');
     this.clock = new EditClock(ports.clock);
-    this.views = new Views(this.userId, this.cache, this.outbox);
+    this.views = new Views(this.userId, this.cache, this.outbox, this.photoPolicy);
+  }
+
+  /** Why the cache last failed to be stored, in words for the technician. */
+  get cacheProblem(): string {
+    return describeWriteFailure(this.lastCacheError);
   }
 
   /** Reads what the job list needs. */
@@ -64,21 +77,31 @@ export class Workspace {
 
   /** Starts on what can wait until the jobs are on screen. */
   loadRest(keys: readonly string[]): void {
-    this.catalogueReady = this.cache.loadCatalogue(keys).then(() => {
-      this.views.replayAll();
-      this.changed();
-    });
-    if (this.quarantine.keysIn(keys).length === 0)
-      void this.faults.attempt(
-        'Delete unused files',
-        this.outbox.mutex.runExclusive(() => this.sweepFiles()),
-      );
+    this.catalogueReady = this.cache.loadCatalogue(keys).then(this.changed);
+  }
+
+  /** Moves in the same user's work from another workspace. After a kill, doing it again doubles nothing. */
+  async takeWorkFrom(other: Workspace): Promise<void> {
+    const { outbox } = this;
+    const renumbered = <T extends Entry>(entry: T): T => ({ ...entry, seq: ++outbox.lastSeq });
+    for (const [jobId, theirs] of [...other.outbox.jobs]) {
+      await outbox.mutex.runExclusive(() => {
+        const ours = outbox.of(jobId);
+        const ourIds = new Set(entriesOf(ours).map(entryId));
+        const { ops, files } = keeping(theirs, (entry) => !ourIds.has(entryId(entry)));
+        return outbox.commit(jobId, {
+          ops: [...ours.ops, ...ops.map(renumbered)],
+          files: [...ours.files, ...files.map(renumbered)],
+        });
+      });
+      await other.outbox.release(jobId);
+    }
   }
 
   /** Settled work is kept only in case the server is restored, so it gives way to new work. */
   readonly isEvictable = (entry: Entry): boolean => isSettled(entry, this.cache.cursor.epoch);
 
-  /** Runs a write for the technician, in a turn that the caller holds. */
+  /** Runs a write for the technician, while the caller holds the outbox's mutex. */
   async store<T>(write: () => Promise<T>): Promise<T> {
     try {
       return await this.outbox.writeWithEviction(write, this.isEvictable);
@@ -88,7 +111,7 @@ export class Workspace {
     }
   }
 
-  /** False if it does not fit. It is then in memory alone, and the next call tries again. */
+  /** False if it could not be stored. It is then in memory alone, and the next call tries again. */
   async storeCache(): Promise<boolean> {
     const { cache, outbox } = this;
     if (await this.attemptCacheWrite(cache.flush())) return true;
@@ -113,6 +136,7 @@ export class Workspace {
       if (!written) await cache.jobs.flushRow(jobId);
     };
     for (const jobId of outbox.jobsWith(isOnCard)) {
+      if (!isOutOfSpace(this.lastCacheError)) break;
       await this.attemptCacheWrite(outbox.mutex.runExclusive(() => swap(jobId)));
       if (await this.attemptCacheWrite(cache.flush())) return true;
     }
@@ -120,17 +144,7 @@ export class Workspace {
   }
 
   private attemptCacheWrite(write: Promise<void>): Promise<boolean> {
-    write.catch((error: unknown) => (this.cacheProblem = describeWriteFailure(error)));
+    write.catch((error: unknown) => (this.lastCacheError = error));
     return this.faults.attempt('Store the cache', write);
-  }
-
-  /** Removes files that no entry names: a kill can fall between storing a file and its op. */
-  private async sweepFiles(): Promise<void> {
-    if (this.outbox.unreadable.size > 0) return;
-    const named = new Set(
-      [...this.outbox.jobs.values()].flatMap(({ files }) => files.map(({ path }) => path)),
-    );
-    for (const path of await this.ports.files.list(this.folder))
-      if (!named.has(path)) await this.ports.files.remove(path);
   }
 }

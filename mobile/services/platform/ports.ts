@@ -4,7 +4,7 @@ import { appVersion } from './appVersion';
 import { isOnWifi } from './connection';
 import { documents } from './documents';
 import { files } from './files';
-import { newId } from './ids';
+import { randomId } from './ids';
 import { secrets } from './secrets';
 import { storage } from './storage';
 
@@ -27,6 +27,6 @@ export const platformPorts: Ports = {
   transport: 'xhr',
   // Given zipped bytes, Android drops the header, and the server cannot read them.
   transportZips: Platform.OS !== 'web',
-  newId,
+  newId: randomId,
   random: Math.random,
 };

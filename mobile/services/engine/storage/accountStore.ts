@@ -1,7 +1,9 @@
 import type { Tokens } from '@jobcard/domain';
 import type { Account, SignedOutReason } from '../../../types/phone';
-import type { Ports } from '../ports';
-import { NamespacedStore, type Reading } from './namespacedStore';
+import type { SecretStorage } from '../ports';
+import type { Reading } from './format';
+import type { MirroredStore } from './mirroredStore';
+import { keepOwner, ownerOf, prefixOf } from './owners';
 
 export interface StoredAccount {
   account: Account;
@@ -11,28 +13,30 @@ export interface StoredAccount {
   signedOut: SignedOutReason | null;
 }
 
-/** Storage belongs to one user on one server. */
-export const ownerOf = ({ serverUrl, user }: Account): string =>
-  `${encodeURIComponent(serverUrl)}/${user.id}`;
+const tokenOwner = (account: Account): string => prefixOf(ownerOf(account));
 
 /** The account that is, or last was, signed in, and its tokens. */
 export class AccountStore {
-  readonly root: NamespacedStore;
+  constructor(
+    private readonly root: MirroredStore,
+    private readonly secrets: SecretStorage,
+  ) {}
 
-  constructor(private readonly ports: Ports) {
-    this.root = new NamespacedStore(ports.storage, 'jobcard/');
-  }
-
-  async read(storageKeys: readonly string[]): Promise<Reading<StoredAccount | null>> {
-    if (!this.root.keysIn(storageKeys).includes('account')) return { value: null };
+  read(): Promise<Reading<StoredAccount | null>> {
     return this.root.read<StoredAccount>(
       'account',
-      ({ account }) => !!account.user.id && !!account.company.id,
+      ({ account }) => !!account.home && !!account.user.id && !!account.company.id,
     );
   }
 
-  write(stored: StoredAccount): Promise<void> {
-    return this.root.write('account', stored);
+  async write(stored: StoredAccount): Promise<void> {
+    await this.keepOwner(stored.account);
+    await this.root.write('account', stored);
+  }
+
+  /** Notes whose the account's workspace is, which outlasts the next user's sign-in. */
+  keepOwner(account: Account): Promise<void> {
+    return keepOwner(this.root, ownerOf(account));
   }
 
   /** Forgets who was signed in. Their work stays, and their next sign-in finds it. */
@@ -42,16 +46,18 @@ export class AccountStore {
 
   /** Null if the phone has none for this account. Rejects while secure storage is locked. */
   async readTokens(account: Account): Promise<Tokens | null> {
-    const [owner, accessToken, refreshToken] = (await this.ports.secrets.read())?.split(' ') ?? [];
-    return owner === ownerOf(account) && accessToken && refreshToken ? { accessToken, refreshToken } : null;
+    const [owner, accessToken, refreshToken] = (await this.secrets.read())?.split(' ') ?? [];
+    return owner === tokenOwner(account) && accessToken && refreshToken
+      ? { accessToken, refreshToken }
+      : null;
   }
 
   /** They are stored with their owner, so that nobody's work is ever sent as somebody else. */
   writeTokens(account: Account, { accessToken, refreshToken }: Tokens): Promise<void> {
-    return this.ports.secrets.write([ownerOf(account), accessToken, refreshToken].join(' '));
+    return this.secrets.write([tokenOwner(account), accessToken, refreshToken].join(' '));
   }
 
   clearTokens(): Promise<void> {
-    return this.ports.secrets.clear();
+    return this.secrets.clear();
   }
 }

@@ -1,66 +1,74 @@
 import type { KeyValueStorage } from '../ports';
+import { decode, encode, NewerFormatError, type Guard, type Reading } from './format';
 
-/** Stored with every value. A release that changes a stored shape raises it, and migrates here. */
-const FORMAT = 1;
+export type { Reading, Unreadable } from './format';
 
-export type Unreadable = 'for_now' | 'damaged';
-export type Reading<T> = { value: T; unreadable?: undefined } | { unreadable: Unreadable };
-type Guard<T> = (value: T) => boolean;
-
-function decode<T>(text: string | null, isWhole: Guard<T>): Reading<T> {
-  try {
-    const { format, value } = JSON.parse(text ?? '') as { format: unknown; value: T };
-    return format === FORMAT && isWhole(value) ? { value } : { unreadable: 'damaged' };
-  } catch {
-    return { unreadable: 'damaged' };
-  }
-}
+/** Null if there is none, and undefined if it could not be read. */
+export type StoredText = string | null | undefined;
 
 /** Versioned JSON values under one key prefix. A value that cannot be read is reported, never taken for empty. */
 export class NamespacedStore {
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly prefix: string,
+    readonly prefix: string,
+    /** Keys that were found to hold a newer app's values. They are never written or removed. */
+    private readonly newerKeys = new Set<string>(),
   ) {}
 
   within(name: string): NamespacedStore {
-    return new NamespacedStore(this.storage, `${this.prefix}${name}/`);
+    return new NamespacedStore(this.storage, `${this.prefix}${name}/`, this.newerKeys);
   }
 
-  /** Which of the storage's keys are on this store. */
+  /** Which of the storage's keys are in this store. */
   keysIn(keys: readonly string[]): string[] {
     return keys.filter((key) => key.startsWith(this.prefix)).map((key) => key.slice(this.prefix.length));
   }
 
-  read<T>(name: string, isWhole: Guard<T>): Promise<Reading<T>> {
-    return this.storage.getItem(this.prefix + name).then(
-      (text) => decode(text, isWhole),
-      () => ({ unreadable: 'for_now' }),
-    );
+  async read<T>(name: string, isWhole: Guard<T>): Promise<Reading<T>> {
+    return this.decode(name, await this.readText(name), isWhole);
   }
 
   async readMany<T>(names: string[], isWhole: Guard<T>): Promise<[string, Reading<T>][]> {
+    return (await this.readTexts(names)).map(([name, text]) => [name, this.decode(name, text, isWhole)]);
+  }
+
+  async readTexts(names: string[]): Promise<[string, StoredText][]> {
     if (names.length === 0) return [];
     try {
       const texts = new Map(await this.storage.multiGet(names.map((name) => this.prefix + name)));
-      return names.map((name) => [name, decode(texts.get(this.prefix + name) ?? null, isWhole)]);
+      return names.map((name) => [name, texts.get(this.prefix + name) ?? null]);
     } catch {
       // One bad value fails the whole call, and must not hide the others.
-      return Promise.all(names.map(async (name) => [name, await this.read(name, isWhole)]));
+      return Promise.all(names.map(async (name) => [name, await this.readText(name)]));
     }
   }
 
+  decode<T>(name: string, text: StoredText, isWhole: Guard<T>): Reading<T> {
+    if (text === undefined) return { unreadable: 'for_now' };
+    const reading = decode(this.prefix + name, text, isWhole);
+    if (reading.unreadable === 'newer') this.newerKeys.add(this.prefix + name);
+    return reading;
+  }
+
   write(name: string, value: unknown): Promise<void> {
-    return this.storage.setItem(this.prefix + name, JSON.stringify({ format: FORMAT, value }));
+    return this.writeText(name, encode(value));
   }
 
-  remove(name: string): Promise<void> {
-    return this.storage.removeItem(this.prefix + name);
+  async writeText(name: string, text: string): Promise<void> {
+    await this.storage.setItem(this.writableKey(name), text);
   }
 
-  /** Moves a value, byte for byte, to another store. */
-  async move(name: string, to: NamespacedStore, newName: string): Promise<void> {
-    await this.storage.setItem(to.prefix + newName, (await this.storage.getItem(this.prefix + name)) ?? '');
-    await this.remove(name);
+  async remove(name: string): Promise<void> {
+    await this.storage.removeItem(this.writableKey(name));
+  }
+
+  /** Throws if a newer app's value is there. */
+  writableKey(name: string): string {
+    if (this.newerKeys.has(this.prefix + name)) throw new NewerFormatError();
+    return this.prefix + name;
+  }
+
+  private readText(name: string): Promise<StoredText> {
+    return this.storage.getItem(this.prefix + name).catch(() => undefined);
   }
 }

@@ -1,7 +1,6 @@
 import { jobIdOf } from '@jobcard/domain';
 import { Mutex } from 'async-mutex';
 import type { FaultLog } from '../faults/faultLog';
-import type { FileStorage } from '../ports';
 import {
   EMPTY_OUTBOX,
   entriesOf,
@@ -14,11 +13,17 @@ import {
   type OpEntry,
   type Outcome,
 } from './entries';
-import type { NamespacedStore, Unreadable } from './namespacedStore';
+import type { Unreadable } from './format';
+import type { LooseFiles } from './looseFiles';
+import type { MirroredStore } from './mirroredStore';
+import type { NamespacedStore } from './namespacedStore';
+import { isOutOfSpace } from './writeFailure';
 
 const isWhole = ({ ops, files }: JobOutbox): boolean =>
   ops.every(({ op, seq }) => typeof op.id === 'string' && typeof jobIdOf(op) === 'string' && seq > 0) &&
   files.every(({ path, seq }) => typeof path === 'string' && seq > 0);
+
+const pathsOf = ({ files }: JobOutbox): string[] => files.map(({ path }) => path);
 
 /**
  * One user's ops and files, waiting and recently confirmed, with a storage key for each job.
@@ -38,14 +43,17 @@ export class Outbox {
   private readonly unwritten = new Set<string>();
 
   constructor(
-    private readonly store: NamespacedStore,
-    private readonly files: FileStorage,
+    private readonly store: MirroredStore,
+    readonly looseFiles: LooseFiles,
     private readonly faults: FaultLog,
     private readonly onChange: () => void,
   ) {}
 
-  load(storageKeys: readonly string[]): Promise<void> {
-    return this.read(this.store.keysIn(storageKeys));
+  async load(storageKeys: readonly string[]): Promise<void> {
+    await this.read(this.store.plain.keysIn(storageKeys));
+    const isNeeded = (path: string): boolean =>
+      this.unreadable.size > 0 || [...this.jobs.values()].some((outbox) => pathsOf(outbox).includes(path));
+    await this.looseFiles.sweep(storageKeys, isNeeded);
   }
 
   /** Tries the unreadable jobs again. */
@@ -63,15 +71,17 @@ export class Outbox {
 
   /** The commit point: memory, and so the screen, changes only after storage has. */
   async commit(jobId: string, next: JobOutbox): Promise<void> {
-    const dropped = this.of(jobId).files.filter(({ path }) => !next.files.some((file) => file.path === path));
-    const empty = next.ops.length + next.files.length === 0;
-    await (empty ? this.store.remove(jobId) : this.store.write(jobId, next));
-    this.unwritten.delete(jobId);
-    if (next === this.jobs.get(jobId)) return;
-    if (empty) this.jobs.delete(jobId);
-    else this.jobs.set(jobId, next);
-    this.changed(jobId);
-    for (const { path } of dropped) await this.faults.attempt('Delete a file', this.files.remove(path));
+    const kept = pathsOf(next);
+    const dropped = pathsOf(this.of(jobId)).filter((path) => !kept.includes(path));
+    await this.looseFiles.add(dropped);
+    await this.replace(jobId, next);
+    await this.looseFiles.delete(dropped);
+    await this.looseFiles.settle([...kept, ...dropped]);
+  }
+
+  /** For a job whose entries another outbox has taken over. Their files stay. */
+  release(jobId: string): Promise<void> {
+    return this.replace(jobId, EMPTY_OUTBOX);
   }
 
   /** Notes what became of entries, by job and id. An entry that has since been replaced is passed over. */
@@ -90,7 +100,7 @@ export class Outbox {
     });
   }
 
-  /** Stores noted outcomes, a job to a turn so that a save never waits behind all of them. */
+  /** Stores noted outcomes, releasing the mutex after each job so that a save never waits behind all of them. */
   async flush(): Promise<void> {
     for (const jobId of [...this.unwritten]) {
       await this.faults.attempt(
@@ -98,6 +108,7 @@ export class Outbox {
         this.mutex.runExclusive(() => this.commit(jobId, this.of(jobId))),
       );
     }
+    await this.store.mirror.purgeTombstones();
   }
 
   /** The jobs that have such entries, oldest first. */
@@ -118,7 +129,7 @@ export class Outbox {
     );
   }
 
-  /** Runs a write. While it fails, evicts entries and their files, a job at a time, and tries again. */
+  /** Runs a write. While there is no room for it, evicts entries and their files, a job at a time. */
   async writeWithEviction<T>(write: () => Promise<T>, isEvictable: EntryTest): Promise<T> {
     let evictableJobs: string[] | undefined;
     for (;;) {
@@ -128,9 +139,9 @@ export class Outbox {
         // The first failure is tried again as it is, so that a passing fault costs nothing.
         if (evictableJobs) {
           const jobId = evictableJobs.shift();
-          if (jobId === undefined) throw error;
-          await this.faults.attempt('Evict confirmed work', this.drop(jobId, isEvictable));
-        }
+          if (jobId === undefined || !isOutOfSpace(error)) throw error;
+          await this.faults.attempt('Evict confirmed work', this.evict(jobId, isEvictable));
+        } else this.faults.record('Write to storage', error);
         evictableJobs ??= this.jobsWith(isEvictable);
       }
     }
@@ -142,6 +153,27 @@ export class Outbox {
     this.changed();
   }
 
+  private async replace(jobId: string, next: JobOutbox): Promise<void> {
+    const empty = next.ops.length + next.files.length === 0;
+    await (empty ? this.store.remove(jobId) : this.store.write(jobId, next));
+    this.unwritten.delete(jobId);
+    if (next === this.jobs.get(jobId)) return;
+    if (empty) this.jobs.delete(jobId);
+    else this.jobs.set(jobId, next);
+    this.changed(jobId);
+  }
+
+  private async evict(jobId: string, isEvictable: EntryTest): Promise<void> {
+    try {
+      await this.drop(jobId, isEvictable);
+    } catch (error) {
+      if (!isOutOfSpace(error)) throw error;
+      // On a full disk even a shorter value needs room while it is written, so the files must go first.
+      await this.looseFiles.delete(pathsOf(keeping(this.of(jobId), isEvictable)));
+      await this.drop(jobId, isEvictable);
+    }
+  }
+
   private async read(jobIds: string[]): Promise<void> {
     for (const [jobId, reading] of await this.store.readMany(jobIds, isWhole)) {
       if (reading.unreadable) {
@@ -149,6 +181,7 @@ export class Outbox {
         continue;
       }
       this.unreadable.delete(jobId);
+      if (!reading.value) continue;
       this.jobs.set(jobId, reading.value);
       for (const { seq } of entriesOf(reading.value)) this.lastSeq = Math.max(this.lastSeq, seq);
     }
