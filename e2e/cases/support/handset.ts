@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, toTimestamp, type JobCard, type OutboxOp, type PushRequest } from '@jobcard/domain';
+import { HOUR, toTimestamp, unpackOps, type JobCard, type OutboxOp, type PushRequest } from '@jobcard/domain';
 import { createPhone, type Phone } from '../../../mobile/services/engine';
 import type { Capture } from '../../../mobile/types/capture';
 import type { JobView, OutboxItem, SyncView } from '../../../mobile/types/phone';
@@ -18,7 +18,7 @@ import type { Person } from '../../support/company';
 export const SERVER_URL = 'https://jobs.example.com';
 
 export const opsIn = (request: WireRequest): OutboxOp[] =>
-  request.path === '/sync/outbox' ? requestJson<PushRequest>(request).ops : [];
+  request.path === '/sync/outbox' ? unpackOps(requestJson<PushRequest>(request).ops) : [];
 
 /** A phone in a technician's hands: the real engine on a simulated device. */
 export class Handset {

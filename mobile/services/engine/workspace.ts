@@ -1,3 +1,4 @@
+import { referencesOf } from '@jobcard/domain';
 import { EditClock } from './editClock';
 import type { FaultLog } from './faults/faultLog';
 import { PhotoPolicy } from './files/photoPolicy';
@@ -15,6 +16,8 @@ import type { PhoneStorage } from './storage/phoneStorage';
 import { describeWriteFailure, isOutOfSpace } from './storage/writeFailure';
 import { countedIds } from './syncIds';
 import { Views } from './views/views';
+
+export const STORAGE_FULL = "The phone's storage is full or cannot be written.";
 
 /** All that one user has on this phone for one installation. Signing out closes it and clears nothing. */
 export class Workspace {
@@ -126,8 +129,9 @@ export class Workspace {
    */
   async storeCacheInPlaceOf(pulledIds: ReadonlySet<string>): Promise<boolean> {
     const { cache, outbox } = this;
+    // A change to a client shows in the client's row, which this does not store.
     const isOnCard: EntryTest = (entry) =>
-      pulledIds.has(entryId(entry)) && !('op' in entry && entry.op.entity === 'client');
+      pulledIds.has(entryId(entry)) && !('op' in entry && referencesOf(entry.op).clientId);
     const swap = async (jobId: string): Promise<void> => {
       // The older card must never be read without its entries, or their work would be entered again.
       const written = await this.attemptCacheWrite(cache.jobs.flushRow(jobId));
