@@ -10,8 +10,8 @@ const NEW_URL = 'https://moved.example.com';
 const sessionOf = (handset) => handset.phone.view().session;
 
 /** A second installation, whose user has the same id and e-mail. Its route notes each op that reaches it. */
-async function lookAlikeOf({ id, email }) {
-  const { backend, clock, office } = await setScene();
+async function lookAlikeOf({ id, email }, clock) {
+  const { backend, office } = await setScene();
   const received = [];
   const deliver = injectInto(() => backend.app, clock);
   const route = (request) => {
@@ -54,8 +54,8 @@ test('it also follows when the move was made by restoring a backup', async () =>
 });
 
 test.each([NEW_URL, SERVER_URL])('none goes to a different installation at %s', async (address) => {
-  const { handset, office, drains, stockUsed } = await signedOutWithWork();
-  const other = await lookAlikeOf(office.technician);
+  const { handset, clock, office, drains, stockUsed } = await signedOutWithWork();
+  const other = await lookAlikeOf(office.technician, clock);
   handset.device.route = other.route;
   await handset.signIn(other.user, address);
   await handset.syncNow();

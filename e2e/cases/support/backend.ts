@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { toTimestamp, type Timestamp } from '@jobcard/domain';
 import Sqlite from 'better-sqlite3';
 import type { FastifyInstance } from 'fastify';
 import { CHEAPEST_PASSWORD_COST } from '../../../server/src/accounts/passwords';
@@ -10,6 +11,7 @@ import { memoryMedia } from '../../../server/src/media/store';
 import type { VirtualClock } from '../../sim/ports';
 
 export interface Backup {
+  takenAt: Timestamp;
   database: Buffer;
   media: Map<string, Buffer>;
 }
@@ -28,7 +30,8 @@ export class Backend {
     this.sqlite = new Sqlite(backup?.database ?? ':memory:');
     this.media = new Map(backup?.media);
     this.db = await openDatabase({ sqlite: this.sqlite });
-    if (backup) await afterRestore(this.db, randomUUID);
+    if (backup)
+      await afterRestore(this.db, { newId: randomUUID, now: this.clock.now(), takenAt: backup.takenAt });
     this.app = await createApp({
       database: this.db,
       media: memoryMedia(this.media),
@@ -44,7 +47,11 @@ export class Backend {
   }
 
   backup(): Backup {
-    return { database: this.sqlite.serialize(), media: new Map(this.media) };
+    return {
+      takenAt: toTimestamp(this.clock.now()),
+      database: this.sqlite.serialize(),
+      media: new Map(this.media),
+    };
   }
 
   async restore(backup: Backup): Promise<void> {
