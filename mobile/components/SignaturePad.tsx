@@ -2,6 +2,7 @@ import { PALETTE } from '@jobcard/domain';
 import { useRef, type ReactElement } from 'react';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 import type { SignaturePadProps, Stroke } from '../types/platform';
+import { signatureImage } from '../utils/signatureImage';
 
 const BARE_PAD = `
   .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas { border: 0; box-shadow: none; bottom: 0; }
@@ -17,18 +18,17 @@ export function SignaturePad({ onDrawn, onTouching }: SignaturePadProps): ReactE
       ref={pad}
       webStyle={BARE_PAD}
       backgroundColor={PALETTE.surface}
-      imageType="image/png"
       // On Android this keeps the page from taking a stroke for a scroll.
       nestedScrollEnabled
       onBegin={() => onTouching(true)}
       onEnd={() => {
         onTouching(false);
-        // The web view answers in this order, so the strokes are here before their image.
         pad.current?.getData();
-        pad.current?.readSignature();
       }}
-      onGetData={(json) => void (strokes.current = JSON.parse(json) as Stroke[])}
-      onOK={(png) => onDrawn({ png, strokes: strokes.current })}
+      onGetData={(json) => {
+        strokes.current = JSON.parse(json) as Stroke[];
+        onDrawn({ strokes: strokes.current, png: signatureImage(strokes.current) });
+      }}
       // iOS may end the web view's process in the background, and the pad then loads again, blank.
       onLoadEnd={() => {
         if (strokes.current.length > 0) pad.current?.fromData(strokes.current as PointGroups);

@@ -2,15 +2,13 @@ import { PALETTE } from '@jobcard/domain';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import Pad from 'signature_pad';
 import type { SignaturePadProps } from '../types/platform';
-
-/** Sharp enough for a PDF, on few bytes. */
-const PIXELS_A_POINT = 2;
+import { signatureImage } from '../utils/signatureImage';
 
 /** The canvas's `touch-action` keeps the page still, so this twin has no need of `onTouching`. */
 export function SignaturePad({ onDrawn }: SignaturePadProps): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const drawn = useEffectEvent((pad: Pad) =>
-    onDrawn({ strokes: [...pad.toData()], png: pad.toDataURL('image/png') }),
+    onDrawn({ strokes: [...pad.toData()], png: signatureImage(pad.toData()) }),
   );
 
   useEffect(() => {
@@ -22,9 +20,9 @@ export function SignaturePad({ onDrawn }: SignaturePadProps): ReactElement {
     const observer = new ResizeObserver(() => {
       if (canvas.offsetWidth === 0) return;
       const strokes = pad.toData();
-      canvas.width = canvas.offsetWidth * PIXELS_A_POINT;
-      canvas.height = canvas.offsetHeight * PIXELS_A_POINT;
-      canvas.getContext('2d')?.scale(PIXELS_A_POINT, PIXELS_A_POINT);
+      canvas.width = canvas.offsetWidth * devicePixelRatio;
+      canvas.height = canvas.offsetHeight * devicePixelRatio;
+      canvas.getContext('2d')?.scale(devicePixelRatio, devicePixelRatio);
       pad.fromData(strokes);
     });
     observer.observe(canvas);

@@ -1,9 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
+import { signatureImage } from '../utils/signatureImage';
 
-export const SIGNATURE_BYTES = 'signature image';
 export const SCRIBBLE = [0, 40, 80, 120].map((x) => ({ x, y: x % 80 }));
+/** The scribble's image, read as the canned server reads a file. */
+export const SIGNATURE_BYTES = Buffer.from(
+  signatureImage([{ points: SCRIBBLE }]).replace(/.*,/, ''),
+  'base64',
+).toString();
 
 const post = (data: string) => screen.getByTestId('web view').props.onMessage({ nativeEvent: { data } });
 const page = (): { strokes: unknown[] } => screen.getByTestId('web view').props.page.current;
@@ -14,7 +19,6 @@ export function WebView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({
     injectJavaScript(script: string) {
       if (script.startsWith('getData(')) post(JSON.stringify(page().strokes));
-      if (script.startsWith('readSignature(')) post(`data:image/png;base64,${btoa(SIGNATURE_BYTES)}`);
       if (script.startsWith('fromData('))
         [page().strokes] = JSON.parse(`[${script.slice(9, script.lastIndexOf(')'))}]`);
     },
