@@ -16,7 +16,7 @@ try {
   const { warnings } = await generateSW({
     swDest: join(staging, 'sw.js'),
     globDirectory: staging,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
     // The fonts are exported under their node_modules paths, which Workbox skips by default.
     globIgnores: [],
     // These are named by their content, so the copy that the page has just loaded is not downloaded again.

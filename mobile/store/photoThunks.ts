@@ -13,50 +13,59 @@ interface PickerNote {
   jobId: string;
   /** One for each photo that there is room for, so that attaching twice adds nothing. */
   ids: string[];
+  source?: PhotoSource;
+  /** The technician has been told that the photo is missing. It may still come. */
+  reported?: true;
 }
 
 export type Picked = PickerNote & { uris: string[] };
 
 export const pickPhotos =
   (jobId: string, source: PhotoSource): AppThunk<Promise<Picked>> =>
-  async (dispatch, getState) => {
-    const room = LIMITS.photosPerJobOnPhone - (selectJob(getState(), jobId)?.card.photos.length ?? 0);
-    const note: PickerNote = { jobId, ids: Array.from({ length: room }, newId) };
+  async (dispatch, getState, phone) => {
+    // An earlier pick's result must reach its own job before this note takes the place of its note.
+    await dispatch(collectLatePhotos());
+    const room =
+      LIMITS.photosPerJobOnPhone - (selectJob(getState(), jobId)?.cardWithAdditions.photos.length ?? 0);
+    const note: PickerNote = { jobId, source, ids: Array.from({ length: room }, newId) };
     await dispatch(offerDraft(DRAFT_KEYS.picker, JSON.stringify(note)));
     try {
       return { ...note, uris: await pickImages(source, room) };
-    } catch {
+    } catch (error) {
+      phone.faults.record('Open the photo picker', error);
       await dispatch(offerDraft(DRAFT_KEYS.picker, null));
       throw new Refusal(
         source === 'camera'
           ? 'The camera could not be opened. Choose a photo from the gallery.'
-          : 'That could not be opened as a photo. Choose another.',
+          : 'That could not be opened as a photo. Choose a JPEG or PNG.',
       );
     }
   };
 
 const attachOne =
-  (jobId: string, id: string, uri: string): AppThunk =>
-  async (dispatch, getState) => {
-    const card = selectJob(getState(), jobId)?.card;
+  ({ jobId, source }: PickerNote, id: string, uri: string): AppThunk =>
+  async (dispatch, getState, phone) => {
+    const card = selectJob(getState(), jobId)?.cardWithAdditions;
     if (card?.photos.some((photo) => photo.id === id) || card?.voidedIds.includes(id)) return;
     try {
-      await withShrunkPhoto(uri, (sourceUri) => dispatch(capture('addPhoto', jobId, { id, sourceUri })));
+      await withShrunkPhoto(uri, (sourceUri) =>
+        dispatch(capture('addPhoto', jobId, { id, sourceUri, source })),
+      );
     } catch (error) {
-      throw error instanceof Refusal
-        ? error
-        : new Refusal('A photo could not be read. Take or choose it again.');
+      if (error instanceof Refusal) throw error;
+      phone.faults.record('Resize a photo', error);
+      throw new Refusal('A photo could not be read. Take or choose it again.');
     }
   };
 
 /** Saves all that it can, then rejects with the first failure. Calling it again adds only what is missing. */
 export const attachPhotos =
-  ({ jobId, ids, uris }: Picked): AppThunk =>
+  (picked: Picked): AppThunk =>
   async (dispatch) => {
     const failures: unknown[] = [];
-    for (const [index, uri] of uris.entries()) {
-      const id = ids[index];
-      if (id) await dispatch(attachOne(jobId, id, uri)).catch((error: unknown) => failures.push(error));
+    for (const [index, uri] of picked.uris.entries()) {
+      const id = picked.ids[index];
+      if (id) await dispatch(attachOne(picked, id, uri)).catch((error: unknown) => failures.push(error));
       else
         failures.push(
           new Refusal(`A job takes ${LIMITS.photosPerJobOnPhone} photos. The rest were left out.`),
@@ -71,15 +80,31 @@ export interface Recovery {
   attached: boolean;
 }
 
-/** Finishes a pick that a restart cut short. Null when there was none, or it was cancelled. */
+const readNote = (): AppThunk<PickerNote | null> => (dispatch) =>
+  JSON.parse(dispatch(readDraft(DRAFT_KEYS.picker)) ?? 'null') as PickerNote | null;
+
+/** Attaches what the picker returned after a restart. Null if nothing has come, and the note then stays. */
+export const collectLatePhotos =
+  (): AppThunk<Promise<Recovery | null>> => async (dispatch, _getState, phone) => {
+    const note = dispatch(readNote());
+    if (!note) return null;
+    const { jobId } = note;
+    try {
+      const uris = await imagesPickedBeforeRestart();
+      if (uris.length === 0) return null;
+      await dispatch(attachPhotos({ ...note, uris }));
+      return { jobId, attached: true };
+    } catch (error) {
+      phone.faults.record('Attach a photo after a restart', error);
+      return { jobId, attached: false };
+    }
+  };
+
+/** For a start of the app: what became of a pick that was cut short. A missing photo is reported once. */
 export const recoverPhotos = (): AppThunk<Promise<Recovery | null>> => async (dispatch) => {
-  const noted = dispatch(readDraft(DRAFT_KEYS.picker));
-  if (!noted) return null;
-  const note = JSON.parse(noted) as PickerNote;
-  const uris = await imagesPickedBeforeRestart().catch(() => null);
-  const attached = await dispatch(attachPhotos({ ...note, uris: uris ?? [] })).then(
-    () => uris !== null,
-    () => false,
-  );
-  return uris?.length === 0 ? null : { jobId: note.jobId, attached };
+  const recovery = await dispatch(collectLatePhotos());
+  const note = dispatch(readNote());
+  if (!note || note.reported) return recovery;
+  await dispatch(offerDraft(DRAFT_KEYS.picker, JSON.stringify({ ...note, reported: true })));
+  return { jobId: note.jobId, attached: false };
 };

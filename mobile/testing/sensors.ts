@@ -21,7 +21,7 @@ export const secureStore = {
   deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
 };
 
-export const FIX = { coords: { latitude: -33.9249, longitude: 18.4241 } };
+export const FIX = { coords: { latitude: -33.9249, longitude: 18.4241, accuracy: 12 } };
 export const location = {
   Accuracy: { High: 4 },
   requestForegroundPermissionsAsync: jest.fn(),

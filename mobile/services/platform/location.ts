@@ -12,7 +12,7 @@ async function askForFix(): Promise<Position | null> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) return null;
   const { coords } = await Location.getCurrentPositionAsync(OPTIONS);
-  return { lat: coords.latitude, lng: coords.longitude };
+  return { lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy };
 }
 
 /** Where the phone is. Null when that is denied, fails or takes too long. Never rejects. */

@@ -18,8 +18,8 @@ export async function pickImages(source: PhotoSource, most: number): Promise<str
   );
 }
 
-/** What the picker returned after Android had killed the app behind it. Null if Android kept nothing. */
-export async function imagesPickedBeforeRestart(): Promise<string[] | null> {
+/** What the picker returned after Android had killed the app behind it. The picker gives it only once. */
+export async function imagesPickedBeforeRestart(): Promise<string[]> {
   const result = await ImagePicker.getPendingResultAsync();
-  return result && 'canceled' in result ? urisOf(result) : null;
+  return result && 'canceled' in result ? urisOf(result) : [];
 }

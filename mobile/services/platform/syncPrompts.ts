@@ -1,42 +1,20 @@
-import { MINUTE, SECOND } from '@jobcard/domain';
-import NetInfo, { type NetInfoConfiguration, type NetInfoState } from '@react-native-community/netinfo';
-import { AppState, Platform } from 'react-native';
-
-const BROWSER_EVENTS = Platform.OS === 'web' ? ['online', 'offline'] : [];
-
-// Every `configure` falls back to NetInfo's own address, a third party's, for what it is not given.
-const reachabilityOf = (serverUrl: string): Partial<NetInfoConfiguration> => ({
-  reachabilityUrl: `${serverUrl}/health`,
-  reachabilityTest: async (response) => response.status === 200,
-  reachabilityShortTimeout: 15 * SECOND,
-  reachabilityLongTimeout: 5 * MINUTE,
-  useNativeReachability: false,
-  shouldFetchWiFiSSID: false,
-});
+import { AppState } from 'react-native';
+import { watchConnection } from './connection';
 
 /**
- * Calls `prompt` when the app comes to the front and when the connection changes. Going offline prompts
- * too: only a failed attempt makes the app say "Offline". Returns a function that stops watching.
+ * Calls `prompt` when the connection changes, and when the app comes to the front or leaves it: timers stop
+ * in a pocket, so the pause after a save would never end. Returns a function that stops watching.
  */
-export function watchForSync(serverUrl: string, prompt: () => void): () => void {
-  NetInfo.configure(reachabilityOf(serverUrl));
-  let before: NetInfoState | undefined;
-  const stopNetInfo = NetInfo.addEventListener((state) => {
-    const reconnected = before?.isInternetReachable === false && state.isInternetReachable === true;
-    const moved = before && (before.isConnected !== state.isConnected || before.type !== state.type);
-    before = state;
-    if (reconnected || moved) prompt();
-  });
+export function watchSyncPrompts(prompt: () => void): () => void {
+  const stopWatchingConnection = watchConnection(prompt);
   const appState = AppState.addEventListener('change', (status) => {
-    if (status === 'active') prompt();
+    if (status === 'active' || status === 'background') prompt();
   });
-  // In Chromium NetInfo listens only to `navigator.connection`, which misses some of these.
-  for (const event of BROWSER_EVENTS) window.addEventListener(event, prompt);
-
   return () => {
-    stopNetInfo();
+    stopWatchingConnection();
     appState.remove();
-    for (const event of BROWSER_EVENTS) window.removeEventListener(event, prompt);
-    NetInfo.configure({ ...reachabilityOf(serverUrl), reachabilityShouldRun: () => false });
   };
 }
+
+export const watchForSync = (_serverUrl: string, prompt: () => void): (() => void) =>
+  watchSyncPrompts(prompt);
