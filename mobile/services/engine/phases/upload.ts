@@ -1,73 +1,77 @@
+import { readKept } from '../files/readKept';
 import { asFailure, blamesContent, SessionEnded, SyncFailure } from '../network/failure';
-import { isConfirmed, isRefused, type FileEntry, type Outcome } from '../storage/entries';
+import type { Outcome } from '../storage/entries';
 import type { SyncContext } from './context';
+import { uploadQueue, type Upload } from './uploadQueue';
 
 const MIME_TYPES = { photo: 'image/jpeg', signature: 'image/png' };
+const RESUMES_FROM_PROTOCOL = 2;
 /** Bounds the data that one sync spends on files that keep failing. */
 const STALLS_PER_SYNC = 3;
 
-interface Upload {
-  jobId: string;
-  file: FileEntry;
-}
-
-/** Signatures, then photos, then whatever stalled before, each oldest first. */
-function nextUpload(
-  { workspace: { outbox } }: SyncContext,
-  epoch: string,
-  tried: Set<string>,
-): Upload | undefined {
-  const rank = ({ file }: Upload): number => (file.failure ? 2 : Number(file.kind === 'photo'));
-  return [...outbox.jobs]
-    .flatMap(([jobId, { files }]) => files.map((file) => ({ jobId, file })))
-    .filter(({ file }) => !isConfirmed(file, epoch) && !isRefused(file) && !tried.has(file.id))
-    .sort((a, b) => rank(a) - rank(b) || a.file.seq - b.file.seq)[0];
-}
-
-async function sendOnce({ api, workspace, report }: SyncContext, { jobId, file }: Upload): Promise<void> {
+async function sendOnce(context: SyncContext, epoch: string, { jobId, file }: Upload): Promise<Outcome> {
+  const { api, workspace, report } = context;
+  const { files } = workspace.ports;
   const { id, path, kind } = file;
-  report.uploading({ id, fraction: 0 });
+  const resumes = workspace.cache.cursor.protocol >= RESUMES_FROM_PROTOCOL;
+  const kept = await readKept(files, file);
+  if ('problem' in kept) {
+    // The same flat battery may have taken the receipt of a file that had arrived.
+    const hasArrived = resumes && (await api.uploads.status(jobId, id)).remoteKey !== null;
+    return hasArrived ? { receipt: { epoch } } : { failure: { message: kept.problem } };
+  }
+  const mimeType = MIME_TYPES[kind];
+  const onProgress = (fraction: number): void => {
+    report.uploading({ id, fraction });
+    // What a broken request achieved is known only at the next try, so it counts until the file is stuck.
+    if (resumes && api.uploads.timesStuck(id) === 0) report.progressed();
+  };
+  const outgoing = { ...kept, jobId, id, mimeType, onProgress };
   try {
-    const form = await workspace.ports.files.uploadForm(id, path, MIME_TYPES[kind]);
-    await api.upload(jobId, form, (fraction) => report.uploading({ id, fraction }));
+    if (resumes) await api.uploads.resume(outgoing);
+    else await api.uploads.sendWhole(outgoing, await files.uploadForm(id, path, mimeType));
+    return { receipt: { epoch } };
   } finally {
     report.uploading(null);
   }
 }
 
-/** What became of one file. Throws when the trouble is the line's or the server's, and not the file's. */
+/** What became of one file. Throws when the trouble is the link's or the server's, and not the file's. */
 async function send(context: SyncContext, epoch: string, upload: Upload): Promise<Outcome> {
-  if (!(await context.workspace.ports.files.exists(upload.file.path))) {
-    return { failure: { message: 'The file is no longer on this phone, so it cannot be sent.' } };
-  }
+  const { api, workspace } = context;
   for (let lastTry = upload.file.failure !== undefined; ; lastTry = true) {
     try {
-      await sendOnce(context, upload);
-      return { receipt: { epoch } };
+      return await sendOnce(context, epoch, upload);
     } catch (error) {
       if (error instanceof SessionEnded) throw error;
       const failure = asFailure(error);
-      const { status, error: verdict, timedOut } = failure.details;
+      const { status, error: verdict } = failure.details;
       if (verdict && status !== 500 && blamesContent(failure))
         return { failure: { message: verdict.message } };
-      if (timedOut || (status !== undefined && !blamesContent(failure))) throw failure;
-      // React Native reports a file that it cannot encode as a network error. A probe tells them apart.
-      await context.api.probe(epoch);
-      const reason =
-        failure.kind === 'offline' ? 'The server answers, but the upload breaks off.' : failure.message;
-      if (lastTry) return { failure: { message: `This file could not be sent. ${reason}`, stalled: true } };
+      if (status !== undefined && !blamesContent(failure)) throw failure;
+      if (failure.unanswered && api.uploads.timesStuck(upload.file.id) === 0) throw failure;
+      await api.probe(epoch);
+      if (failure.unanswered)
+        throw new SyncFailure('server', 'The server answers, but an upload keeps breaking off.');
+      if (!lastTry) continue;
+      workspace.faults.record('Upload a file', error);
+      return { failure: { message: `This file could not be sent. ${failure.message}`, stalled: true } };
     }
   }
 }
 
 /** Sends waiting files one by one. After each, it makes way if a newer save is waiting. */
 export async function upload(context: SyncContext, shouldMakeWay: () => boolean): Promise<void> {
-  const { outbox, cache } = context.workspace;
+  const { api, workspace } = context;
+  const { outbox, cache, photoPolicy } = workspace;
   const { epoch } = cache.cursor;
   if (epoch === null) return;
   const tried = new Set<string>();
   let stalls = 0;
-  for (let next; stalls < STALLS_PER_SYNC && (next = nextUpload(context, epoch, tried));) {
+  while (stalls < STALLS_PER_SYNC) {
+    await photoPolicy.checkConnection();
+    const next = uploadQueue(workspace, api.uploads, epoch).find(({ file }) => !tried.has(file.id));
+    if (!next) break;
     tried.add(next.file.id);
     const outcome = await send(context, epoch, next);
     await outbox.note([{ jobId: next.jobId, id: next.file.id, outcome }]);
