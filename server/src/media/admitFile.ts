@@ -1,4 +1,4 @@
-import { LIMITS, type JobCard } from '@jobcard/domain';
+import { isUuid, LIMITS, type JobCard } from '@jobcard/domain';
 import type { Database } from '../db/tables';
 import { errors } from '../http/errors';
 import { IMAGE, isOwnedElsewhere, loadRowOwners, type RowOwner } from '../jobs/rowOwners';
@@ -6,12 +6,22 @@ import { IMAGE, isOwnedElsewhere, loadRowOwners, type RowOwner } from '../jobs/r
 /** Places past a job's limit that no photo on its card can take. */
 const SPARE_FOR_SIGNATURES = 5;
 
-/** A photo's or signature's file, and who is sending it. */
-export interface FileRef {
-  id: string;
+/** Who is sending a file, and for which job. */
+export interface Sender {
   companyId: string;
   jobId: string;
   userId: string;
+  sessionHash: string;
+}
+
+export interface FileRef extends Sender {
+  /** The photo's or signature's. */
+  id: string;
+}
+
+export function readFileId(id: unknown): string {
+  if (!isUuid(id)) throw errors.invalidField('id', "id must be the photo's or the signature's UUID.");
+  return id.toLowerCase();
 }
 
 export const ownerOf = ({ id, companyId, jobId }: FileRef): RowOwner => ({

@@ -1,4 +1,5 @@
 import { isUuid } from '@jobcard/domain';
+import type { Database, Tables } from '../db/tables';
 import type { Context } from '../http/context';
 
 export interface JobImage {
@@ -7,6 +8,17 @@ export interface JobImage {
   bytes: Buffer;
 }
 
+export const findFile = (
+  db: Database,
+  companyId: string,
+  id: string,
+): Promise<Pick<Tables['files'], 'jobId' | 'contentType' | 'mediaKey'> | undefined> =>
+  db
+    .selectFrom('files')
+    .select(['jobId', 'contentType', 'mediaKey'])
+    .where((file) => file.and({ companyId, id }))
+    .executeTakeFirst();
+
 /** A photo or signature by its `remoteKey`, or undefined if the company has no such file. */
 export async function readJobImage(
   { db, media }: Pick<Context, 'db' | 'media'>,
@@ -14,12 +26,7 @@ export async function readJobImage(
   remoteKey: string,
 ): Promise<JobImage | undefined> {
   if (!isUuid(remoteKey)) return undefined;
-  const file = await db
-    .selectFrom('files')
-    .select(['jobId', 'contentType', 'mediaKey'])
-    .where('companyId', '=', companyId)
-    .where('id', '=', remoteKey)
-    .executeTakeFirst();
+  const file = await findFile(db, companyId, remoteKey);
   const bytes = file && (await media.get(file.mediaKey));
   return bytes && { jobId: file.jobId, contentType: file.contentType, bytes };
 }

@@ -3,7 +3,8 @@ import { CHECKSUM_MISMATCH, type UploadStatus } from '@jobcard/domain';
 import type { Context } from '../http/context';
 import { errors, HttpError } from '../http/errors';
 import { admitFile, type FileRef } from './admitFile';
-import { storeUpload } from './storeUpload';
+import { findFile } from './files';
+import { storeInTurn, storeUpload } from './storeUpload';
 import { beginUnfinished, findUnfinished, type Declared, type Unfinished } from './unfinished';
 
 export type Chunks = AsyncIterable<Buffer> | Iterable<Buffer>;
@@ -21,13 +22,8 @@ const finished = ({ id }: FileRef, length: number): UploadState => ({
 
 /** A row whose bytes the media folder lacks does not count, so that the phone sends them again. */
 async function storedState({ db, media }: Context, file: FileRef): Promise<UploadState | undefined> {
-  const { companyId, jobId, id } = file;
-  const row = await db
-    .selectFrom('files')
-    .select('mediaKey')
-    .where((stored) => stored.and({ companyId, jobId, id }))
-    .executeTakeFirst();
-  const length = row && (await media.size(row.mediaKey));
+  const row = await findFile(db, file.companyId, file.id);
+  const length = row?.jobId === file.jobId ? await media.size(row.mediaKey) : undefined;
   return length === undefined ? undefined : finished(file, length);
 }
 
@@ -55,10 +51,12 @@ async function settle(context: Context, file: FileRef, upload: Unfinished): Prom
   const { key, length, expiresAt } = upload;
   const offset = await context.media.size(key);
   if (offset !== undefined && offset < length) return { offset, length, expiresAt, remoteKey: null };
-  const bytes = await context.media.get(key);
-  if (!bytes) return storedState(context, file);
-  await finish(context, file, upload, bytes);
-  return finished(file, length);
+  return storeInTurn(file, async () => {
+    const bytes = await context.media.get(key);
+    if (!bytes) return storedState(context, file);
+    await finish(context, file, upload, bytes);
+    return finished(file, length);
+  });
 }
 
 async function* upTo(most: number, chunks: Chunks): AsyncIterable<Buffer> {

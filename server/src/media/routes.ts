@@ -4,12 +4,11 @@ import { errors } from '../http/errors';
 import { LEAN_HEADERS } from '../http/headers';
 import { readId } from '../http/input';
 import { everAssigned } from '../jobs/assignees';
-import type { FileRef } from './admitFile';
-import { readJobImage } from './files';
-import { readFileId, readUpload } from './readUpload';
+import { readFileId, type FileRef, type Sender } from './admitFile';
+import { findFile } from './files';
 import { beginUpload, continueUpload, uploadState } from './resumable';
-import { storeUpload } from './storeUpload';
 import { describeUpload, isResumable, readByteCount, readCreation, readPart } from './tus';
+import { receiveWholeUpload } from './wholeUpload';
 
 export async function mediaRoutes(app: FastifyInstance): Promise<void> {
   const { context } = app;
@@ -23,12 +22,12 @@ export async function mediaRoutes(app: FastifyInstance): Promise<void> {
       .execute();
 
   /** Only a job's present and past assignees may send its files. */
-  async function senderOf(request: FastifyRequest): Promise<Omit<FileRef, 'id'>> {
+  async function senderOf(request: FastifyRequest): Promise<Sender> {
     const { user } = request;
     const jobId = readId(request, 'job');
     const own = await everAssigned(context.db, user, await assignmentOf(user, jobId));
     if (!own.has(jobId)) throw errors.notFound('job');
-    return { companyId: user.companyId, jobId, userId: user.id };
+    return { companyId: user.companyId, jobId, userId: user.id, sessionHash: request.session.tokenHash };
   }
 
   const fileInPath = async (request: FastifyRequest): Promise<FileRef> => ({
@@ -41,11 +40,7 @@ export async function mediaRoutes(app: FastifyInstance): Promise<void> {
 
   app.post('/jobs/:id/photos', forPhones, async (request, reply): Promise<UploadReply | UploadStatus> => {
     const sender = await senderOf(request);
-    if (!isResumable(request)) {
-      const { id, bytes } = await readUpload(request);
-      await storeUpload(context, { ...sender, id }, bytes);
-      return { remoteKey: id };
-    }
+    if (!isResumable(request)) return { remoteKey: await receiveWholeUpload(request, sender) };
     const { id, ...declared } = readCreation(request);
     const state = await beginUpload(context, { ...sender, id }, declared, readPart(request));
     return describeUpload(reply.status(201).header('location', `/jobs/${sender.jobId}/photos/${id}`), state);
@@ -64,12 +59,16 @@ export async function mediaRoutes(app: FastifyInstance): Promise<void> {
 
   app.get('/media/:id', { config: { access: 'signed-in' } }, async (request, reply) => {
     const { user } = request;
-    const image = await readJobImage(context, user.companyId, readId(request, 'image'));
-    if (!image) throw errors.notFound('image');
+    const image = await findFile(context.db, user.companyId, readId(request, 'image'));
+    const size = image && (await context.media.size(image.mediaKey));
+    if (!image || size === undefined) throw errors.notFound('image');
     if (user.role === 'employee') {
       const [job] = await assignmentOf(user, image.jobId);
       if (job?.assigneeId !== user.id) throw errors.notFound('image');
     }
-    return reply.type(image.contentType).send(image.bytes);
+    return reply
+      .type(image.contentType)
+      .header('content-length', size)
+      .send(context.media.stream(image.mediaKey));
   });
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { constants, mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { Readable } from 'node:stream';
 import { codeOf } from '../db/faults';
 
 /** Keeps files by keys that the server makes, such as `<company>/<job>/<hash>.jpg`. */
@@ -8,6 +10,8 @@ export interface MediaStore {
   /** Resolves once the bytes would survive a power cut. A reader never sees part of a file. */
   put(key: string, bytes: Buffer): Promise<void>;
   get(key: string): Promise<Buffer | undefined>;
+  /** For a file that exists. A slow reader then holds little memory. */
+  stream(key: string): Readable;
   /** Writes each chunk as it comes, from this offset on, so that a source which fails loses none of them. */
   writeAt(key: string, offset: number, chunks: AsyncIterable<Buffer>): Promise<void>;
   size(key: string): Promise<number | undefined>;
@@ -61,6 +65,7 @@ export function diskMedia(folder: string): MediaStore {
         await syncFolder(dirname(entry));
     },
     get: async (key) => unlessMissing(readFile(pathOf(key))),
+    stream: (key) => createReadStream(pathOf(key)),
     async writeAt(key, offset, chunks) {
       const path = pathOf(key);
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
@@ -85,6 +90,7 @@ export function memoryMedia(files = new Map<string, Buffer>()): MediaStore {
   return {
     put: async (key, bytes) => void files.set(key, bytes),
     get: async (key) => files.get(key),
+    stream: (key) => Readable.from(files.get(key) ?? []),
     async writeAt(key, offset, chunks) {
       if (!files.has(key)) files.set(key, Buffer.alloc(0));
       let position = offset;

@@ -3,10 +3,17 @@ import { imageFormatOf } from '@jobcard/domain';
 import { writeCompany } from '../db/write';
 import type { Context } from '../http/context';
 import { errors } from '../http/errors';
+import { KeyedQueue } from '../http/keyedQueue';
 import { saveRowOwners } from '../jobs/rowOwners';
 import { saveUnitOfWork } from '../jobs/save';
 import { openJob } from '../jobs/unitOfWork';
-import { admitFile, ownerOf, type FileRef } from './admitFile';
+import { admitFile, ownerOf, type FileRef, type Sender } from './admitFile';
+
+const storing = new KeyedQueue(4);
+
+/** A file is in memory only while it is checked and stored, and a company has few at that step at once. */
+export const storeInTurn = <T>({ companyId }: Sender, work: () => Promise<T>): Promise<T> =>
+  storing.add(companyId, work);
 
 /**
  * Stores a file, then its row, so that no row ever names bytes that are not on disk. Bytes are kept
@@ -26,12 +33,22 @@ export async function storeUpload(context: Context, file: FileRef, bytes: Buffer
 
   await writeCompany(context, companyId, async (write) => {
     if ((await admitFile(write.db, file, contentType)) !== undefined) return;
+    // Pruning may just have deleted another file with the same bytes.
+    if ((await context.media.size(mediaKey)) === undefined) await context.media.put(mediaKey, bytes);
+    const { unit, job } = await openJob(write, jobId);
+    const isOnCard = [...job.card.photos, job.card.signature].some((image) => image?.id === file.id);
     await write.db
       .insertInto('files')
-      .values({ ...file, contentType, mediaKey, at: write.at })
+      .values({
+        ...file,
+        contentType,
+        mediaKey,
+        at: write.at,
+        sessionHash: isOnCard ? null : file.sessionHash,
+      })
       .execute();
     await saveRowOwners(write.db, [ownerOf(file)]);
     // Saving the job gives the photo its key, if its op has come.
-    await saveUnitOfWork((await openJob(write, jobId)).unit);
+    await saveUnitOfWork(unit);
   });
 }

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { LIMITS, TUS_VERSION, UPLOAD_PART_TYPE, type UploadStatus } from '@jobcard/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { errors } from '../http/errors';
-import { readFileId } from './readUpload';
+import { readFileId } from './admitFile';
 import type { Chunks, UploadState } from './resumable';
 import type { Declared } from './unfinished';
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, isUuid } from '@jobcard/domain';
 import type { Context } from '../http/context';
 import type { FileRef } from './admitFile';
@@ -7,6 +8,7 @@ import { UNFINISHED } from './store';
 // The name has the checksum, so any two writers write the same bytes to the same places, and need no lock.
 
 const FOLDER = 'unfinished';
+const FORMS = `${FOLDER}/forms`;
 export const UNFINISHED_PER_USER = 20;
 export const UNFINISHED_KEPT = 7 * DAY;
 
@@ -25,6 +27,8 @@ export interface Unfinished extends Declared {
   id: string;
   expiresAt: number;
 }
+
+const expiryOfNew = ({ now }: Storage): number => Math.floor(now()) + UNFINISHED_KEPT;
 
 /** Newest first. */
 async function listOf({ media }: Storage, userId: string): Promise<Unfinished[]> {
@@ -60,12 +64,19 @@ export async function beginUnfinished(
   for (const [index, upload] of (await listOf(storage, userId)).entries()) {
     if (isOf(file, upload) || index >= UNFINISHED_PER_USER - 1) await storage.media.remove(upload.key);
   }
-  const expiresAt = Math.floor(storage.now()) + UNFINISHED_KEPT;
+  const expiresAt = expiryOfNew(storage);
   const key = `${FOLDER}/${userId}/${[jobId, id, length, checksum, expiresAt].join('_')}${UNFINISHED}`;
   return { key, jobId, id, length, checksum, expiresAt };
 }
 
+/** For a multipart form's file. Its request deletes it, unless the server is killed first. */
+export const newFormKey = (storage: Storage): string =>
+  `${FORMS}/${expiryOfNew(storage)}_${randomUUID()}${UNFINISHED}`;
+
 export async function pruneUnfinished(storage: Storage): Promise<void> {
+  for (const name of await storage.media.list(FORMS)) {
+    if (parseInt(name) <= storage.now()) await storage.media.remove(`${FORMS}/${name}`);
+  }
   for (const userId of (await storage.media.list(FOLDER)).filter(isUuid)) {
     for (const [index, { key, expiresAt }] of (await listOf(storage, userId)).entries()) {
       // Uploads that began at the same moment can have passed the limit together.

@@ -12,6 +12,8 @@ export interface FileTables {
     /** Where the media store keeps the bytes. */
     mediaKey: string;
     at: Timestamp;
+    /** The session that sent a file which its job's card did not name, until some record is found to name it. */
+    sessionHash: string | null;
   };
 }
 

@@ -1,3 +1,13 @@
-import type { MigrationStep } from '../schema/parts';
+import type { MigrationStep, SchemaKit } from '../schema/parts';
 
-export const UPLOADS: MigrationStep[] = [];
+async function noteWhoSentUnnamedFiles({ db, text }: SchemaKit): Promise<void> {
+  await db.schema.alterTable('files').addColumn('sessionHash', text).execute();
+  await db.schema
+    .createIndex('filesBySession')
+    .on('files')
+    .column('sessionHash')
+    .where('sessionHash', 'is not', null)
+    .execute();
+}
+
+export const UPLOADS: MigrationStep[] = [noteWhoSentUnnamedFiles];

@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE, SECOND } from '@jobcard/domain';
+import { describe, expect, test } from 'vitest';
+import { dropMidBody, loseReply, offline, online, sampleJpeg, when } from '../sim/ports';
+import { setScene } from './support/scene';
+
+const photoOf = (id) => sampleJpeg(id, 200_000);
+const carriesFile = ({ path, body }) => path.includes('/photos') && body !== undefined;
+const isFor = (id) => (request) =>
+  carriesFile(request) &&
+  (request.path.endsWith(id) || request.headers['upload-metadata']?.includes(btoa(id)));
+
+/** Each spell of signal carries this much of a file. */
+const dropsAfter = (bytes) => (request, deliver) =>
+  carriesFile(request) && request.body.length > bytes
+    ? dropMidBody(bytes / request.body.length)(request, deliver)
+    : deliver(request);
+
+async function withPhotosWaiting(count) {
+  const scene = await setScene();
+  const { handset, jobId, api } = scene;
+  handset.device.route = offline;
+  await handset.capture.startJob(jobId);
+  async function addPhoto() {
+    const id = randomUUID();
+    await handset.capture.addPhoto(jobId, { id, sourceUri: handset.device.files.capture(photoOf(id)) });
+    return id;
+  }
+  const ids = [];
+  while (ids.length < count) ids.push(await addPhoto());
+  return {
+    ...scene,
+    ids,
+    addPhoto,
+    stateOf: (id) => handset.job(jobId).files[id].uploadState,
+    arrivedWhole: async (id) => photoOf(id).equals(await api.bytes(`/media/${id}`)),
+    bytesDelivered: () =>
+      handset.delivered
+        .filter(carriesFile)
+        .reduce((sum, { body, breaksAfter }) => sum + (breaksAfter ?? body.length), 0),
+  };
+}
+
+describe('on a link that drops', () => {
+  test('a photo arrives with no byte sent twice, no back-off and no failure', async () => {
+    const { handset, clock, ids, arrivedWhole, bytesDelivered } = await withPhotosWaiting(1);
+    let mostFailed = 0;
+    handset.phone.subscribe(() => (mostFailed = Math.max(mostFailed, handset.sync.failed)));
+    handset.device.route = dropsAfter(10_000);
+    await handset.syncNow();
+    await clock.advance(MINUTE);
+    expect([await arrivedWhole(ids[0]), bytesDelivered(), mostFailed]).toEqual([
+      true,
+      photoOf(ids[0]).length,
+      0,
+    ]);
+  });
+
+  test('an upload carries on from the same byte after the app is killed', async () => {
+    const { handset, ids, arrivedWhole, bytesDelivered, drains } = await withPhotosWaiting(1);
+    handset.device.route = dropsAfter(150_000);
+    await handset.syncNow();
+    expect(handset.sync.waiting).toBe(1);
+    await handset.launch();
+    await drains();
+    expect([await arrivedWhole(ids[0]), bytesDelivered()]).toEqual([true, photoOf(ids[0]).length]);
+  });
+
+  test('a lost reply does not send the photo again', async () => {
+    const { handset, ids, bytesDelivered, drains } = await withPhotosWaiting(1);
+    handset.device.route = when(carriesFile, loseReply);
+    await handset.syncNow();
+    await drains();
+    expect(bytesDelivered()).toBe(photoOf(ids[0]).length);
+  });
+
+  test('parts shrink until they get past a proxy that passes on only whole requests', async () => {
+    const { handset, clock, ids, arrivedWhole } = await withPhotosWaiting(1);
+    handset.device.route = when((request) => carriesFile(request) && request.body.length > 15_000, offline);
+    await handset.syncNow();
+    await clock.advance(90 * SECOND);
+    expect(await arrivedWhole(ids[0])).toBe(true);
+  });
+
+  test('a card signed meanwhile, and its signature, pass a photo that is half sent', async () => {
+    const { handset, jobId, office, ids, stateOf } = await withPhotosWaiting(1);
+    handset.device.route = dropsAfter(10_000);
+    await handset.syncNow();
+    await handset.addTime(jobId);
+    const signatureId = await handset.signOff(jobId);
+    await handset.syncNow();
+    expect(await office.job(jobId)).toMatchObject({
+      status: 'completed',
+      signature: { imageKey: signatureId },
+    });
+    expect(stateOf(ids[0])).toBe('pending');
+  });
+
+  test('an upload starts again when the server has damaged its first part', async () => {
+    const { handset, backend, ids, arrivedWhole, drains } = await withPhotosWaiting(1);
+    handset.device.route = dropsAfter(150_000);
+    await handset.syncNow();
+    const [[key, part]] = [...backend.backup().media].filter(([name]) => name.endsWith('.part'));
+    await backend.app.context.media.put(key, Buffer.alloc(part.length));
+    await drains();
+    expect(await arrivedWhole(ids[0])).toBe(true);
+  });
+});
+
+test('a file whose every upload breaks off says so, holds up no other, and is tried less and less', async () => {
+  const { handset, clock, ids, stateOf, drains } = await withPhotosWaiting(2);
+  let tries = 0;
+  handset.device.route = when(isFor(ids[0]), async () => (tries++, null));
+  await clock.advance(20 * MINUTE);
+  expect(ids.map(stateOf)).toEqual(['pending', 'done']);
+  tries = 0;
+  await clock.advance(20 * MINUTE);
+  expect(tries).toBeLessThan(12);
+  await handset.syncNow();
+  expect(handset.sync).toMatchObject({
+    failed: 0,
+    problem: { message: expect.stringMatching(/keeps breaking off/) },
+  });
+  await drains();
+});
+
+describe('with photos only on Wi-Fi', () => {
+  async function onMobileData() {
+    const scene = await withPhotosWaiting(1);
+    scene.handset.device.onWifi = false;
+    await scene.clock.finish(scene.handset.phone.setPhotosOnWifiOnly(true));
+    scene.handset.device.route = online;
+    return scene;
+  }
+
+  test('the card and signature go, and a photo says why it waits, also after a restart', async () => {
+    const { handset, jobId, office, clock, ids, arrivedWhole, drains } = await onMobileData();
+    await handset.addTime(jobId);
+    const signatureId = await handset.signOff(jobId);
+    await handset.launch();
+    await clock.advance(10 * MINUTE);
+    expect(await office.job(jobId)).toMatchObject({
+      signature: { imageKey: signatureId },
+      photos: [{ remoteKey: null }],
+    });
+    expect(handset.sync).toMatchObject({ waiting: 1, photosAwaitingWifi: 1, failed: 0, problem: null });
+    expect(handset.job(jobId).outbox).toMatchObject([{ waitsFor: 'Waiting for Wi-Fi.' }]);
+
+    handset.device.onWifi = true;
+    await drains();
+    expect(await arrivedWhole(ids[0])).toBe(true);
+  });
+
+  test('waiting photos can be sent now, and the next one waits again', async () => {
+    const { handset, clock, ids, addPhoto, stateOf } = await onMobileData();
+    await clock.finish(handset.phone.sendPhotosNow());
+    const next = await addPhoto();
+    await handset.syncNow();
+    expect([ids[0], next].map(stateOf)).toEqual(['done', 'pending']);
+
+    await clock.finish(handset.phone.setPhotosOnWifiOnly(false));
+    await clock.advance(SECOND);
+    expect(stateOf(next)).toBe('done');
+  });
+});
+
+test('by default photos go over mobile data', async () => {
+  const { handset, ids, arrivedWhole, drains } = await withPhotosWaiting(1);
+  handset.device.onWifi = false;
+  await drains();
+  expect(await arrivedWhole(ids[0])).toBe(true);
+});
