@@ -14,8 +14,18 @@ function partOf(part, android: boolean): [string, Arrival['parts'][string]] {
   return [part.fieldName, { content: new File(part.uri).textSync(), type }];
 }
 
+/** The first request of a resumable upload, as the parts that a form would have had. */
+function uploadParts(metadata: string, bytes: Buffer): Arrival['parts'] {
+  const { id, filetype } = Object.fromEntries(metadata.split(',').map((pair) => pair.split(' ')));
+  return { id: { content: atob(id) }, file: { content: bytes.toString(), type: atob(filetype) } };
+}
+
 function arrivalOf(url: string, headers, data, android: boolean): Arrival {
   const bytes = data.base64 ? Buffer.from(data.base64, 'base64') : Buffer.from(data.string ?? '');
+  if (android && data.base64 && !headers['content-type'])
+    throw new Error('Payload is set but no content-type header specified');
+  if (headers['upload-metadata'])
+    return { url, zipped: false, parts: uploadParts(headers['upload-metadata'], bytes) };
   // Android keeps Content-Encoding only for a text body, so zipped bytes arrive as noise.
   if (android && isZipped(bytes)) throw new Error('The server could not read the body.');
   const text = (isZipped(bytes) ? require('node:zlib').gunzipSync(bytes) : bytes).toString();

@@ -36,24 +36,27 @@ export class MemoryFiles {
     return uri;
   }
 
-  #keep(sourceUri: string, path: string): number {
+  #keep(sourceUri: string, path: string, share = 1): number {
     const bytes = sourceUri.startsWith('data:')
       ? Buffer.from(sourceUri.slice(sourceUri.indexOf(',') + 1), 'base64')
       : this.cache.get(sourceUri);
     if (!bytes) throw new Error(`There is no file at ${sourceUri}.`);
     if (this.full) throw new Error('ENOSPC: no space left on device');
-    this.documents.set(path, bytes);
+    this.documents.set(path, bytes.subarray(0, bytes.length * share));
     return bytes.length;
   }
 
   port(launch: Launch, writes: Writes): FileStorage {
     return {
-      keep: (sourceUri, path) => writes.make(launch, () => this.#keep(sourceUri, path)),
+      keep: (sourceUri, path) =>
+        writes.make(
+          launch,
+          () => this.#keep(sourceUri, path),
+          () => this.#keep(sourceUri, path, 0.5),
+        ),
       read: (path) => launch.call(() => this.documents.get(path) ?? null),
       exists: (path) => launch.call(() => this.documents.has(path)),
       remove: (path) => writes.make(launch, () => void this.documents.delete(path)),
-      list: (folder) =>
-        launch.call(() => [...this.documents.keys()].filter((path) => path.startsWith(`${folder}/`))),
       uploadForm: (id, path, mimeType) =>
         launch.call(() => {
           const bytes = this.documents.get(path);

@@ -30,11 +30,6 @@ export const files: FileStorage = {
     if (file.exists) file.delete();
   },
 
-  async list(folder) {
-    const directory = new Directory(Paths.document, folder);
-    return directory.exists ? directory.list().map((entry) => `${folder}/${entry.name}`) : [];
-  },
-
   // React Native's XMLHttpRequest streams a `{ uri, name, type }` part from disk. Android needs all three.
   async uploadForm(id, path, mimeType) {
     const { uri, name } = fileAt(path);

@@ -20,9 +20,6 @@ export const files: FileStorage = {
 
   remove: (path) => writeDurably('files', path, null),
 
-  list: async (folder) =>
-    (await browserDatabase()).getAllKeys('files', IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`)),
-
   async uploadForm(id, path, mimeType) {
     const image = await read(path);
     if (!image) throw new Error(`${path} is no longer stored.`);

@@ -10,8 +10,6 @@ export interface FileStorage {
   exists(path: string): Promise<boolean>;
   /** Does nothing if the file has already gone. */
   remove(path: string): Promise<void>;
-  /** The paths of a folder's files; none if there is no such folder. */
-  list(folder: string): Promise<string[]>;
   /** A multipart body, `id` then `file`, in the form that this platform's HTTP stack can send. */
   uploadForm(id: string, path: string, mimeType: string): Promise<unknown>;
 }

@@ -18,6 +18,7 @@ export async function keepFile(
   const { files } = workspace.ports;
   const path = `${workspace.folder}/${id}.${kind === 'photo' ? 'jpg' : 'png'}`;
   try {
+    await workspace.outbox.looseFiles.add([path]);
     const content = await workspace.store(() => files.keep(sourceUri, path).then(() => files.read(path)));
     if (!content?.length) throw new Refusal('The image is empty. Try again.');
     if (content.length > LIMITS.fileBytes) throw new Refusal('The image is over 10 MB.');
