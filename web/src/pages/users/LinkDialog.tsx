@@ -9,13 +9,8 @@ import {
   TextField,
 } from '@mui/material';
 import type { ReactElement } from 'react';
-import type { User } from '@jobcard/domain';
 import { useToast } from '../../hooks/useToast';
-
-export interface PasswordLink {
-  user: User;
-  token: string;
-}
+import type { PasswordLink } from './usePasswordLink';
 
 export function LinkDialog({ user, token, onClose }: PasswordLink & { onClose: () => void }): ReactElement {
   const toast = useToast();

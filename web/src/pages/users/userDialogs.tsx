@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { inviteSchema, userPatchSchema, type Role, type User } from '@jobcard/domain';
+import { inviteSchema, userPatchSchema, type Role, type UserListItem } from '@jobcard/domain';
 import { SelectInput, TextInput } from '../../forms/fields';
 import { FormDialog } from '../../forms/FormDialog';
 import { useOfficeForm } from '../../forms/useOfficeForm';
 import { useToast } from '../../hooks/useToast';
+import { wasSavedEarlier } from '../../store/requestError';
 import { useInviteUserMutation, useUpdateUserMutation } from '../../store/usersApi';
-import { LinkDialog, type PasswordLink } from './LinkDialog';
+import { LinkDialog } from './LinkDialog';
+import { usePasswordLink, type PasswordLink } from './usePasswordLink';
 
 export const ROLE_LABELS: Record<Role, string> = { employee: 'Employee', manager: 'Manager', admin: 'Admin' };
 
@@ -22,13 +24,23 @@ function RoleInput(): ReactElement {
 }
 
 export function InviteDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const [invite] = useInviteUserMutation();
   const [link, setLink] = useState<PasswordLink>();
+  const [invite] = useInviteUserMutation();
+  const [update] = useUpdateUserMutation();
+  const [linkFor] = usePasswordLink();
   const form = useOfficeForm({
     initial: { fullName: '', email: '', role: 'employee' },
     schema: inviteSchema,
-    save: ({ input, id }) => invite({ ...input, id }).unwrap(),
-    onSaved: ({ user, inviteToken }) => setLink({ user, token: inviteToken }),
+    async save({ input, id }): Promise<PasswordLink> {
+      try {
+        const { user, inviteToken } = await invite({ ...input, id }).unwrap();
+        return { user, token: inviteToken };
+      } catch (thrown) {
+        if (!wasSavedEarlier(thrown)) throw thrown;
+        return linkFor(await update({ ...input, id }).unwrap());
+      }
+    },
+    onSaved: setLink,
   });
   if (link) return <LinkDialog {...link} onClose={onClose} />;
   return (
@@ -40,14 +52,26 @@ export function InviteDialog({ onClose }: { onClose: () => void }): ReactElement
   );
 }
 
-export function EditUserDialog({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
+interface EditProps {
+  user: UserListItem;
+  /** Called in place of `onClose` when there is a new link to pass on. */
+  onLink: (link: PasswordLink) => void;
+  onClose: () => void;
+}
+
+export function EditUserDialog({ user, onLink, onClose }: EditProps): ReactElement {
   const [update] = useUpdateUserMutation();
+  const [linkFor] = usePasswordLink();
   const toast = useToast();
   const form = useOfficeForm({
-    initial: { fullName: user.fullName, role: user.role },
+    initial: { fullName: user.fullName, email: user.email, role: user.role },
     schema: userPatchSchema,
-    save: ({ changed }) => update({ ...changed, id: user.id }).unwrap(),
-    onSaved() {
+    async save({ changed }) {
+      const saved = await update({ ...changed, id: user.id }).unwrap();
+      return saved.active && saved.email !== user.email ? linkFor(saved) : undefined;
+    },
+    onSaved(link) {
+      if (link) return onLink(link);
       toast.show('User saved');
       onClose();
     },
@@ -55,6 +79,14 @@ export function EditUserDialog({ user, onClose }: { user: User; onClose: () => v
   return (
     <FormDialog title="Edit user" form={form} onClose={onClose}>
       <TextInput name="fullName" label="Full name" autoFocus />
+      {!user.hasPassword && (
+        <TextInput
+          name="email"
+          label="E-mail"
+          inputMode="email"
+          helperText="A new address gets a new link, and the old link stops working."
+        />
+      )}
       <RoleInput />
     </FormDialog>
   );
