@@ -5,6 +5,8 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { issueLinkToken } from './accounts/links';
 import { setSubscriptionStatus } from './billing/service';
+import { writeCompany } from './db/write';
+import { markRecovered } from './jobs/recovered';
 import { ok } from './testing/caller';
 import { hour, sampleImage, startField, uploadFile } from './testing/field';
 import { addClient, addProduct, fileForm } from './testing/office';
@@ -39,6 +41,12 @@ async function jobToReview(field) {
   const job = await completedJob(field);
   await field.send(job.line(1));
   return job;
+}
+
+async function recoveredJob(field) {
+  const { id } = await completedJob(field);
+  await writeCompany(field.server.app.context, field.admin.company.id, (write) => markRecovered(write, [id]));
+  return id;
 }
 
 async function uploadedImage({ technician, job }) {
@@ -128,6 +136,9 @@ const EXPECTED = {
   'GET /jobs/:id': ['manager', WORKS, 404, (f) => f.job],
   'POST /jobs': ['manager', BLOCKED, 400, (f) => ({ body: { clientId: f.clientId, assigneeId: f.technician.user.id, description: 'New', scheduledAt: hour(1) } })],
   'PATCH /jobs/:id': ['manager', BLOCKED, 404, (f) => ({ id: f.job.id, body: { scheduledAt: hour(9) } })],
+  'GET /jobs/:id/history': ['manager', WORKS, 404, (f) => f.job],
+  'GET /jobs/recovered': ['manager', WORKS, OWN],
+  'POST /jobs/recovered': ['manager', WORKS, 200, async (f) => ({ body: { jobIds: [await recoveredJob(f)], invoiced: true } })],
   'POST /jobs/:id/cancel': ['manager', BLOCKED, 404, (f) => f.addJob()],
   'POST /jobs/:id/review': ['manager', WORKS, 404, async (f) => ({ id: (await jobToReview(f)).id, body: { decision: 'dismiss' } })],
   'POST /jobs/:id/labour-rate': ['manager', BLOCKED, 404, (f) => completedJob(f)],

@@ -72,6 +72,11 @@ describe('signing in', () => {
     expect([wrong.statusCode, wrong.body]).toEqual([401, unknown.body]);
   });
 
+  test('refuses a large body unread, and names the limit', async () => {
+    const { status, body } = await post('login', { email: 'a'.repeat(20_000) });
+    expect([status, body.error.message]).toEqual([413, expect.stringContaining('16 kB')]);
+  });
+
   test('pauses after ten failures, but not for a colleague or from another address', async () => {
     const colleague = await server.addUser(admin);
     for (let count = 0; count < 10; count++) expect((await logIn('wrong')).statusCode).toBe(401);
@@ -142,6 +147,14 @@ describe('a link', () => {
     expect(replies.map((reply) => reply.status).sort()).toEqual([200, 400]);
     expect([(await me(admin)).status, (await refresh(admin)).status]).toEqual([401, 401]);
     expect([(await logIn()).statusCode, (await logIn('a new password')).statusCode]).toEqual([401, 200]);
+  });
+
+  test('lifts a lock-out, whichever addresses the wrong passwords came from', async () => {
+    for (let count = 0; count < 50; count++)
+      await logIn('wrong', admin.user.email, `127.0.0.${1 + (count % 5)}`);
+    expect(await logIn()).toMatchObject({ statusCode: 429, headers: { 'retry-after': '900' } });
+    await ok(use(await newLink()));
+    expect((await logIn('a new password', admin.user.email, '127.0.0.3')).statusCode).toBe(200);
   });
 
   test('stops working when a newer one is made, and after a week', async () => {

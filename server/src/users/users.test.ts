@@ -1,6 +1,7 @@
 import { sampleId } from '@jobcard/domain/samples';
 import { beforeEach, expect, test } from 'vitest';
 import { ok } from '../testing/caller';
+import { startField } from '../testing/field';
 import { allItems } from '../testing/office';
 import { startServer, TEST_PASSWORD } from '../testing/server';
 
@@ -99,4 +100,53 @@ test("a reset link ends the user's sessions when it is used, not before", async 
   expect((await employee.get('/me')).status).toBe(200);
   await ok(redeem(resetToken));
   expect((await employee.get('/me')).status).toBe(401);
+});
+
+test("an invitation's address can be corrected until it is used, which ends the old link", async () => {
+  const { user, inviteToken } = await ok(admin.post('/users', invitation({ email: 'tehc@example.com' })));
+  const correct = (email) => admin.patch(`/users/${user.id}`, { email });
+  expect((await correct(admin.user.email)).body.error.fields).toEqual({ email: expect.any(String) });
+  expect((await ok(correct(' Tech@Example.com'))).email).toBe('tech@example.com');
+  expect((await redeem(inviteToken)).body.error.code).toBe('bad_link');
+
+  const { resetToken } = await ok(admin.post(`/users/${user.id}/reset-link`));
+  await ok(correct('tech@example.com'));
+  expect((await ok(redeem(resetToken))).user.email).toBe('tech@example.com');
+  expect((await correct('other@example.com')).status).toBe(409);
+});
+
+test('an invitation can be withdrawn until it is used, which frees its address', async () => {
+  const first = await ok(admin.post('/users', invitation()));
+  expect((await admin.delete(`/users/${first.user.id}`)).status).toBe(204);
+  expect((await redeem(first.inviteToken)).body.error.code).toBe('bad_link');
+  expect(await allItems(admin, '/users')).toHaveLength(1);
+  expect((await admin.patch(`/users/${first.user.id}`, { active: true })).status).toBe(404);
+
+  const second = await ok(admin.post('/users', invitation()));
+  await ok(redeem(second.inviteToken));
+  expect((await admin.delete(`/users/${second.user.id}`)).status).toBe(409);
+});
+
+test('an invitation with an open job stays until that is dealt with, and the job keeps their name', async () => {
+  const field = await startField(server);
+  const { user } = await ok(field.admin.post('/users', invitation({ fullName: 'Sample Invitee' })));
+  const job = await field.addJob({ assigneeId: user.id });
+  expect((await field.admin.delete(`/users/${user.id}`)).body.error.message).toContain('has 1 open job');
+  await ok(field.admin.post(`/jobs/${job.id}/cancel`));
+  await ok(field.admin.delete(`/users/${user.id}`));
+  expect((await field.detail(job)).assigneeName).toBe('Sample Invitee');
+});
+
+test('an invitation that is used and withdrawn at once is one or the other', async () => {
+  const { user, inviteToken } = await ok(admin.post('/users', invitation()));
+  const replies = await Promise.all([redeem(inviteToken), admin.delete(`/users/${user.id}`)]);
+  expect(['200,409', '400,204']).toContain(replies.map(({ status }) => status).join());
+});
+
+test('an invitation repeated with another address says what was saved, and leaves its link working', async () => {
+  const input = invitation({ id: sampleId(1) });
+  const { inviteToken } = await ok(admin.post('/users', input));
+  const { status, body } = await admin.post('/users', { ...input, email: 'other@example.com' });
+  expect([status, body.error.message]).toEqual([409, expect.stringContaining('(tech@example.com)')]);
+  await ok(redeem(inviteToken));
 });

@@ -3,9 +3,10 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { authorisedQuery } from './authorisedQuery';
 import { sessionSet, sessionSlice } from './sessionSlice';
 
-afterEach(() => vi.unstubAllGlobals());
+afterEach(() => void vi.unstubAllGlobals().useRealTimers());
 
-const refusal = (status, code) => Response.json({ error: { code, message: `Refused: ${code}` } }, { status });
+const refusal = (status, code, headers) =>
+  Response.json({ error: { code, message: `Refused: ${code}` } }, { status, headers });
 const renewed = () => Response.json({ accessToken: 'new', refreshToken: 'refresh' });
 const onlyNewToken = (request) =>
   request.headers.get('authorization') === 'Bearer new' ? Response.json('data') : refusal(401, 'signed_out');
@@ -58,6 +59,27 @@ describe("the office's requests", () => {
     const { call, paths, session } = signedIn({ others: () => refusal(401, 'wrong_password') });
     expect((await call('/auth/login')).error.code).toBe('wrong_password');
     expect([paths, session().current?.userId]).toEqual([['/auth/login'], 'a']);
+  });
+
+  it('wait as long as a busy server asks, and then go through', async () => {
+    vi.useFakeTimers();
+    const replies = [refusal(429, 'busy', { 'retry-after': '5' }), Response.json('data')];
+    const { call, paths } = signedIn({ others: () => replies.shift() });
+    const outcome = call('/exports');
+    await vi.advanceTimersByTimeAsync(4_999);
+    expect(paths).toHaveLength(1);
+    await vi.runAllTimersAsync();
+    expect(await outcome).toEqual({ data: 'data' });
+  });
+
+  it.each([
+    ['a server that stays busy for a minute', 'busy', 4],
+    ['a lock-out', 'too_many_attempts', 1],
+  ])('show the refusal of %s', async (_case, code, tries) => {
+    vi.useFakeTimers();
+    const { call, paths } = signedIn({ others: () => refusal(429, code, { 'retry-after': '20' }) });
+    const [outcome] = await Promise.all([call('/exports'), vi.runAllTimersAsync()]);
+    expect([outcome.error.code, paths.length]).toEqual([code, tries]);
   });
 
   it('are never sent again as someone who signed in meanwhile', async () => {
