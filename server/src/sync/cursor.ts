@@ -36,6 +36,8 @@ export function writeSince(epoch: string, { from, paging }: Cursor): string {
   return paging ? `${timestamp}~${encodeKey([paging.to, paging.section, ...paging.after])}` : timestamp;
 }
 
+export const isMidPull = (since: string): boolean => since.includes('~');
+
 /** A timestamp that this database did not issue, such as one from before a restore, asks for everything. */
 export function readSince(since: string | undefined, epoch: string, clock: ClockReading): Cursor {
   if (since === undefined) return { from: BEGINNING };

@@ -1,4 +1,4 @@
-import { toTimestamp, type FormTemplate, type PullReply, type User } from '@jobcard/domain';
+import { PAGE_KB, PROTOCOL, toTimestamp, type FormTemplate, type PullReply, type User } from '@jobcard/domain';
 import { loadCompany } from '../accounts/company';
 import { readEpoch } from '../db/epoch';
 import type { Database } from '../db/tables';
@@ -12,15 +12,16 @@ import {
 } from './pullCatalogue';
 import { pullJobs, type JobsPage, type PullScope } from './pullJobs';
 
-export interface PullQuery {
+export interface PullQuery extends Pick<PullScope, 'leaveOut'> {
   since?: string;
   stock?: 'inline';
+  pageKb?: number;
 }
 
 /** The section before the catalogue's. */
 const JOBS = -1;
-/** Each page costs a round trip, so they are large: 6,000 products with one stock level each. */
-const CATALOGUE_PAGE = 12_000;
+/** Products and stock levels. */
+const CATALOGUE_ROWS_PER_KB = 12;
 /** A catalogue's changes go with the jobs only when they are too few to delay them. */
 const BESIDE_JOBS = 200;
 
@@ -34,8 +35,9 @@ interface PullPage {
 
 async function readPage(scope: PullScope, position: Position): Promise<PullPage> {
   if (scope.from === scope.to) return { jobs: NO_JOBS, catalogue: emptyCatalogue() };
+  const room = Math.ceil(scope.pageKb * CATALOGUE_ROWS_PER_KB);
   if (position.section !== JOBS) {
-    const { page, next } = await pullCatalogue(scope, position, CATALOGUE_PAGE);
+    const { page, next } = await pullCatalogue(scope, position, room);
     return { jobs: NO_JOBS, catalogue: page, next };
   }
   const jobs = await pullJobs(scope, position.after[1]);
@@ -44,7 +46,7 @@ async function readPage(scope: PullScope, position: Position): Promise<PullPage>
 
   const start = sectionStart(scope, 0);
   const hasJobs = jobs.jobs.length > 0;
-  const { page, next } = await pullCatalogue(scope, start, hasJobs ? BESIDE_JOBS : CATALOGUE_PAGE);
+  const { page, next } = await pullCatalogue(scope, start, hasJobs ? Math.min(room, BESIDE_JOBS) : room);
   return hasJobs && next ? { ...onlyJobs, next: start } : { jobs, catalogue: page, next };
 }
 
@@ -63,11 +65,12 @@ export async function pull(db: Database, user: User, query: PullQuery, now: numb
   const { from, paging } = readSince(query.since, epoch, changeClock);
   const to = paging?.to ?? changeClock;
   const { jobs, catalogue, next } = await readPage(
-    { db, user, from, to },
+    { db, user, from, to, pageKb: query.pageKb ?? PAGE_KB.largest, leaveOut: query.leaveOut },
     paging ?? { section: JOBS, after: [0, '', ''] },
   );
 
   return {
+    protocol: PROTOCOL,
     since: writeSince(epoch, next ? { from, paging: { ...next, to } } : { from: to }),
     more: next !== undefined,
     epoch,

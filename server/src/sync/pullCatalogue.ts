@@ -22,6 +22,8 @@ interface Entry {
 type Section = (scope: PullScope, after: RowKey, limit: number) => Promise<Entry[]>;
 
 const ROWS_A_QUERY = 2_000;
+/** A product weighs more with each store that stocks it, so a short query first finds out how many fit a page. */
+const ROWS_IN_FIRST_QUERY = 50;
 
 const past = (columns: string[], values: (string | number)[]): RawBuilder<SqlBool> =>
   sql`(${sql.join(columns.map((column) => sql.ref(column)))}) > (${sql.join(values)})`;
@@ -148,9 +150,10 @@ export async function pullCatalogue(
   const page = emptyCatalogue();
   let position = start;
   let left = room;
+  let limit = ROWS_IN_FIRST_QUERY;
   for (let read = SECTIONS[position.section]; read; read = SECTIONS[position.section]) {
     const { section } = position;
-    const limit = Math.min(Math.max(left, 0) + 1, ROWS_A_QUERY);
+    const leftBefore = left;
     const entries = await read(scope, position.after, limit);
     for (const entry of entries) {
       if (left <= 0) return { page, next: position };
@@ -158,7 +161,11 @@ export async function pullCatalogue(
       left -= entry.weight;
       position = { section, after: entry.key };
     }
-    if (entries.length < limit) position = sectionStart(scope, section + 1);
+    if (entries.length < limit) [position, limit] = [sectionStart(scope, section + 1), ROWS_IN_FIRST_QUERY];
+    else {
+      const rowsThatFit = Math.ceil((Math.max(left, 0) * entries.length) / (leftBefore - left));
+      limit = Math.min(rowsThatFit + 1, ROWS_A_QUERY);
+    }
   }
   return { page };
 }

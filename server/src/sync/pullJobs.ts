@@ -1,5 +1,6 @@
 import {
   formsOn,
+  PAGE_KB,
   templateFinder,
   type Client,
   type FormTemplate,
@@ -17,9 +18,8 @@ import { loadTemplates, templateIdsOn } from '../jobs/references';
 import { loadJobRows } from '../jobs/unitOfWork';
 import { BEGINNING } from './cursor';
 
-/** Of JSON. A page takes about a sixth of this on the wire. */
-const PAGE_BYTES = 1_000_000;
-const REMOVAL_BYTES = 40;
+/** What a job takes of a page when it is only named. */
+const MENTION_BYTES = 40;
 
 /** One user's pull, from one reading of the change clock to another. */
 export interface PullScope {
@@ -27,6 +27,9 @@ export interface PullScope {
   user: User;
   from: ClockReading;
   to: ClockReading;
+  pageKb: number;
+  /** True for a card or client that the phone has already, as it now stands. */
+  leaveOut?: (record: JobCard | Client) => boolean;
 }
 
 export interface JobsPage extends Pick<PullReply, 'jobs' | 'removedJobIds' | 'clients' | 'templates'> {
@@ -40,6 +43,9 @@ interface Touched {
   bytes: number;
 }
 
+const idsWhere = (jobs: Touched[], onPhone: boolean): string[] =>
+  jobs.filter((job) => job.onPhone === onPhone).map((job) => job.id);
+
 /** The jobs that the phone must add, replace or remove. */
 async function touchedJobs({ db, user, from }: PullScope): Promise<Touched[]> {
   const assigned = withCards(db.selectFrom('jobs'))
@@ -52,7 +58,7 @@ async function touchedJobs({ db, user, from }: PullScope): Promise<Touched[]> {
       : assigned.where('changedAt', '>', from);
   const rows = await query.execute();
   return rows.map(({ id, onPhoneUntil, bytes }) =>
-    onPhoneUntil > OFF_PHONE ? { id, onPhone: true, bytes } : { id, onPhone: false, bytes: REMOVAL_BYTES },
+    onPhoneUntil > OFF_PHONE ? { id, onPhone: true, bytes } : { id, onPhone: false, bytes: MENTION_BYTES },
   );
 }
 
@@ -64,7 +70,7 @@ async function reassignedJobs({ db, user, from }: PullScope): Promise<Touched[]>
     .where('userId', '=', user.id)
     .where('changedAt', '>', from)
     .execute();
-  return rows.map(({ jobId }) => ({ id: jobId, onPhone: false, bytes: REMOVAL_BYTES }));
+  return rows.map(({ jobId }) => ({ id: jobId, onPhone: false, bytes: MENTION_BYTES }));
 }
 
 /** Of the jobs on the phone, whether or not those have changed. */
@@ -92,22 +98,39 @@ async function templatesFor({ db, user }: PullScope, cards: JobCard[]): Promise<
   return [...new Set(shown.flatMap((template) => [template, findTemplate(template.id) ?? template]))];
 }
 
+/** Takes items until their bytes fill a page, and always the first. `bytesOf` is asked only of those taken. */
+function fillPage<T>(items: T[], pageKb: number, bytesOf: (item: T) => number): T[] {
+  let bytes = 0;
+  return items.filter((item) => {
+    if (bytes >= pageKb * 1_000) return false;
+    bytes += bytesOf(item);
+    return true;
+  });
+}
+
 /** The jobs after `afterId`, each with its client and forms however old those are. */
 export async function pullJobs(scope: PullScope, afterId: string): Promise<JobsPage> {
-  const { db, user, from } = scope;
+  const { db, user, from, pageKb, leaveOut } = scope;
   const isUpdate = from !== BEGINNING;
   // In this order, so that a job that was taken away and given back counts as the user's.
   const all = [...(isUpdate ? await reassignedJobs(scope) : []), ...(await touchedJobs(scope))];
   const waiting = [...new Map(all.map((job) => [job.id, job])).values()]
     .filter((job) => job.id > afterId)
     .sort((a, b) => (a.id < b.id ? -1 : 1));
-  let bytes = 0;
-  const page = waiting.filter((job) => (bytes += job.bytes) - job.bytes < PAGE_BYTES);
-  const idsWhere = (onPhone: boolean): string[] =>
-    page.filter((job) => job.onPhone === onPhone).map((job) => job.id);
 
-  const rows = await loadJobRows(db, user.companyId, idsWhere(true));
-  const jobs = rows.sort((a, b) => a.sequence - b.sequence).map(cardOf);
+  // Cards that are left out take almost no room, so more are read than a page would hold.
+  const read = fillPage(waiting, leaveOut ? PAGE_KB.largest : pageKb, (job) => job.bytes);
+  const rows = await loadJobRows(db, user.companyId, idsWhere(read, true));
+  const cards = new Map(rows.sort((a, b) => a.sequence - b.sequence).map((row) => [row.id, cardOf(row)]));
+  const sentIds = new Set<string>();
+  const page = fillPage(read, pageKb, ({ id, bytes }) => {
+    const card = cards.get(id);
+    if (!card || leaveOut?.(card)) return MENTION_BYTES;
+    sentIds.add(id);
+    return bytes;
+  });
+
+  const jobs = [...cards.values()].filter(({ id }) => sentIds.has(id));
   const clients = [
     ...(await loadClients(
       db,
@@ -118,8 +141,8 @@ export async function pullJobs(scope: PullScope, afterId: string): Promise<JobsP
   ];
   return {
     jobs,
-    removedJobIds: idsWhere(false),
-    clients: [...new Map(clients.map((client) => [client.id, client])).values()],
+    removedJobIds: idsWhere(page, false),
+    clients: [...new Map(clients.map((client) => [client.id, client])).values()].filter((client) => !leaveOut?.(client)),
     templates: await templatesFor(scope, jobs),
     lastId: page.length < waiting.length ? page.at(-1)?.id : undefined,
   };

@@ -1,72 +1,95 @@
-import { LIMITS, type PullReply, type PushReply } from '@jobcard/domain';
-import type { FastifyInstance } from 'fastify';
-import { boolean, mixed, object, string } from 'yup';
+import {
+  epochForPush,
+  LIMITS,
+  SERVER_TIME_HEADER,
+  type LeanPage,
+  type LeanPushReply,
+  type LeanQuery,
+  type OpResult,
+  type User,
+} from '@jobcard/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { readEpoch } from '../db/epoch';
 import { isStorageUnavailable } from '../db/faults';
+import type { Database } from '../db/tables';
 import { readTogether, writeCompany } from '../db/write';
 import { errors } from '../http/errors';
 import { LEAN_HEADERS } from '../http/headers';
-import { readBody, readQuery } from '../http/input';
-import { turnstile } from '../http/turnstile';
+import { notePhone } from '../phones/notePhone';
 import { ageOutJobs } from './ageOut';
-import { noteSync } from './lastSync';
+import { leanPull } from './leanPull';
 import { pull } from './pull';
 import { push, readArrival } from './push';
+import { readPull, readPush, type Push } from './requests';
 
-// Each op is read by itself, so that a bad one fails alone.
-const pushSchema = object({
-  ops: mixed((value): value is unknown[] => Array.isArray(value))
-    .typeError('ops must be a list.')
-    .required(),
-  epoch: string().strict().typeError('epoch must be text.').nullable(),
-  completionsWait: boolean().strict().typeError('completionsWait must be true or false.'),
-});
+/** Phones go on getting their jobs while the disk is full. */
+function unlessDiskFull(error: unknown): void {
+  if (!isStorageUnavailable(error)) throw error;
+}
 
-const pullSchema = object({
-  since: string().typeError('since must be given once.'),
-  stock: string().oneOf(['inline'] as const),
-});
+async function readPage<Query, Page>(
+  { server: { context }, user }: FastifyRequest,
+  read: (db: Database, user: User, query: Query, now: number) => Promise<Page>,
+  query: Query,
+): Promise<Page> {
+  const now = Math.floor(context.now());
+  await ageOutJobs(context, user, now).catch(unlessDiskFull);
+  return readTogether(context.db, (db) => read(db, user, query, now));
+}
+
+async function applyPush(request: FastifyRequest, given: Push): Promise<OpResult[]> {
+  const { ops, epoch, protocol, completionsWait = false } = given;
+  const { server, user } = request;
+  const ownEpoch = await readEpoch(server.context.db);
+  if (epoch && epoch !== ownEpoch && epoch !== epochForPush(ownEpoch, protocol)) throw errors.staleEpoch();
+  if (ops.length === 0) {
+    await notePhone(request).catch(unlessDiskFull);
+    return [];
+  }
+  const arrivals = ops.map(readArrival);
+  return writeCompany(server.context, user.companyId, async (write) => {
+    await notePhone(request, write.db);
+    return push(write, user, arrivals, completionsWait);
+  });
+}
+
+/** The ops are committed, so a page that cannot be read must not fail the reply. The phone then pulls for itself. */
+const pageAfterPush = (request: FastifyRequest, query: LeanQuery): Promise<LeanPage | undefined> =>
+  readPage(request, leanPull, query).catch((error: unknown) => {
+    request.log.warn({ err: error }, 'The page after a push could not be read.');
+    return undefined;
+  });
 
 export async function syncRoutes(app: FastifyInstance): Promise<void> {
-  const { context } = app;
+  const config = { access: 'signed-in', worksWhenExpired: true } as const;
   const forPhones = {
-    config: { access: 'signed-in', worksWhenExpired: true },
+    config,
     ...LEAN_HEADERS,
-    onRequest: turnstile(),
     // Zipped on the spot. Left to the thread pool, a fleet's replies would all wait in memory unzipped.
     compress: { syncThreshold: Infinity },
   } as const;
 
   app.post(
     '/sync/outbox',
-    { ...forPhones, bodyLimit: LIMITS.batchBytes },
-    async (request): Promise<PushReply> => {
-      const { ops, epoch, completionsWait = false } = readBody(request, pushSchema);
-      if (ops.length > LIMITS.opsPerBatch)
-        throw errors.tooLarge(`A batch can have at most ${LIMITS.opsPerBatch} ops.`);
-      if (epoch && epoch !== (await readEpoch(context.db))) throw errors.staleEpoch();
-      if (ops.length === 0) return { results: [] };
-      const { user } = request;
-      const arrivals = ops.map(readArrival);
+    { ...forPhones, config: { ...config, heavy: true }, bodyLimit: LIMITS.batchBytes },
+    async (request): Promise<LeanPushReply> => {
+      const { lean, ...given } = readPush(request);
+      const results = await applyPush(request, given);
+      if (!lean) return { results };
+      const others = results.filter(({ status }) => status !== 'applied');
       return {
-        results: await writeCompany(context, user.companyId, (write) =>
-          push(write, user, arrivals, completionsWait),
-        ),
+        applied: results.length - others.length,
+        results: others.length > 0 ? others : undefined,
+        pull: lean.has && (await pageAfterPush(request, { ...lean, has: lean.has })),
       };
     },
   );
 
-  app.get('/sync', forPhones, async (request): Promise<PullReply> => {
-    const query = readQuery(request, pullSchema);
-    const now = Math.floor(context.now());
-    const { user } = request;
-    try {
-      await ageOutJobs(context, user, now);
-      await noteSync(context.db, user.id, now);
-    } catch (error) {
-      // Phones go on getting their jobs while the disk is full.
-      if (!isStorageUnavailable(error)) throw error;
-    }
-    return readTogether(context.db, (db) => pull(db, user, query, now));
+  app.get('/sync', forPhones, async (request, reply) => {
+    const { since, pageKb, stock, has } = readPull(request);
+    await notePhone(request).catch(unlessDiskFull);
+    if (!has) return readPage(request, pull, { since, pageKb, stock });
+    const page = await readPage(request, leanPull, { since, pageKb, has });
+    return page.since ? page : reply.status(204).header(SERVER_TIME_HEADER, page.serverTime).send();
   });
 }

@@ -1,0 +1,60 @@
+import { SECOND } from '@jobcard/domain';
+import type { Clock } from '../ports';
+import { SyncFailure } from './failure';
+
+/** Long enough that round trips cost little, and short enough that a dropped link wastes little. */
+const AIM = 3 * SECOND;
+/** A request that fails sooner than this probably found no signal at all, which says nothing of its size. */
+const AT_ONCE = SECOND;
+const GROWTH = { steady: 8, afterFailure: 2 };
+
+interface Sizes {
+  smallest: number;
+  first: number;
+  largest: number;
+}
+
+/** Sizes batches or pages to the link: halves them when a request gets no answer, and grows them while they pass. */
+export class Pace {
+  size: number;
+  /** The size before any failures that came at once. */
+  private tested: number;
+  private growth = GROWTH.steady;
+
+  constructor(
+    private readonly clock: Clock,
+    readonly sizes: Sizes,
+  ) {
+    this.size = this.tested = sizes.first;
+  }
+
+  /** Runs a request of this size, and learns from it. Only one that leaves more to follow has tested the size. */
+  async run<T>(size: number, request: () => Promise<T>, leavesMore: (reply: T) => boolean): Promise<T> {
+    const startedAt = this.clock.elapsed();
+    const took = (): number => Math.max(1, this.clock.elapsed() - startedAt);
+    try {
+      const reply = await request();
+      const grown = this.size * this.growth;
+      this.resize(Math.min(grown, leavesMore(reply) ? (size * AIM) / took() : this.sizes.first));
+      this.tested = this.size;
+      return reply;
+    } catch (error) {
+      if (error instanceof SyncFailure && error.unanswered) {
+        this.resize(Math.min(size, this.size) / 2);
+        this.growth = GROWTH.afterFailure;
+        if (took() >= AT_ONCE) this.tested = this.size;
+      }
+      throw error;
+    }
+  }
+
+  /** For a new connection. Hours with no signal must not leave a backlog to go in the smallest batches. */
+  reconnected(): void {
+    this.size = this.tested;
+    this.growth = GROWTH.steady;
+  }
+
+  private resize(size: number): void {
+    this.size = Math.round(Math.min(this.sizes.largest, Math.max(this.sizes.smallest, size)));
+  }
+}
