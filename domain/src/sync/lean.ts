@@ -6,8 +6,8 @@ import type { OpResult, PullReply, PushRequest } from './wire';
 
 export * from './packedOps';
 
-/** A page's size, in kB of JSON. */
-export const PAGE_KB = { smallest: 8, lean: 64, largest: 1_000 } as const;
+/** A page's size, in kB of JSON. Unless it asks, a lean pull gets `first` and a plain one `largest`. */
+export const PAGE_KB = { smallest: 8, first: 64, largest: 1_000 } as const;
 /** This many fit in a query string that a proxy's default settings allow. */
 export const CHECKSUMS_PER_PULL = 500;
 /** Stands in for the body when a lean pull has nothing else to say. */

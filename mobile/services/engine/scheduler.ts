@@ -17,6 +17,13 @@ const LONGEST_AFTER_SAVE = 15 * SECOND;
 export type SyncKind = 'full' | 'pull';
 type Timer = 'period' | 'retry' | 'retryAfter' | 'pause' | 'sinceSave';
 
+interface Syncer {
+  /** Never rejects. */
+  attempt(kind: SyncKind): Promise<SyncResult>;
+  /** The connection may be another than the one that has been failing. */
+  reconnected(): void;
+}
+
 /** Decides when to sync, and runs one sync at a time. */
 export class Scheduler {
   /** A full sync has been asked for and has not begun. */
@@ -30,8 +37,7 @@ export class Scheduler {
 
   constructor(
     private readonly ports: Pick<Ports, 'clock' | 'random'>,
-    /** Never rejects. */
-    private readonly attempt: (kind: SyncKind) => Promise<SyncResult>,
+    private readonly syncer: Syncer,
   ) {}
 
   start(): void {
@@ -42,6 +48,7 @@ export class Scheduler {
   /** For a reconnect, the foreground and Sync now. */
   now(): Promise<void> {
     this.failures = 0;
+    this.syncer.reconnected();
     return this.run('full');
   }
 
@@ -80,14 +87,14 @@ export class Scheduler {
     // Triggers that arrive together make one sync.
     await Promise.resolve();
     if (kind === 'pull' && !this.wanted && this.mayRun) {
-      const { failure, pulled, again } = await this.attempt('pull');
+      const { failure, pulled, again } = await this.syncer.attempt('pull');
       if (failure) this.waitAsAsked(failure);
       if (again || (pulled && !this.lastPulled)) [this.failures, this.wanted] = [0, true];
     }
     while (this.wanted && this.mayRun) {
       this.wanted = false;
       this.clearTimers('retry', 'pause', 'sinceSave');
-      const { failure, pulled, again } = await this.attempt('full');
+      const { failure, pulled, again } = await this.syncer.attempt('full');
       this.wanted ||= again;
       this.lastPulled = pulled;
       if (pulled) this.startPeriod();

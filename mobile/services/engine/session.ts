@@ -1,4 +1,4 @@
-import { LIMITS, type Company } from '@jobcard/domain';
+import { LIMITS, PAGE_KB, type Company } from '@jobcard/domain';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 import { lruMemoize } from 'reselect';
@@ -6,8 +6,12 @@ import type { Account, SignedOutReason, SyncProblem, SyncProgress, SyncView } fr
 import { Recorder } from './capture/recorder';
 import { Api } from './network/api';
 import { authorised } from './network/authorise';
+import { usedInMonthOf, withBytesUsed } from './network/dataUse';
 import { asFailure, SessionEnded } from './network/failure';
 import { createHttp } from './network/http';
+import { Pace } from './network/pace';
+import { PhoneReporter } from './network/phoneReport';
+import { BATCH_SIZES } from './phases/batches';
 import type { SyncContext } from './phases/context';
 import { Scheduler, type SyncKind } from './scheduler';
 import type { AccountStore, StoredAccount } from './storage/accountStore';
@@ -41,18 +45,33 @@ export class Session {
     private readonly onRefused: (reason: SignedOutReason) => void,
   ) {
     const { account } = stored;
+    const { ports, cache, clock, views, faults } = workspace;
+    const meter = (bytes: number): void => {
+      cache.cursor = { ...cache.cursor, dataUse: withBytesUsed(cache.cursor.dataUse, clock.now(), bytes) };
+    };
     const newClient = (): AxiosInstance =>
-      authorised(() => createHttp(account.serverUrl, workspace.ports, this.closed.signal), {
+      authorised(() => createHttp(account.serverUrl, ports, this.closed.signal, meter), {
         read: () => accounts.readTokens(account),
-        write: (tokens) => accounts.writeTokens(account, tokens),
+        write: (tokens) => faults.attempt('Store the tokens', accounts.writeTokens(account, tokens)),
       });
-    this.api = new Api(newClient, workspace.ports.transportZips);
-    this.scheduler = new Scheduler(workspace.ports, (kind) => this.attempt(kind));
+    this.api = new Api(newClient, ports.transportZips);
+    const [batchPace, pagePace] = [new Pace(ports.clock, BATCH_SIZES), new Pace(ports.clock, PAGE_KB)];
+    this.scheduler = new Scheduler(ports, {
+      attempt: (kind) => this.attempt(kind),
+      reconnected: () => [batchPace, pagePace].forEach((pace) => pace.reconnected()),
+    });
     this.recorder = new Recorder(workspace, () => this.scheduler.afterSave());
     this.context = {
       workspace,
       api: this.api,
-      batchSize: LIMITS.opsPerBatch,
+      phoneReporter: new PhoneReporter((sending) => {
+        const { waiting, failed } = views.listing();
+        return { version: ports.appVersion, waiting: waiting - sending, failed };
+      }),
+      batchPace,
+      pagePace,
+      opsPerBatch: LIMITS.opsPerBatch,
+      company: () => this.stored.account.company,
       awaitingPull: new Set(),
       report: {
         reached: (confirmed) => {
@@ -73,7 +92,7 @@ export class Session {
 
   view(): SyncView {
     const { running, confirmed: done, uploading, problem } = this;
-    const { cache, views, photoPolicy } = this.workspace;
+    const { cache, clock, views, photoPolicy } = this.workspace;
     const { waiting, failed } = views.listing();
     const total = done + waiting - failed;
     return this.stableView({
@@ -81,6 +100,7 @@ export class Session {
       progress: running && total > 0 ? { done, total, uploading } : null,
       lastSyncAt: cache.cursor.lastSyncAt,
       cacheDamaged: cache.damaged,
+      dataUsed: usedInMonthOf(clock.now(), cache.cursor.dataUse),
       photosOnWifiOnly: photoPolicy.wifiOnly,
     });
   }

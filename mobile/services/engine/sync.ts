@@ -1,3 +1,4 @@
+import { needsClockCheck } from './capture/clockCheck';
 import { asFailure, SessionEnded, type SyncFailure } from './network/failure';
 import type { SyncContext } from './phases/context';
 import { pull } from './phases/pull';
@@ -49,9 +50,15 @@ export function sync(context: SyncContext, isSaveWaiting: () => boolean): Promis
     // At a start, the jobs are drawn before a backlog is zipped.
     () => catalogueReady,
     () => outbox.mutex.runExclusive(() => outbox.reread()),
+    async (result) => (needsClockCheck(context.workspace) ? pullPhase(context)(result) : undefined),
     () => push(context),
     pullPhase(context),
     async ({ again }) => (again ? undefined : upload(context, isSaveWaiting)),
+    // The office must hear that nothing waits any more, before the phone is pocketed.
+    async (result) => {
+      const isLastWord = result.pulled && !result.again && !isSaveWaiting();
+      if (isLastWord && context.phoneReporter.hasNews) await pullPhase(context)(result);
+    },
   ]);
 }
 

@@ -20,7 +20,7 @@ export async function leanPull(db: Database, user: User, query: LeanQuery, now: 
     if (place !== undefined) same[place] = record.updatedAt;
     return place !== undefined;
   };
-  const { pageKb = PAGE_KB.lean } = query;
+  const { pageKb = PAGE_KB.first } = query;
   // One checksum alone is the heading's.
   const asked = { since: query.since, pageKb, leaveOut: places.size > 1 ? leaveOut : undefined };
   const { epoch, protocol, company, serverTime, since, more, ...lists } = await pull(

@@ -1,4 +1,11 @@
-import { PAGE_KB, PROTOCOL, toTimestamp, type FormTemplate, type PullReply, type User } from '@jobcard/domain';
+import {
+  PAGE_KB,
+  PROTOCOL,
+  toTimestamp,
+  type FormTemplate,
+  type PullReply,
+  type User,
+} from '@jobcard/domain';
 import { loadCompany } from '../accounts/company';
 import { readEpoch } from '../db/epoch';
 import type { Database } from '../db/tables';

@@ -142,7 +142,9 @@ export async function pullJobs(scope: PullScope, afterId: string): Promise<JobsP
   return {
     jobs,
     removedJobIds: idsWhere(page, false),
-    clients: [...new Map(clients.map((client) => [client.id, client])).values()].filter((client) => !leaveOut?.(client)),
+    clients: [...new Map(clients.map((client) => [client.id, client])).values()].filter(
+      (client) => !leaveOut?.(client),
+    ),
     templates: await templatesFor(scope, jobs),
     lastId: page.length < waiting.length ? page.at(-1)?.id : undefined,
   };

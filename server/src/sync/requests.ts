@@ -25,7 +25,10 @@ const leanSchema = object({
   has: mixed(isChecksumList)
     .transform((value: unknown) => (typeof value === 'string' ? value.split('.') : value))
     .typeError(`has must list at most ${CHECKSUMS_PER_PULL} checksums.`),
-  pageKb: number().typeError(PAGE_KB_RULE).min(PAGE_KB.smallest, PAGE_KB_RULE).max(PAGE_KB.largest, PAGE_KB_RULE),
+  pageKb: number()
+    .typeError(PAGE_KB_RULE)
+    .min(PAGE_KB.smallest, PAGE_KB_RULE)
+    .max(PAGE_KB.largest, PAGE_KB_RULE),
 });
 
 const pullSchema = leanSchema.shape({ stock: string().oneOf(['inline'] as const) });

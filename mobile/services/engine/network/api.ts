@@ -1,22 +1,29 @@
-import type { OpResult, OutboxOp, PullReply, PushRequest } from '@jobcard/domain';
+import {
+  epochForPush,
+  isCompletion,
+  packOps,
+  SERVER_TIME_HEADER,
+  type LeanPage,
+  type LeanPushReply,
+  type LeanPushRequest,
+  type LeanQuery,
+  type OutboxOp,
+} from '@jobcard/domain';
 import type { AxiosInstance } from 'axios';
 import { gzipSync, strFromU8, strToU8 } from 'fflate';
 import { strangeAnswer } from './failure';
 import { DEADLINE } from './http';
-import { answersEvery, bodyOf, isPullReply, isUploadReply } from './replies';
+import type { ReportFields } from './phoneReport';
+import { answersEvery, bodyOf, isPage, isUploadReply } from './replies';
 import { Uploads } from './uploads';
 
 /** Below this, gzip's own header costs about what it saves. */
-const GZIP_FROM = 400;
+const GZIP_FROM = 200;
 
-function withStockApart(page: PullReply): PullReply {
-  const stockLevels = [...page.stockLevels];
-  const products = page.products.map(({ onHand, ...product }) => {
-    for (const [storeId, quantity] of Object.entries(onHand ?? {}))
-      stockLevels.push({ storeId, productId: product.id, quantity });
-    return product;
-  });
-  return { ...page, products, stockLevels };
+/** The server as the last pull described it. */
+export interface PushTarget {
+  epoch: string;
+  protocol: number;
 }
 
 /** The routes that sync calls. Each resolves only with a well-formed success. */
@@ -34,24 +41,39 @@ export class Api {
     return (this.client ??= this.newClient());
   }
 
-  async push(ops: OutboxOp[], epoch: string): Promise<OpResult[]> {
-    const json = JSON.stringify({ ops, epoch, completionsWait: true } satisfies PushRequest);
+  /** With `pull`, the reply may carry that page too. */
+  async push(
+    ops: OutboxOp[],
+    { epoch, protocol }: PushTarget,
+    pull?: LeanQuery,
+    report?: ReportFields,
+  ): Promise<LeanPushReply> {
+    const json = JSON.stringify({
+      ops: protocol > 1 ? packOps(ops) : ops,
+      protocol,
+      epoch: epochForPush(epoch, protocol),
+      completionsWait: ops.some(isCompletion) || undefined,
+      lean: pull ?? {},
+    } satisfies LeanPushRequest);
     const zipped = json.length >= GZIP_FROM;
     // axios sends a view's whole buffer, so it is handed a buffer that holds nothing else.
     const body = zipped && !this.transportZips ? gzipSync(strToU8(json), { mtime: 0 }).slice().buffer : json;
     const headers = { 'Content-Type': 'application/json', ...(zipped && { 'Content-Encoding': 'gzip' }) };
-    return bodyOf(await this.http.post('/sync/outbox', body, { headers }), answersEvery(ops)).results;
+    return bodyOf(await this.http.post('/sync/outbox', body, { headers, params: report }), answersEvery(ops));
   }
 
   /** Rejects unless the server takes a push with nothing in it: that tells a bad op or file from a bad line. */
   async probe(epoch: string): Promise<void> {
-    await this.push([], epoch);
+    await this.push([], { epoch, protocol: 1 });
   }
 
-  async pull(since: string | null): Promise<PullReply> {
-    const query = since === null ? '' : `&since=${encodeURIComponent(since)}`;
-    // Stock inside each product spares a first sync a quarter of its bytes.
-    return withStockApart(bodyOf(await this.http.get(`/sync?stock=inline${query}`), isPullReply));
+  /** Release 0.1.0's server ignores `has`, and its plain page is a lean one with nothing left out. */
+  async pull({ has, ...query }: LeanQuery, report: ReportFields): Promise<LeanPage> {
+    const response = await this.http.get<unknown>('/sync', {
+      params: { ...query, has: has.join('.'), ...report },
+    });
+    const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
+    return bodyOf(response.status === 204 ? { ...response, data: { serverTime } } : response, isPage);
   }
 
   async upload(jobId: string, form: unknown, onProgress: (fraction: number) => void): Promise<void> {

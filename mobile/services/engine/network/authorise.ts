@@ -1,12 +1,12 @@
 import { SYNC_ERRORS, type Tokens } from '@jobcard/domain';
 import type { AxiosInstance, AxiosResponse } from 'axios';
-import { succeeds } from '../succeeds';
 import { SessionEnded, SyncFailure } from './failure';
 import { bodyOf, errorIn, isTokens } from './replies';
 
 export interface TokenKeeper {
   read(): Promise<Tokens | null>;
-  write(tokens: Tokens): Promise<void>;
+  /** Never rejects. Tokens that cannot be stored still serve until the app closes. */
+  write(tokens: Tokens): Promise<unknown>;
 }
 
 const bearer = ({ accessToken }: Tokens): string => `Bearer ${accessToken}`;
@@ -41,7 +41,7 @@ export function authorised(newClient: () => AxiosInstance, keeper: TokenKeeper):
       // Without its status, so that the call that was waiting is not blamed for it.
       throw error instanceof SyncFailure ? new SyncFailure(error.kind, error.message) : error;
     }
-    await succeeds(keeper.write(tokens));
+    await keeper.write(tokens);
     return tokens;
   }
 

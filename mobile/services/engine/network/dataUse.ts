@@ -1,4 +1,5 @@
-import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
+import { localDate, toTimestamp } from '@jobcard/domain';
+import type { AxiosResponse } from 'axios';
 import { deflateSync, strToU8 } from 'fflate';
 
 /** HTTP/2's headers, TLS records and TCP/IP packets around a small request and its reply. */
@@ -16,10 +17,25 @@ function bodyBytes(body: unknown, zipped: boolean): number | undefined {
   return body instanceof ArrayBuffer || ArrayBuffer.isView(body) ? body.byteLength : undefined;
 }
 
-/** About what an answered request took of the phone's data. */
-export function bytesUsed(request: InternalAxiosRequestConfig, { headers, data }: AxiosResponse<unknown>): number {
-  const sent = bodyBytes(request.data, request.headers.has('Content-Encoding'));
+/** About what an answered request took of the phone's data. A form's size is known only from its progress. */
+export function bytesUsed({ config, headers, data }: AxiosResponse<unknown>, uploaded: number): number {
+  const sent = bodyBytes(config.data, config.headers.has('Content-Encoding'));
   // Android drops the length of a reply that it has unzipped.
   const received = Number(headers['content-length']) || bodyBytes(data, true);
-  return OVERHEAD_BYTES + (sent ?? 0) + (received ?? 0);
+  return OVERHEAD_BYTES + (sent ?? uploaded) + (received ?? 0);
 }
+
+export interface DataUse {
+  month: string;
+  bytes: number;
+}
+
+const monthOf = (time: number): string => localDate(toTimestamp(time)).slice(0, 'YYYY-MM'.length);
+
+export const usedInMonthOf = (time: number, use: DataUse | undefined): number =>
+  use?.month === monthOf(time) ? use.bytes : 0;
+
+export const withBytesUsed = (use: DataUse | undefined, time: number, bytes: number): DataUse => ({
+  month: monthOf(time),
+  bytes: usedInMonthOf(time, use) + bytes,
+});

@@ -1,6 +1,7 @@
 import { SECOND } from '@jobcard/domain';
 import axios, { AxiosError, isAxiosError, type AxiosAdapter, type AxiosInstance } from 'axios';
 import type { Ports } from '../ports';
+import { bytesUsed } from './dataUse';
 import { asFailure, noAnswer, type SyncFailure } from './failure';
 
 /** How long a request may go without a byte moving. A slow one that is making progress can finish. */
@@ -16,7 +17,10 @@ const LOCAL_FAULTS: (string | undefined)[] = [
 const failureOf = (error: unknown): SyncFailure =>
   isAxiosError(error) && !LOCAL_FAULTS.includes(error.code) ? noAnswer() : asFailure(error);
 
-function withDeadline({ transport, clock }: Ports, closed: AbortSignal): AxiosAdapter {
+/** Told about how many bytes each request took, whether or not it was answered. */
+type Meter = (bytes: number) => void;
+
+function withDeadline({ transport, clock }: Ports, closed: AbortSignal, meter?: Meter): AxiosAdapter {
   const send = axios.getAdapter(transport ?? axios.defaults.adapter);
   return async (config) => {
     if (closed.aborted) throw noAnswer();
@@ -24,6 +28,7 @@ function withDeadline({ transport, clock }: Ports, closed: AbortSignal): AxiosAd
     let cancelTimer = (): void => undefined;
     let giveUp: (failure: SyncFailure) => void = () => undefined;
     let finished = false;
+    const moved = { up: 0, down: 0 };
     const givenUp = new Promise<never>((_resolve, reject) => {
       giveUp = (failure) => {
         reject(failure);
@@ -43,14 +48,21 @@ function withDeadline({ transport, clock }: Ports, closed: AbortSignal): AxiosAd
         ...config,
         timeout: 0,
         signal: request.signal,
-        onDownloadProgress: restartTimer,
+        onDownloadProgress: ({ loaded }) => {
+          moved.down = loaded;
+          restartTimer();
+        },
         onUploadProgress: (progress) => {
+          moved.up = progress.loaded;
           restartTimer();
           if (!finished) config.onUploadProgress?.(progress);
         },
       });
-      return { ...(await Promise.race([givenUp, sent])), config };
+      const response = { ...(await Promise.race([givenUp, sent])), config };
+      meter?.(bytesUsed(response, moved.up));
+      return response;
     } catch (error) {
+      meter?.(moved.up + moved.down);
       throw failureOf(error);
     } finally {
       finished = true;
@@ -61,10 +73,15 @@ function withDeadline({ transport, clock }: Ports, closed: AbortSignal): AxiosAd
 }
 
 /** Resolves with whatever answered, at any status. Rejects with a `SyncFailure` when nothing did. */
-export const createHttp = (serverUrl: string, ports: Ports, closed: AbortSignal): AxiosInstance =>
+export const createHttp = (
+  serverUrl: string,
+  ports: Ports,
+  closed: AbortSignal,
+  meter?: Meter,
+): AxiosInstance =>
   axios.create({
     baseURL: serverUrl,
     allowAbsoluteUrls: false,
-    adapter: withDeadline(ports, closed),
+    adapter: withDeadline(ports, closed, meter),
     validateStatus: null,
   });

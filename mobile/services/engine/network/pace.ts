@@ -28,14 +28,20 @@ export class Pace {
     this.size = this.tested = sizes.first;
   }
 
-  /** Runs a request of this size, and learns from it. Only one that leaves more to follow has tested the size. */
-  async run<T>(size: number, request: () => Promise<T>, leavesMore: (reply: T) => boolean): Promise<T> {
+  /**
+   * Runs a request of up to this size, and learns from it. `carried` gives the size that it really had,
+   * or nothing for the last request of a transfer: the next transfer starts no larger than `first`.
+   */
+  async run<T>(
+    size: number,
+    request: () => Promise<T>,
+    carried: (reply: T) => number | undefined,
+  ): Promise<T> {
     const startedAt = this.clock.elapsed();
     const took = (): number => Math.max(1, this.clock.elapsed() - startedAt);
     try {
       const reply = await request();
-      const grown = this.size * this.growth;
-      this.resize(Math.min(grown, leavesMore(reply) ? (size * AIM) / took() : this.sizes.first));
+      this.resize(Math.min(this.size * this.growth, this.fitting(carried(reply), took())));
       this.tested = this.size;
       return reply;
     } catch (error) {
@@ -52,6 +58,13 @@ export class Pace {
   reconnected(): void {
     this.size = this.tested;
     this.growth = GROWTH.steady;
+  }
+
+  private fitting(carried: number | undefined, took: number): number {
+    if (carried === undefined) return this.sizes.first;
+    const inAim = (carried * AIM) / took;
+    // A short request is mostly its round trip, so it is no reason to shrink.
+    return took < AIM ? Math.max(this.size, inAim) : inAim;
   }
 
   private resize(size: number): void {

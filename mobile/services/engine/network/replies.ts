@@ -3,10 +3,10 @@ import {
   OP_STATUSES,
   SECOND,
   type ApiError,
+  type LeanPage,
+  type LeanPushReply,
   type LoginReply,
   type OutboxOp,
-  type PullReply,
-  type PushReply,
   type Tokens,
   type UploadReply,
 } from '@jobcard/domain';
@@ -21,8 +21,9 @@ const fieldsOf = (value: unknown): Record<string, unknown> =>
 const hasText = (value: unknown, ...names: string[]): boolean =>
   names.every((name) => typeof fieldsOf(value)[name] === 'string');
 
+/** A lean page leaves out its empty lists. */
 const isListOf = (value: unknown, isItem: (item: unknown) => boolean): boolean =>
-  Array.isArray(value) && value.every(isItem);
+  value === undefined || (Array.isArray(value) && value.every(isItem));
 
 export function errorIn(body: unknown): ApiError | undefined {
   const { error } = fieldsOf(body);
@@ -36,29 +37,36 @@ export const isLoginReply = (body: unknown): body is LoginReply =>
 
 export const isUploadReply = (body: unknown): body is UploadReply => hasText(body, 'remoteKey');
 
-export const answersEvery =
-  (ops: OutboxOp[]) =>
-  (body: unknown): body is PushReply => {
-    const { results } = fieldsOf(body);
-    if (!Array.isArray(results)) return false;
-    const statuses = new Map(results.map(fieldsOf).map(({ id, status }) => [id, status]));
-    return ops.every(({ id }) => OP_STATUSES.some((status) => status === statuses.get(id)));
-  };
-
-export function isPullReply(body: unknown): body is PullReply {
+export function isPage(body: unknown): body is LeanPage {
   const page = fieldsOf(body);
+  const { serverTime, since = '', more = false, epoch, company } = page;
   return (
-    hasText(page, 'since', 'epoch') &&
-    isTimestamp(String(page.serverTime)) &&
-    typeof page.more === 'boolean' &&
-    hasText(page.company, 'id') &&
+    isTimestamp(String(serverTime)) &&
+    typeof since === 'string' &&
+    typeof more === 'boolean' &&
+    (epoch === undefined || (typeof epoch === 'string' && hasText(company, 'id'))) &&
     isListOf(page.removedJobIds, (id) => typeof id === 'string') &&
     isListOf(page.stockLevels, (level) => hasText(level, 'storeId', 'productId')) &&
+    isListOf(page.decisions, (decided) => Array.isArray(fieldsOf(decided).opIds)) &&
     [page.jobs, page.clients, page.products, page.stores, page.templates].every((rows) =>
       isListOf(rows, (row) => hasText(row, 'id')),
     )
   );
 }
+
+/** Each op has a result of its own, or is among those counted as applied. */
+export const answersEvery =
+  (ops: OutboxOp[]) =>
+  (body: unknown): body is LeanPushReply => {
+    const { results, applied, pull } = fieldsOf(body);
+    const listed = results ?? (applied === undefined ? undefined : []);
+    if (!Array.isArray(listed) || (pull !== undefined && !isPage(pull))) return false;
+    const statuses = new Map(listed.map(fieldsOf).map(({ id, status }) => [id, status]));
+    return (
+      [...statuses.values()].every((given) => OP_STATUSES.some((status) => status === given)) &&
+      ops.filter(({ id }) => !statuses.has(id)).length === (applied ?? 0)
+    );
+  };
 
 /** `Retry-After` is a number of seconds or, from some proxies, a date. */
 function retryAfterIn(headers: AxiosResponse['headers']): number | undefined {

@@ -1,13 +1,22 @@
 import type { Company } from '@jobcard/domain';
 import type { Api } from '../network/api';
+import type { Pace } from '../network/pace';
+import type { PhoneReporter } from '../network/phoneReport';
 import type { Workspace } from '../workspace';
+import type { Page } from './leanPages';
 
 /** What the phases of a sync work with. It lasts for a session. */
 export interface SyncContext {
   workspace: Workspace;
   api: Api;
-  /** The most ops to put in a batch. It shrinks when batches fail and grows back when they pass. */
-  batchSize: number;
+  phoneReporter: PhoneReporter;
+  batchPace: Pace;
+  pagePace: Pace;
+  /** Halved while the server refuses whole batches, to find the op at fault. */
+  opsPerBatch: number;
+  /** The pull's first page, when the last batch brought it. */
+  pageFromPush?: Page;
+  company(): Company;
   /** The unsettled entries that had a receipt when the pull under way began. */
   awaitingPull: Set<string>;
   report: {

@@ -1,10 +1,11 @@
-import type { PullReply, Timestamp } from '@jobcard/domain';
+import type { PulledDecision, Timestamp } from '@jobcard/domain';
 import { SyncFailure } from '../network/failure';
-import { entriesOf, entryId, isConfirmed, isSettled } from '../storage/entries';
-import { STORAGE_FULL, type Workspace } from '../workspace';
+import { entriesOf, entryId, isConfirmed, isSettled, type Receipt } from '../storage/entries';
+import type { Workspace } from '../workspace';
 import type { SyncContext } from './context';
+import { pageRequest, type Page } from './leanPages';
 
-const storageFull = (): SyncFailure => new SyncFailure('phone', `${STORAGE_FULL} Free some space.`);
+const notStored = (workspace: Workspace): SyncFailure => new SyncFailure('phone', workspace.cacheProblem);
 
 function unsettledReceipts({ outbox, cache }: Workspace): Set<string> {
   const { epoch } = cache.cursor;
@@ -12,26 +13,61 @@ function unsettledReceipts({ outbox, cache }: Workspace): Set<string> {
   return new Set(unsettled.map(entryId));
 }
 
-/** The cached cards now hold these entries' effects, so they need no more replaying. */
-function settle({ outbox }: Workspace, ids: Set<string>, settledAt: Timestamp): Promise<void> {
+function addToReceipts(
+  { outbox }: Workspace,
+  fieldsFor: (entryId: string) => Partial<Receipt> | undefined,
+): Promise<void> {
   return outbox.note(
     [...outbox.jobs].flatMap(([jobId, jobOutbox]) =>
       entriesOf(jobOutbox).flatMap((entry) => {
         const [id, { receipt }] = [entryId(entry), entry];
-        return receipt && ids.has(id) ? [{ jobId, id, outcome: { receipt: { ...receipt, settledAt } } }] : [];
+        const fields = fieldsFor(id);
+        return receipt && fields ? [{ jobId, id, outcome: { receipt: { ...receipt, ...fields } } }] : [];
       }),
     ),
   );
 }
 
-async function nextPage({ api, workspace: { cache } }: SyncContext): Promise<PullReply> {
+/** The cached cards now hold these entries' effects, so they need no more replaying. */
+const settle = (workspace: Workspace, ids: Set<string>, settledAt: Timestamp): Promise<void> =>
+  addToReceipts(workspace, (id) => (ids.has(id) ? { settledAt } : undefined));
+
+/** Stored before the cursor, since the server tells each decision once. */
+async function keepDecisions(workspace: Workspace, decisions: PulledDecision[]): Promise<void> {
+  const byOp = new Map(decisions.flatMap(({ decision, opIds }) => opIds.map((id) => [id, { decision }])));
+  await addToReceipts(workspace, (id) => byOp.get(id));
+  await workspace.outbox.flush();
+}
+
+async function nextPage(context: SyncContext): Promise<Page> {
+  const { api, pagePace, phoneReporter, pageFromPush, workspace } = context;
+  context.pageFromPush = undefined;
+  if (pageFromPush) return pageFromPush;
+  const { query, complete } = pageRequest(context);
   try {
-    return await api.pull(cache.cursor.since);
+    const page = await pagePace.run(
+      pagePace.size,
+      () => phoneReporter.sendWith((report) => api.pull(query, report)),
+      (page) => (page.more ? JSON.stringify(page).length / 1_000 : undefined),
+    );
+    return complete(page);
   } catch (error) {
     // A cursor that the server cannot read would otherwise be offered for ever.
-    if (error instanceof SyncFailure && error.details.status === 400 && error.details.error) cache.restart();
+    if (error instanceof SyncFailure && error.details.status === 400 && error.details.error)
+      workspace.cache.restart();
     throw error;
   }
+}
+
+/** The server was restored. Recent work goes again before any of its older cards are taken. */
+async function enterEpoch(
+  { workspace, phoneReporter }: SyncContext,
+  { epoch, protocol }: Page,
+): Promise<void> {
+  phoneReporter.forget();
+  workspace.cache.restart({ epoch, protocol });
+  workspace.changed();
+  if (!(await workspace.storeCache())) throw notStored(workspace);
 }
 
 /** Brings the cache up to date. True if the sync has more to do because of what it learned. */
@@ -39,31 +75,36 @@ export async function pull(context: SyncContext): Promise<boolean> {
   const { workspace, report } = context;
   const { cache, outbox, clock } = workspace;
   await workspace.catalogueReady;
-  const epochBefore = cache.cursor.epoch;
+  const before = cache.cursor;
   // A pull that is taken up again began before the latest receipts and changes, so another must follow it.
-  const resumed = cache.cursor.more;
+  const resumed = before.more;
   if (!resumed) context.awaitingPull = unsettledReceipts(workspace);
 
-  let page: PullReply;
+  let page: Page;
   let stored: boolean;
-  do {
-    page = await nextPage(context);
-    report.reached(0);
-    if (cache.cursor.epoch !== null && page.epoch !== cache.cursor.epoch) {
-      // The server was restored. Recent work goes again before any of its older cards are taken.
-      cache.restart(page.epoch);
+  try {
+    do {
+      page = await nextPage(context);
+      report.reached(0);
+      if (cache.cursor.epoch !== null && page.epoch !== cache.cursor.epoch) {
+        await enterEpoch(context, page);
+        return true;
+      }
+      const mark = clock.setBy(page.serverTime, outbox.lastSeq, page.askedAt);
+      if (page.decisions?.length) await keepDecisions(workspace, page.decisions);
+      cache.take(page, mark);
+      report.company(page.company);
+      if (page.more) report.progressed();
       workspace.changed();
-      if (!(await workspace.storeCache())) throw storageFull();
-      return true;
-    }
-    cache.take(page, clock.setBy(page.serverTime, outbox.lastSeq));
-    report.company(page.company);
-    workspace.changed();
-    stored = await workspace.storeCache();
-  } while (page.more);
+      stored = await workspace.storeCache();
+    } while (page.more);
+  } finally {
+    cache.publishCatalogue();
+  }
 
-  if (!stored && !(await workspace.storeCacheInPlaceOf(context.awaitingPull))) throw storageFull();
+  if (!stored && !(await workspace.storeCacheInPlaceOf(context.awaitingPull))) throw notStored(workspace);
   if (context.awaitingPull.size > 0) await settle(workspace, context.awaitingPull, page.serverTime);
   context.awaitingPull = new Set();
-  return resumed || (epochBefore === null && outbox.jobs.size > 0) || unsettledReceipts(workspace).size > 0;
+  const serverIsNew = before.epoch === null || before.protocol !== page.protocol;
+  return resumed || (serverIsNew && outbox.jobs.size > 0) || unsettledReceipts(workspace).size > 0;
 }

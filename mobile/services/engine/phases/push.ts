@@ -1,38 +1,29 @@
-import { jobIdOf, LIMITS, SYNC_ERRORS, type OpResult } from '@jobcard/domain';
+import {
+  jobIdOf,
+  LIMITS,
+  PROTOCOL,
+  resultsOf,
+  SYNC_ERRORS,
+  type OpResult,
+  type OutboxOp,
+} from '@jobcard/domain';
+import { withClockJump } from '../capture/clockCheck';
+import type { PushTarget } from '../network/api';
 import { blamesContent, SyncFailure } from '../network/failure';
-import { sendableOps, type OpEntry, type Outcome } from '../storage/entries';
+import type { OpEntry, Outcome } from '../storage/entries';
+import { nextBatch, sendableIn, type Batch } from './batches';
 import type { SyncContext } from './context';
+import { pageRequest } from './leanPages';
 
-/** A character is at most three bytes, so this keeps a batch under the server's limit. */
-const BATCH_CHARACTERS = LIMITS.batchBytes / 4;
-/** A day's work fits. After an hour offline the token has expired, and the first batch has to go twice. */
-const FIRST_BATCH = 300;
-const SMALLEST_BATCH_AFTER_TIMEOUT = 100;
+/** A larger batch is a backlog. Its reply is kept short, so that its receipts get through a weak signal. */
+const MOST_OPS_BESIDE_PULL = 50;
 /** Bounds the data that one sync spends on finding ops that break their batch. */
 const BROKEN_BATCHES_PER_SYNC = 40;
 
-function sendableIn(
-  { workspace: { outbox } }: SyncContext,
-  epoch: string,
-  wanted: (jobId: string) => boolean,
-): OpEntry[] {
-  return [...outbox.jobs].flatMap(([jobId, jobOutbox]) =>
-    wanted(jobId) ? sendableOps(jobOutbox, epoch) : [],
-  );
-}
-
-/** The oldest ops that may go. A stalled op goes last and alone, so that it holds up nothing but its own job. */
-function nextBatch(context: SyncContext, epoch: string, putOff: Set<string>, most: number): OpEntry[] {
-  const sendable = sendableIn(context, epoch, (jobId) => !putOff.has(jobId)).sort((a, b) => a.seq - b.seq);
-  const batch: OpEntry[] = [];
-  let characters = 0;
-  for (const entry of sendable) {
-    if (entry.failure) continue;
-    characters += JSON.stringify(entry.op).length;
-    if (batch.length > 0 && (batch.length >= most || characters > BATCH_CHARACTERS)) break;
-    batch.push(entry);
-  }
-  return batch.length > 0 ? batch : sendable.slice(0, 1);
+/** An op that is sent though it has a receipt was confirmed in an earlier epoch, before a restore. */
+function opToSend({ workspace }: SyncContext, entry: OpEntry, { protocol }: PushTarget): OutboxOp {
+  const op = withClockJump(entry, workspace.clock);
+  return entry.receipt && protocol > 1 ? { ...op, recovered: true } : op;
 }
 
 function outcomeOf({ status, error }: OpResult, epoch: string): Outcome {
@@ -43,36 +34,49 @@ function outcomeOf({ status, error }: OpResult, epoch: string): Outcome {
 
 async function sendBatch(
   context: SyncContext,
-  epoch: string,
-  batch: OpEntry[],
-  putOff: Set<string>,
+  target: PushTarget,
+  { entries, characters, leavesMore }: Batch,
+  deferredJobs: Set<string>,
 ): Promise<void> {
-  const ops = batch.map((entry) => entry.op);
-  const results = new Map((await context.api.push(ops, epoch)).map((result) => [result.id, result]));
-  const decided = ops.flatMap((op) => {
-    const result = results.get(op.id);
+  const { api, batchPace, phoneReporter, workspace } = context;
+  const ops = entries.map((entry) => opToSend(context, entry, target));
+  const withPull = !leavesMore && ops.length <= MOST_OPS_BESIDE_PULL && workspace.cache.isWhole;
+  const pull = withPull ? pageRequest(context, entries) : undefined;
+  // An earlier page would not show this batch's work.
+  context.pageFromPush = undefined;
+  const reply = await batchPace.run(
+    characters,
+    () => phoneReporter.sendWith((report) => api.push(ops, target, pull?.query, report), ops.length),
+    () => (leavesMore ? characters : undefined),
+  );
+
+  const results = resultsOf(ops, reply);
+  const decided = ops.flatMap((op, at) => {
+    const result = results[at];
     if (result && result.status !== 'retry')
-      return [{ jobId: jobIdOf(op), id: op.id, outcome: outcomeOf(result, epoch) }];
-    putOff.add(jobIdOf(op));
+      return [{ jobId: jobIdOf(op), id: op.id, outcome: outcomeOf(result, target.epoch) }];
+    deferredJobs.add(jobIdOf(op));
     return [];
   });
-  await context.workspace.outbox.note(decided);
+  await workspace.outbox.note(decided);
   context.report.reached(decided.filter(({ outcome }) => outcome.receipt).length);
-  context.batchSize = Math.min(LIMITS.opsPerBatch, Math.ceil(context.batchSize * 1.25));
+  context.opsPerBatch = Math.min(LIMITS.opsPerBatch, Math.ceil(context.opsPerBatch * 1.25));
+  context.pageFromPush = reply.pull && pull?.complete(reply.pull);
 }
 
 /** Halves the batch until the op that breaks it stands alone, then marks that op as stalled. */
 async function narrowDown(
   context: SyncContext,
-  batch: OpEntry[],
+  { entries }: Batch,
   failure: SyncFailure,
-  putOff: Set<string>,
+  deferredJobs: Set<string>,
 ): Promise<void> {
-  const [entry] = batch;
-  context.batchSize = batch.length > 1 ? Math.floor(batch.length / 2) : LIMITS.opsPerBatch;
-  if (!entry || batch.length > 1) return;
+  const [entry] = entries;
+  context.opsPerBatch = entries.length > 1 ? Math.floor(entries.length / 2) : LIMITS.opsPerBatch;
+  if (!entry || entries.length > 1) return;
   const jobId = jobIdOf(entry.op);
-  if (entry.failure) putOff.add(jobId);
+  if (entry.failure) deferredJobs.add(jobId);
+  context.workspace.faults.record('Push one change', failure);
   const reason = failure.details.error?.message ?? `It answered ${failure.details.status}.`;
   const outcome: Outcome = {
     failure: { message: `The server could not take this change. ${reason}`, stalled: true },
@@ -80,42 +84,40 @@ async function narrowDown(
   await context.workspace.outbox.note([{ jobId, id: entry.op.id, outcome }]);
 }
 
-async function sendAll(context: SyncContext, epoch: string): Promise<void> {
+/** The server is not the one that the last pull described: it was restored, or put back to an older release. */
+const hasServerChanged = (error: unknown): boolean =>
+  error instanceof SyncFailure &&
+  [SYNC_ERRORS.staleEpoch, SYNC_ERRORS.newerProtocol].some((code) => code === error.details.error?.code);
+
+async function sendAll(context: SyncContext, target: PushTarget): Promise<void> {
+  const { workspace, batchPace } = context;
   // Jobs that must wait for the next sync: nothing of theirs may overtake the op that was not done.
-  const putOff = new Set<string>();
+  const deferredJobs = new Set<string>();
   let brokenBatches = 0;
-  let most = Math.min(FIRST_BATCH, context.batchSize);
-  for (let batch; (batch = nextBatch(context, epoch, putOff, most)).length > 0; most = context.batchSize) {
+  for (;;) {
+    const sendable = sendableIn(workspace, (jobId) => !deferredJobs.has(jobId));
+    const batch = nextBatch(sendable, { ops: context.opsPerBatch, characters: batchPace.size });
+    if (!batch) break;
     try {
-      await sendBatch(context, epoch, batch, putOff);
+      await sendBatch(context, target, batch, deferredJobs);
     } catch (error) {
-      if (!(error instanceof SyncFailure)) throw error;
-      if (error.details.timedOut) {
-        context.batchSize = Math.min(
-          context.batchSize,
-          Math.max(SMALLEST_BATCH_AFTER_TIMEOUT, batch.length >> 1),
-        );
-      }
-      if (!blamesContent(error) || isStaleEpoch(error) || ++brokenBatches > BROKEN_BATCHES_PER_SYNC)
-        throw error;
-      await context.api.probe(epoch);
-      await narrowDown(context, batch, error, putOff);
+      if (!(error instanceof SyncFailure) || !blamesContent(error) || hasServerChanged(error)) throw error;
+      if (++brokenBatches > BROKEN_BATCHES_PER_SYNC) throw error;
+      await context.api.probe(target.epoch);
+      await narrowDown(context, batch, error, deferredJobs);
     }
   }
-  if (sendableIn(context, epoch, (jobId) => putOff.has(jobId)).length > 0) {
+  if (sendableIn(workspace, (jobId) => deferredJobs.has(jobId)).length > 0) {
     throw new SyncFailure('server', 'The server could not take every change just now.');
   }
 }
 
-const isStaleEpoch = (error: unknown): boolean =>
-  error instanceof SyncFailure && error.details.error?.code === SYNC_ERRORS.staleEpoch;
-
-/** Sends every op that may go. When the epoch is unknown or out of date, the pull that follows learns it. */
+/** Sends every op that may go. If the server's epoch or protocol is unknown or has changed, the pull learns it. */
 export async function push(context: SyncContext): Promise<void> {
-  const { epoch } = context.workspace.cache.cursor;
+  const { epoch, protocol } = context.workspace.cache.cursor;
   try {
-    if (epoch !== null) await sendAll(context, epoch);
+    if (epoch !== null) await sendAll(context, { epoch, protocol: Math.min(protocol, PROTOCOL) });
   } catch (error) {
-    if (!isStaleEpoch(error)) throw error;
+    if (!hasServerChanged(error)) throw error;
   }
 }

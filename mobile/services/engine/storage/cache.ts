@@ -9,7 +9,9 @@ import type {
   Timestamp,
 } from '@jobcard/domain';
 import type { ClockMark } from '../editClock';
+import type { DataUse } from '../network/dataUse';
 import { Collection } from './collection';
+import type { KnownServer } from './entries';
 import type { NamespacedStore } from './namespacedStore';
 
 export const stockKey = (storeId: string, productId: string): string => `${storeId}/${productId}`;
@@ -23,18 +25,17 @@ export interface CachedJob {
 }
 
 /** How far this phone has got with the server. */
-export interface Cursor {
-  epoch: string | null;
-  /** The server's, as of the last pull. */
-  protocol: number;
+export interface Cursor extends KnownServer {
   since: string | null;
   /** `since` is a position inside a pull. */
   more: boolean;
   lastSyncAt: Timestamp | null;
   clock: ClockMark | null;
+  /** Kept here because every sync stores the cursor. */
+  dataUse?: DataUse;
 }
 
-const CATALOGUE_BUCKETS = 64;
+const ROWS_PER_BUCKET = { clients: 50, stores: 200, products: 200, stock: 500 };
 const byId = (row: { id: string }): string => row.id;
 
 /** The server's last copy of what this user may see. All of it can be pulled again. */
@@ -53,14 +54,14 @@ export class Cache {
 
   constructor(private readonly store: NamespacedStore) {
     this.jobs = new Collection(store.within('jobs'), (job) => job.card.id);
-    this.clients = new Collection<Client>(store.within('clients'), byId, 8);
+    this.clients = new Collection<Client>(store.within('clients'), byId, ROWS_PER_BUCKET.clients);
     this.templates = new Collection(store.within('templates'), ({ id, version }) => `${id}/${version}`);
-    this.stores = new Collection<Store>(store.within('stores'), byId, 1);
-    this.products = new Collection<Product>(store.within('products'), byId, CATALOGUE_BUCKETS);
+    this.stores = new Collection<Store>(store.within('stores'), byId, ROWS_PER_BUCKET.stores);
+    this.products = new Collection<Product>(store.within('products'), byId, ROWS_PER_BUCKET.products);
     this.stock = new Collection(
       store.within('stock'),
       (row) => stockKey(row.storeId, row.productId),
-      CATALOGUE_BUCKETS,
+      ROWS_PER_BUCKET.stock,
     );
   }
 
@@ -74,9 +75,14 @@ export class Cache {
     this.catalogueLoaded = true;
   }
 
+  /** A pull has finished, and no full one is due or under way. */
+  get isWhole(): boolean {
+    return this.cursor.since !== null && !this.cursor.more;
+  }
+
   /** Makes the next pull a full one. */
-  restart(epoch = this.cursor.epoch): void {
-    this.cursor = { ...this.cursor, epoch, since: null, more: false };
+  restart(server?: KnownServer): void {
+    this.cursor = { ...this.cursor, ...server, since: null, more: false };
   }
 
   /** Takes one page of a pull into memory. */
@@ -91,18 +97,18 @@ export class Cache {
     page.clients.forEach((client) => this.clients.put(client));
     page.templates.forEach((template) => this.templates.put(template));
     page.stores.forEach((store) => this.stores.put(store));
-    page.products.forEach((product) => this.products.put(product));
-    page.stockLevels.forEach((level) => this.stock.put(level));
+    this.products.putPage(page.products);
+    this.stock.putPage(page.stockLevels);
     if (!page.more) this.dropStale();
     const { epoch, protocol = 1, since, more } = page;
-    this.cursor = {
-      epoch,
-      protocol,
-      since,
-      more,
-      clock,
-      lastSyncAt: more ? this.cursor.lastSyncAt : page.serverTime,
-    };
+    const lastSyncAt = more ? this.cursor.lastSyncAt : page.serverTime;
+    this.cursor = { ...this.cursor, epoch, protocol, since, more, clock, lastSyncAt };
+  }
+
+  /** For the end of a pull, whether it finished or broke off. */
+  publishCatalogue(): void {
+    this.products.publish();
+    this.stock.publish();
   }
 
   /** Rows first, then the cursor: a kill between the two only repeats a page. */
@@ -111,7 +117,7 @@ export class Cache {
     if (this.damaged) await this.writeCursor({ since: null, more: false });
     for (const part of [...this.referenceParts(), this.jobs]) await part.flush();
     await this.writeCursor(this.replacing ? { since: null, more: false } : {});
-    this.damaged &&= this.cursor.since === null || this.cursor.more;
+    this.damaged &&= !this.isWhole;
   }
 
   /** Forgets removed jobs that nothing refers to, and then clients that no job has. */

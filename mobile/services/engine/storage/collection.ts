@@ -1,44 +1,52 @@
 import type { NamespacedStore } from './namespacedStore';
 
 /** Read a few at a time, so that a big catalogue never holds up a tap. */
-const BUCKETS_PER_READ = 4;
+const BUCKETS_PER_READ = 8;
 
-/** FNV-1a. Stored data depends on it: it decides a row's bucket and a user's folder. */
+/** FNV-1a. Stored data depends on it: it names a user's folder. */
 export function stableHash(text: string): number {
   let hash = 0x811c9dc5;
   for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
   return hash >>> 0;
 }
 
+interface Bucket<T> {
+  /** Its storage key. */
+  name: string;
+  rows: Map<string, T>;
+}
+
 /**
- * Cached rows, spread over storage keys so that no value comes near Android's 2 MB limit and a
- * pull rewrites only the keys that it touched.
+ * Cached rows, spread over storage keys so that no value comes near Android's 2 MB limit. New rows fill one
+ * bucket after another and stay where they are, so a pull writes each about once, however many pages it has.
  */
 export class Collection<T> {
-  /** Rises on every change. */
+  /** Rises when there are changes for the views to show. */
   version = 0;
-  private readonly buckets = new Map<string, Map<string, T>>();
-  private readonly unwritten = new Set<string>();
-  private unconfirmed = new Set<string>();
+  private readonly buckets = new Map<string, Bucket<T>>();
+  private readonly bucketOfRow = new Map<string, Bucket<T>>();
+  private readonly unwritten = new Set<Bucket<T>>();
+  /** The number of the bucket that takes new rows. */
+  private filling = 0;
+  private staleKeys = new Set<string>();
+  private unpublishedRows = 0;
 
   constructor(
     private readonly store: NamespacedStore,
     private readonly keyOf: (row: T) => string,
-    /** Without a count, each row has a storage key of its own. */
-    private readonly bucketCount?: number,
+    /** Without a number, each row is stored under its own key. */
+    private readonly rowsPerBucket?: number,
   ) {}
 
   /** False if any of it could not be read. */
   async load(storageKeys: readonly string[]): Promise<boolean> {
     const names = this.store.keysIn(storageKeys);
-    const step = this.bucketCount ? BUCKETS_PER_READ : names.length;
+    const step = this.rowsPerBucket ? BUCKETS_PER_READ : names.length;
+    const isWhole = (rows: T[]): boolean => rows.every((row) => typeof this.keyOf(row) === 'string');
     let whole = true;
     for (let from = 0; from < names.length; from += step) {
-      const isWhole = (rows: T[]): boolean => rows.every((row) => typeof this.keyOf(row) === 'string');
       for (const [name, reading] of await this.store.readMany(names.slice(from, from + step), isWhole)) {
-        if (!reading.unreadable)
-          this.buckets.set(name, new Map(reading.value.map((row) => [this.keyOf(row), row])));
-        else this.unwritten.add(name);
+        this.adopt(name, reading.unreadable ? undefined : reading.value);
         whole &&= !reading.unreadable;
       }
     }
@@ -47,69 +55,118 @@ export class Collection<T> {
   }
 
   get(key: string): T | undefined {
-    return this.buckets.get(this.bucketOf(key))?.get(key);
+    return this.bucketOfRow.get(key)?.rows.get(key);
   }
 
   values(): T[] {
-    return [...this.buckets.values()].flatMap((bucket) => [...bucket.values()]);
+    return [...this.buckets.values()].flatMap(({ rows }) => [...rows.values()]);
   }
 
   put(row: T): void {
-    const key = this.keyOf(row);
-    const name = this.bucketOf(key);
-    this.buckets.set(name, (this.buckets.get(name) ?? new Map<string, T>()).set(key, row));
-    this.unconfirmed.delete(key);
-    this.touch(name);
+    this.place(row);
+    this.publish();
+  }
+
+  /** A view is rebuilt from every row, so a long pull publishes only each time that the rows have doubled. */
+  putPage(rows: T[]): void {
+    for (const row of rows) this.place(row);
+    if (this.unpublishedRows * 2 >= this.bucketOfRow.size) this.publish();
+  }
+
+  publish(): void {
+    if (this.unpublishedRows > 0) this.version++;
+    this.unpublishedRows = 0;
   }
 
   delete(key: string): void {
-    const name = this.bucketOf(key);
-    if (this.buckets.get(name)?.delete(key)) this.touch(name);
+    const bucket = this.bucketOfRow.get(key);
+    if (!bucket) return;
+    bucket.rows.delete(key);
+    this.bucketOfRow.delete(key);
+    this.unwritten.add(bucket);
+    this.version++;
   }
 
-  /** Doubts every row until it is put again, as a full pull does. False if there are none. */
+  /** Marks every row as stale until it is put again, as a full pull does. False if there are none. */
   markAllStale(): boolean {
-    this.unconfirmed = new Set(this.values().map(this.keyOf));
-    return this.unconfirmed.size > 0;
+    this.staleKeys = new Set(this.bucketOfRow.keys());
+    return this.staleKeys.size > 0;
   }
 
-  /** The keys that were doubted and never put again. */
   takeStaleKeys(): string[] {
-    const keys = [...this.unconfirmed];
-    this.unconfirmed.clear();
+    const keys = [...this.staleKeys];
+    this.staleKeys.clear();
     return keys;
   }
 
   /** Writes what has changed. Whatever fails is written by the next call. */
   async flush(): Promise<void> {
-    const writes = await Promise.allSettled([...this.unwritten].map((name) => this.writeBucket(name)));
+    const writes = await Promise.allSettled([...this.unwritten].map((bucket) => this.write(bucket)));
     for (const write of writes) if (write.status === 'rejected') throw write.reason;
   }
 
-  flushRow(key: string): Promise<void> {
-    return this.writeBucket(this.bucketOf(key));
+  async flushRow(key: string): Promise<void> {
+    const bucket = this.bucketOfRow.get(key);
+    if (bucket) await this.write(bucket);
   }
 
   /** Frees the room of a row's stored copy. Until it is written again, a launch finds the cache damaged. */
-  invalidateStoredRow(key: string): Promise<void> {
-    const name = this.bucketOf(key);
-    this.unwritten.add(name);
-    return this.store.write(name, null);
+  async invalidateStoredRow(key: string): Promise<void> {
+    const bucket = this.bucketOfRow.get(key);
+    if (!bucket) return;
+    this.unwritten.add(bucket);
+    await this.store.write(bucket.name, null);
   }
 
-  private async writeBucket(name: string): Promise<void> {
-    const rows = [...(this.buckets.get(name)?.values() ?? [])];
-    await (rows.length > 0 ? this.store.write(name, rows) : this.store.remove(name));
-    if (rows.length === 0) this.buckets.delete(name);
-    this.unwritten.delete(name);
+  /** Takes a stored bucket into memory. One that could not be read has no rows, and is written afresh. */
+  private adopt(name: string, rows: T[] | undefined): void {
+    const bucket = this.bucketNamed(name);
+    for (const row of rows ?? []) {
+      const key = this.keyOf(row);
+      // A kill can leave a row that was deleted and put again in two buckets. The pull is then repeated.
+      if (this.bucketOfRow.has(key)) continue;
+      bucket.rows.set(key, row);
+      this.bucketOfRow.set(key, bucket);
+    }
+    if (bucket.rows.size !== rows?.length) this.unwritten.add(bucket);
   }
 
-  private bucketOf(key: string): string {
-    return this.bucketCount ? String((stableHash(key) >>> 8) % this.bucketCount) : key;
+  private place(row: T): void {
+    const key = this.keyOf(row);
+    this.staleKeys.delete(key);
+    const home = this.bucketOfRow.get(key);
+    if (home && JSON.stringify(home.rows.get(key)) === JSON.stringify(row)) return;
+    const bucket = home ?? this.bucketForNew(key);
+    bucket.rows.set(key, row);
+    this.bucketOfRow.set(key, bucket);
+    this.unwritten.add(bucket);
+    this.unpublishedRows++;
   }
 
-  private touch(name: string): void {
-    this.unwritten.add(name);
-    this.version++;
+  private bucketForNew(key: string): Bucket<T> {
+    if (!this.rowsPerBucket) return this.bucketNamed(key);
+    for (; ; this.filling++) {
+      const bucket = this.bucketNamed(String(this.filling));
+      if (bucket.rows.size < this.rowsPerBucket) return bucket;
+    }
+  }
+
+  private bucketNamed(name: string): Bucket<T> {
+    const bucket = this.buckets.get(name) ?? { name, rows: new Map<string, T>() };
+    this.buckets.set(name, bucket);
+    return bucket;
+  }
+
+  private async write(bucket: Bucket<T>): Promise<void> {
+    const { name, rows } = bucket;
+    // Before the write, so that a row that is put meanwhile marks it again.
+    this.unwritten.delete(bucket);
+    try {
+      await (rows.size > 0 ? this.store.write(name, [...rows.values()]) : this.store.remove(name));
+    } catch (error) {
+      this.unwritten.add(bucket);
+      throw error;
+    }
+    if (rows.size === 0) this.buckets.delete(name);
   }
 }

@@ -71,7 +71,10 @@ export function withOutcomes(
 ): JobOutbox {
   const revise = <T extends OpEntry | FileEntry>(entry: T): T => {
     const outcome = outcomeOf(entry);
-    return outcome ? { ...entry, receipt: outcome.receipt, failure: outcome.failure } : entry;
+    // An earlier epoch's receipt outlasts a failure, since it marks the op as recovered when it is sent again.
+    return outcome
+      ? { ...entry, receipt: outcome.receipt ?? entry.receipt, failure: outcome.failure }
+      : entry;
   };
   return { ops: outbox.ops.map(revise), files: outbox.files.map(revise) };
 }
@@ -103,8 +106,14 @@ export function fieldWritten(change: Change): string | undefined {
   }
 }
 
+/** What the last pull said of the server. */
+export interface KnownServer {
+  epoch: string | null;
+  protocol: number;
+}
+
 /** A job's ops that may go now, in order. They stop at a stalled op, and at a completion behind a refused one. */
-export function sendableOps({ ops }: JobOutbox, epoch: string): OpEntry[] {
+export function sendableOps({ ops }: JobOutbox, { epoch }: KnownServer): OpEntry[] {
   const sendable: OpEntry[] = [];
   let refusedAny = false;
   for (const entry of ops) {
