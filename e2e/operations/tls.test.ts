@@ -1,12 +1,10 @@
-import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
 import { get as httpGet } from 'node:http';
+import { connect } from 'node:http2';
 import { request } from 'node:https';
-import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import forge from 'node-forge';
 import { describe, expect, it } from 'vitest';
+import { writeCertificate } from '../support/certificate';
 import { jobcard, newInstallation, serve, temporaryFolder } from './support/jobcard';
 
 const SIGN_UP = JSON.stringify({
@@ -16,30 +14,7 @@ const SIGN_UP = JSON.stringify({
   password: 'sample-password',
 });
 
-function makeCertificate() {
-  const pem = { type: 'pkcs1', format: 'pem' };
-  const keys = generateKeyPairSync('rsa', {
-    modulusLength: 2048,
-    publicKeyEncoding: pem,
-    privateKeyEncoding: pem,
-  });
-  const certificate = forge.pki.createCertificate();
-  const name = [{ name: 'commonName', value: 'Test server' }];
-  certificate.publicKey = forge.pki.publicKeyFromPem(keys.publicKey);
-  certificate.serialNumber = '01';
-  certificate.validity.notAfter = new Date(Date.now() + 3_600_000);
-  certificate.setSubject(name);
-  certificate.setIssuer(name);
-  certificate.setExtensions([{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }]);
-  certificate.sign(forge.pki.privateKeyFromPem(keys.privateKey), forge.md.sha256.create());
-
-  const folder = temporaryFolder();
-  const files = { TLS_CERT: join(folder, 'cert.pem'), TLS_KEY: join(folder, 'key.pem') };
-  const ca = forge.pki.certificateToPem(certificate);
-  writeFileSync(files.TLS_CERT, ca);
-  writeFileSync(files.TLS_KEY, keys.privateKey);
-  return { ca, files };
-}
+const makeCertificate = () => writeCertificate(temporaryFolder());
 
 it('serves over TLS with a certificate and key, and answers nothing in the clear', async () => {
   const { ca, files } = makeCertificate();
@@ -54,9 +29,29 @@ it('serves over TLS with a certificate and key, and answers nothing in the clear
   const [reply] = await once(call.end(SIGN_UP), 'response');
   expect(await json(reply)).toMatchObject({ user: { email: 'admin@example.com' } });
   expect(reply.headers['strict-transport-security']).toContain('max-age=');
+  expect(reply.headers['keep-alive']).toBe('timeout=600');
 
   const plain = httpGet(`${url.replace('https', 'http')}/health`);
   await expect(once(plain, 'response')).rejects.toMatchObject({ code: 'ECONNRESET' });
+});
+
+it('speaks HTTP/2, and on a stop answers the request under way and cuts off one that never ends', async () => {
+  const { ca, files } = makeCertificate();
+  const server = await serve({ ...(await newInstallation()), ...files });
+  async function beginSignUp() {
+    const session = connect(server.url, { ca }).on('error', () => undefined);
+    const headers = { 'content-type': 'application/json', expect: '100-continue' };
+    const stream = session.request({ ':method': 'POST', ':path': '/auth/signup', ...headers });
+    await once(stream, 'continue');
+    return stream;
+  }
+  const [finishing, stuck] = [await beginSignUp(), await beginSignUp()];
+  stuck.on('error', () => undefined).resume();
+
+  const stopped = server.stop();
+  await once(finishing.session, 'goaway');
+  expect(await json(finishing.end(SIGN_UP))).toMatchObject({ user: { email: 'admin@example.com' } });
+  expect((await stopped).code).toBe(0);
 });
 
 it("refuses to start on a key that is missing or is another certificate's", async () => {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { ServerOptions as TlsOptions } from 'node:https';
-import { MINUTE } from '@jobcard/domain';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import type { SecureContextOptions } from 'node:tls';
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { guardRoutes } from './accounts/guard';
 import { PASSWORD_COST } from './accounts/passwords';
+import { createFastify } from './appServer';
 import { ensureEpoch } from './db/epoch';
 import type { Database } from './db/tables';
 import { registerBodies } from './http/bodies';
@@ -19,13 +19,10 @@ export interface AppOptions extends Partial<Omit<Context, 'db' | 'media'>> {
   media: Context['media'];
   logger?: FastifyServerOptions['logger'];
   logController?: FastifyServerOptions['logController'];
-  https?: TlsOptions;
+  https?: SecureContextOptions;
   /** Declares a TLS proxy, and which hops to believe about the caller's address. */
   trustProxy?: FastifyServerOptions['trustProxy'];
 }
-
-/** A phone that loses its signal in the middle of a call never closes the connection. */
-const SILENCE_LIMIT = 10 * MINUTE;
 
 async function api(scope: FastifyInstance): Promise<void> {
   scope.addHook('onRequest', async (_request, reply) => {
@@ -37,12 +34,11 @@ async function api(scope: FastifyInstance): Promise<void> {
 
 /** The API, not yet listening. Routes added to it afterwards, such as pages, are outside the access guard. */
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
-  const { database: db, media, logger = false, logController, https = null, trustProxy = false } = options;
+  const { database: db, media, logger = false, logController, https, trustProxy = false } = options;
   const { now = Date.now, newId = randomUUID, passwordCost = PASSWORD_COST, signUpsPerHour = 20 } = options;
   await ensureEpoch(db, newId);
 
-  const settings = { logger, logController, https, trustProxy, frameworkErrors: replyWithError };
-  const app: FastifyInstance = Fastify({ ...settings, connectionTimeout: SILENCE_LIMIT });
+  const app = createFastify({ logger, logController, trustProxy, frameworkErrors: replyWithError }, https);
   app.decorate('context', { db, media, now, newId, passwordCost, signUpsPerHour });
   app.decorate('apiRoutes', []);
   app.setErrorHandler(replyWithError);
@@ -50,7 +46,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     throw errors.notFound('route');
   });
 
-  await registerSecurityHeaders(app, https !== null || trustProxy !== false);
+  await registerSecurityHeaders(app, https !== undefined || trustProxy !== false);
   await registerBodies(app);
   await app.register(api);
   return app;

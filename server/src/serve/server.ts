@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
+import type { Http2Session } from 'node:http2';
+import type { AddressInfo, Socket } from 'node:net';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { createApp } from '../app';
@@ -46,13 +47,26 @@ async function listen(app: FastifyInstance, { host, port }: ServerSettings): Pro
   }
 }
 
-async function drain(app: FastifyInstance): Promise<void> {
-  // A connection that is busy now would otherwise be kept alive after its reply.
-  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
-  await app.close();
-  clearInterval(sweep);
-  clearTimeout(deadline);
+/** Watches the server's connections. The function that it returns closes each once its requests are answered. */
+function closerOf(app: FastifyInstance): () => Promise<void> {
+  const [sockets, sessions] = [new Set<Socket>(), new Set<Http2Session>()];
+  app.server.on('connection', (socket: Socket) =>
+    sockets.add(socket.once('close', () => sockets.delete(socket))),
+  );
+  app.server.on('session', (session: Http2Session) =>
+    sessions.add(session.once('close', () => sessions.delete(session))),
+  );
+  return async () => {
+    // A connection that is busy now would otherwise be kept alive after its reply.
+    const sweep = setInterval(() => {
+      app.server.closeIdleConnections();
+      for (const session of sessions) session.close();
+    }, 50);
+    const deadline = setTimeout(() => sockets.forEach((socket) => socket.destroy()), GRACE_MS);
+    await app.close();
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  };
 }
 
 export async function startServer(
@@ -71,11 +85,12 @@ export async function startServer(
     );
     if (proxies) refusePlainHttp(app);
     await servePages(app, pagesFolder);
+    const close = closerOf(app);
     const port = await listen(app, settings);
     return {
       url: publicAddress({ ...settings, port }),
       async stop() {
-        await drain(app);
+        await close();
         await data.close();
         app.log.info('stopped');
       },
