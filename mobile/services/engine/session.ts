@@ -5,10 +5,8 @@ import { lruMemoize } from 'reselect';
 import type { Account, SignedOutReason, SyncProblem, SyncProgress, SyncView } from '../../types/phone';
 import { Recorder } from './capture/recorder';
 import { Api } from './network/api';
-import { authorised } from './network/authorise';
-import { usedInMonthOf, withBytesUsed } from './network/dataUse';
+import { usedInMonthOf } from './network/dataUse';
 import { asFailure, SessionEnded } from './network/failure';
-import { createHttp } from './network/http';
 import { Pace } from './network/pace';
 import { PhoneReporter } from './network/phoneReport';
 import { BATCH_SIZES } from './phases/batches';
@@ -44,16 +42,9 @@ export class Session {
     private readonly accounts: AccountStore,
     private readonly onRefused: (reason: SignedOutReason) => void,
   ) {
-    const { account } = stored;
-    const { ports, cache, clock, views, faults } = workspace;
-    const meter = (bytes: number): void => {
-      cache.cursor = { ...cache.cursor, dataUse: withBytesUsed(cache.cursor.dataUse, clock.now(), bytes) };
-    };
+    const { ports, views } = workspace;
     const newClient = (): AxiosInstance =>
-      authorised(() => createHttp(account.serverUrl, ports, this.closed.signal, meter), {
-        read: () => accounts.readTokens(account),
-        write: (tokens) => faults.attempt('Store the tokens', accounts.writeTokens(account, tokens)),
-      });
+      sessionClient(workspace, accounts, stored.account, this.closed.signal);
     this.api = new Api(newClient, ports.transportZips);
     const [batchPace, pagePace] = [new Pace(ports.clock, BATCH_SIZES), new Pace(ports.clock, PAGE_KB)];
     this.scheduler = new Scheduler(ports, {

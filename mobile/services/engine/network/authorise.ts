@@ -7,6 +7,8 @@ export interface TokenKeeper {
   read(): Promise<Tokens | null>;
   /** Never rejects. Tokens that cannot be stored still serve until the app closes. */
   write(tokens: Tokens): Promise<unknown>;
+  /** The access token is known to be too old, so sending a backlog with it would only waste data. */
+  hasExpired?(): boolean;
 }
 
 const bearer = ({ accessToken }: Tokens): string => `Bearer ${accessToken}`;
@@ -53,7 +55,8 @@ export function authorised(newClient: () => AxiosInstance, keeper: TokenKeeper):
   }
 
   client.interceptors.request.use(async (config) => {
-    config.headers.Authorization = bearer(await currentTokens());
+    const header = bearer(await currentTokens());
+    config.headers.Authorization = keeper.hasExpired?.() ? bearer(await tokensNewerThan(header)) : header;
     return config;
   });
 

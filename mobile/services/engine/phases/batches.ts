@@ -5,7 +5,7 @@ import type { Workspace } from '../workspace';
 /** In characters of JSON, which zip to about a tenth. */
 export const BATCH_SIZES = {
   smallest: 8_000,
-  /** A few days' work. After an hour offline the token has expired, and the first batch has to go twice. */
+  /** A few days' work, and a few seconds of the weakest signal. */
   first: 200_000,
   /** A character is at most three bytes, so this stays under the server's limit. */
   largest: LIMITS.batchBytes / 4,
