@@ -2,6 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { HOUR } from '@jobcard/domain';
+// @ts-expect-error It ships no types.
 import forge from 'node-forge';
 
 export interface SampleCertificate {

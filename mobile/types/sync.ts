@@ -27,8 +27,8 @@ export interface SyncView {
   /** Part of the cache could not be read, and comes back with the next sync. */
   cacheDamaged: boolean;
   /** About how many bytes sync has sent and received this calendar month. */
-  dataUsed?: number;
-  photosOnWifiOnly?: boolean;
+  dataUsed: number;
+  photosOnWifiOnly: boolean;
   /** Photos that only the lack of Wi-Fi holds back. */
-  photosAwaitingWifi?: number;
+  photosAwaitingWifi: number;
 }

@@ -1,5 +1,5 @@
+import type { OutboxOp } from '../changes';
 import { isRecord } from '../isRecord';
-import type { OutboxOp } from './wire';
 
 /**
  * An op with the edits of the same record that come straight after it, such as a form's answers.

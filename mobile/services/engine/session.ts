@@ -9,10 +9,12 @@ import { usedInMonthOf } from './network/dataUse';
 import { asFailure, SessionEnded } from './network/failure';
 import { Pace } from './network/pace';
 import { PhoneReporter } from './network/phoneReport';
+import { sessionClient } from './network/sessionClient';
 import { BATCH_SIZES } from './phases/batches';
 import type { SyncContext } from './phases/context';
 import { Scheduler, type SyncKind } from './scheduler';
 import type { AccountStore, StoredAccount } from './storage/accountStore';
+import { isConfirmed } from './storage/entries';
 import { pullOnly, sync, type SyncResult } from './sync';
 import type { Workspace } from './workspace';
 
@@ -93,6 +95,7 @@ export class Session {
       cacheDamaged: cache.damaged,
       dataUsed: usedInMonthOf(clock.now(), cache.cursor.dataUse),
       photosOnWifiOnly: photoPolicy.wifiOnly,
+      photosAwaitingWifi: photoPolicy.wifiOnly ? this.photosAwaitingWifi() : 0,
     });
   }
 
@@ -116,6 +119,14 @@ export class Session {
       'Store the account',
       this.accountWrites.runExclusive(() => this.accounts.write(this.stored)),
     );
+  }
+
+  private photosAwaitingWifi(): number {
+    const { outbox, cache, photoPolicy } = this.workspace;
+    return [...outbox.jobs.values()]
+      .flatMap(({ files }) => files)
+      .filter((file) => photoPolicy.holds(file) && !file.failure && !isConfirmed(file, cache.cursor.epoch))
+      .length;
   }
 
   private async fetchLogo(): Promise<void> {

@@ -13,6 +13,7 @@ import type { DataSettings, ServerSettings } from '../settings';
 import { publicAddress } from './addresses';
 import { readCertificate } from './certificate';
 import { makePrivateFolder, MEDIA_FOLDER, openData } from './data';
+import { startHousekeeping } from './housekeeping';
 import { logOptions } from './logs';
 import { refusePlainHttp } from './proxy';
 
@@ -87,10 +88,11 @@ export async function startServer(
     await servePages(app, pagesFolder);
     const close = closerOf(app);
     const port = await listen(app, settings);
+    const stopHousekeeping = startHousekeeping(app);
     return {
       url: publicAddress({ ...settings, port }),
       async stop() {
-        await close();
+        await Promise.all([close(), stopHousekeeping()]);
         await data.close();
         app.log.info('stopped');
       },

@@ -9,6 +9,7 @@ import {
 import { loadCompany } from '../accounts/company';
 import { readEpoch } from '../db/epoch';
 import type { Database } from '../db/tables';
+import { loadDecisions } from '../jobs/decisions';
 import { readSince, writeSince, type Position } from './cursor';
 import {
   emptyCatalogue,
@@ -88,5 +89,7 @@ export async function pull(db: Database, user: User, query: PullQuery, now: numb
     clients: jobs.clients,
     ...(query.stock === 'inline' ? withStockInline(catalogue) : catalogue),
     templates: distinct([...jobs.templates, ...catalogue.templates]),
+    // On the last page, so that the phone has the cards that they led to.
+    decisions: next || from === to ? [] : await loadDecisions(db, user, from),
   };
 }

@@ -14,7 +14,7 @@ import { withCards } from '../db/schema/jobCards';
 import { cardOf, OFF_PHONE } from '../db/schema/jobs';
 import type { ClockReading } from '../db/schema/parts';
 import type { Database } from '../db/tables';
-import { loadTemplates, templateIdsOn } from '../jobs/references';
+import { formsNamedBy, loadForms } from '../jobs/references';
 import { loadJobRows } from '../jobs/unitOfWork';
 import { BEGINNING } from './cursor';
 
@@ -93,7 +93,7 @@ async function changedClients({ db, user, from }: PullScope): Promise<Client[]> 
 
 /** The version that each form is shown on, and the newest, which a Start would pin. */
 async function templatesFor({ db, user }: PullScope, cards: JobCard[]): Promise<FormTemplate[]> {
-  const findTemplate = templateFinder(await loadTemplates(db, user.companyId, cards.flatMap(templateIdsOn)));
+  const findTemplate = templateFinder(await loadForms(db, user.companyId, cards.flatMap(formsNamedBy)));
   const shown = cards.flatMap((card) => formsOn(card, findTemplate).map((form) => form.template));
   return [...new Set(shown.flatMap((template) => [template, findTemplate(template.id) ?? template]))];
 }

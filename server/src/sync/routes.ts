@@ -6,6 +6,7 @@ import {
   type LeanPushReply,
   type LeanQuery,
   type OpResult,
+  type PullReply,
   type User,
 } from '@jobcard/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -15,10 +16,11 @@ import type { Database } from '../db/tables';
 import { readTogether, writeCompany } from '../db/write';
 import { errors } from '../http/errors';
 import { LEAN_HEADERS } from '../http/headers';
+import { notePulledJobs } from '../jobs/clientChanges';
 import { notePhone } from '../phones/notePhone';
 import { ageOutJobs } from './ageOut';
 import { leanPull } from './leanPull';
-import { pull } from './pull';
+import { pull, type PullQuery } from './pull';
 import { push, readArrival } from './push';
 import { readPull, readPush, type Push } from './requests';
 
@@ -35,6 +37,13 @@ async function readPage<Query, Page>(
   const now = Math.floor(context.now());
   await ageOutJobs(context, user, now).catch(unlessDiskFull);
   return readTogether(context.db, (db) => read(db, user, query, now));
+}
+
+async function plainPage(request: FastifyRequest, query: PullQuery): Promise<PullReply> {
+  const page = await readPage(request, pull, query);
+  const { server, user } = request;
+  await notePulledJobs(server.context.db, user.companyId, page.jobs, page.serverTime).catch(unlessDiskFull);
+  return page;
 }
 
 async function applyPush(request: FastifyRequest, given: Push): Promise<OpResult[]> {
@@ -88,7 +97,7 @@ export async function syncRoutes(app: FastifyInstance): Promise<void> {
   app.get('/sync', forPhones, async (request, reply) => {
     const { since, pageKb, stock, has } = readPull(request);
     await notePhone(request).catch(unlessDiskFull);
-    if (!has) return readPage(request, pull, { since, pageKb, stock });
+    if (!has) return plainPage(request, { since, pageKb, stock });
     const page = await readPage(request, leanPull, { since, pageKb, has });
     return page.since ? page : reply.status(204).header(SERVER_TIME_HEADER, page.serverTime).send();
   });

@@ -1,4 +1,12 @@
-import { merge, recordChecksum, type Client, type JobCard } from '@jobcard/domain';
+import {
+  merge,
+  recordChecksum,
+  withFileKeys,
+  withKeptRecords,
+  type Product,
+  type Client,
+  type JobCard,
+} from '@jobcard/domain';
 import { entriesOf, isConfirmed, isSettled, type Entry, type OpEntry } from '../storage/entries';
 import type { SyncContext } from './context';
 
@@ -6,12 +14,16 @@ import type { SyncContext } from './context';
  * The cards and clients that this phone's work has changed since its last pull, as the server should now have them.
  * A wrong guess costs only data: its checksum differs, so the server sends the real record.
  */
-export function expectedRecords({ workspace }: SyncContext, sending: OpEntry[]): (JobCard | Client)[] {
+export function expectedRecords(
+  { workspace, company }: SyncContext,
+  sending: OpEntry[],
+): (JobCard | Client)[] {
   const { cache, outbox, userId, views } = workspace;
   const { epoch } = cache.cursor;
   const travelling = new Set<Entry>(sending);
   const isNew = (entry: Entry): boolean =>
     travelling.has(entry) || (isConfirmed(entry, epoch) && !isSettled(entry, epoch) && !entry.receipt?.held);
+  const findProduct = (id: string): Product | undefined => cache.products.get(id);
 
   const cards: JobCard[] = [];
   const clients = new Map<string, Client>();
@@ -25,7 +37,8 @@ export function expectedRecords({ workspace }: SyncContext, sending: OpEntry[]):
         card: cached.card,
         client,
       });
-    cards.push(state.card);
+    const arrivedIds = jobOutbox.files.filter((file) => isConfirmed(file, epoch)).map(({ id }) => id);
+    cards.push(withFileKeys(withKeptRecords(state, company(), { findProduct }), new Set(arrivedIds)));
     clients.set(client.id, state.client);
   }
 

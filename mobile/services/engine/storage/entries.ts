@@ -1,4 +1,12 @@
-import { isCompletion, type Change, type Decision, type OutboxOp, type Timestamp } from '@jobcard/domain';
+import {
+  isCompletion,
+  isPartOfSignOff,
+  PROTOCOL,
+  protocolOf,
+  type Decision,
+  type OutboxOp,
+  type Timestamp,
+} from '@jobcard/domain';
 
 /** The server's word that it has an op or a file. */
 export interface Receipt {
@@ -89,22 +97,7 @@ export const isSettled = (entry: Entry, epoch: string | null): boolean =>
 
 export const isRefused = ({ failure }: Entry): boolean => failure !== undefined && !failure.stalled;
 
-/** The last-write-wins field that a change writes. A newer edit of the same field takes its place. */
-export function fieldWritten(change: Change): string | undefined {
-  if (change.op === 'delete') return undefined;
-  switch (change.entity) {
-    case 'job':
-      return change.payload.notes === undefined ? undefined : 'notes';
-    case 'client':
-      return `client/${change.entityId}/${Object.keys(change.payload).sort().join()}`;
-    case 'formResponse':
-      return `answer/${change.payload.templateId}/${Object.keys(change.payload.answers).join()}`;
-    case 'photo':
-      return `photo/${change.entityId}`;
-    default:
-      return undefined;
-  }
-}
+export { replacedField as fieldWritten } from '@jobcard/domain';
 
 /** What the last pull said of the server. */
 export interface KnownServer {
@@ -112,13 +105,28 @@ export interface KnownServer {
   protocol: number;
 }
 
-/** A job's ops that may go now, in order. They stop at a stalled op, and at a completion behind a refused one. */
-export function sendableOps({ ops }: JobOutbox, { epoch }: KnownServer): OpEntry[] {
+export const WAITS_FOR_SERVER =
+  "The office's server is too old to keep all of this. It goes once that is updated.";
+
+/** The ids of a job's first op that the server would not keep whole, and of those behind it. */
+export function waitsForServer({ ops }: JobOutbox, { epoch, protocol }: KnownServer): Set<string> {
+  const waiting = ops.filter((entry) => !isConfirmed(entry, epoch) && !isRefused(entry));
+  const first =
+    epoch === null || protocol >= PROTOCOL ? -1 : waiting.findIndex(({ op }) => protocolOf(op) > protocol);
+  return new Set(first < 0 ? [] : waiting.slice(first).map(entryId));
+}
+
+/**
+ * A job's ops that may go now, in order. They stop at one that waits for a newer server, at a stalled op,
+ * and at a completion behind a refused one.
+ */
+export function sendableOps(outbox: JobOutbox, server: KnownServer): OpEntry[] {
+  const tooNew = waitsForServer(outbox, server);
   const sendable: OpEntry[] = [];
   let refusedAny = false;
-  for (const entry of ops) {
-    if (isConfirmed(entry, epoch)) continue;
-    if (refusedAny && isCompletion(entry.op)) break;
+  for (const entry of outbox.ops) {
+    if (isConfirmed(entry, server.epoch)) continue;
+    if (tooNew.has(entry.op.id) || (refusedAny && isCompletion(entry.op))) break;
     if (entry.failure?.stalled) return sendable.length > 0 ? sendable : [entry];
     if (entry.failure) refusedAny = true;
     else sendable.push(entry);
@@ -128,10 +136,8 @@ export function sendableOps({ ops }: JobOutbox, { epoch }: KnownServer): OpEntry
 
 /** Takes back a completion that the server has not confirmed, with its GPS stamp, and so reopens sign-off. */
 export function withoutCompletion(outbox: JobOutbox, epoch: string | null): JobOutbox {
-  const isPartOfCompletion = (op: OutboxOp): boolean =>
-    isCompletion(op) || (op.entity === 'job' && op.payload.completeLat !== undefined);
   return {
     ...outbox,
-    ops: outbox.ops.filter((entry) => isConfirmed(entry, epoch) || !isPartOfCompletion(entry.op)),
+    ops: outbox.ops.filter((entry) => isConfirmed(entry, epoch) || !isPartOfSignOff(entry.op)),
   };
 }
