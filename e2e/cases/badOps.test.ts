@@ -159,7 +159,8 @@ test('a completion in the next batch waits for a void that got retry', async () 
         withJson(request, { ...push, ops: push.ops.filter((op) => !isPutOff(op)) }),
       );
       const putOff = push.ops.filter(isPutOff).map(({ id }) => ({ id, status: 'retry' }));
-      return jsonReply(200, { results: [...putOff, ...JSON.parse(reply.body).results] });
+      const { applied, results = [] } = JSON.parse(reply.body);
+      return jsonReply(200, { applied, results: [...putOff, ...results] });
     },
   );
   await clock.advance(5 * MINUTE);

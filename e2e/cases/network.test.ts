@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@jobcard/domain';
+import { HOUR, MINUTE, resultsOf, SECOND } from '@jobcard/domain';
 import { describe, expect, test } from 'vitest';
 import {
   blackHole,
@@ -49,9 +49,10 @@ test('a card is pending sync until its last file is confirmed, and progress coun
 describe('answers that are not the server’s', () => {
   const withoutIds = async (request, deliver) => {
     const reply = await deliver(request);
-    const { results } = replyJson(reply);
-    return results ? jsonReply(200, { results: results.map(({ status }) => ({ status })) }) : reply;
+    const results = resultsOf(opsIn(request), replyJson(reply));
+    return jsonReply(200, { results: results.map(({ status }) => ({ status })) });
   };
+  const oneShort = async (request) => jsonReply(200, { applied: opsIn(request).length - 1 });
 
   test.each([
     ['a top-up page with 200', topUpPage(200)],
@@ -61,6 +62,8 @@ describe('answers that are not the server’s', () => {
     ['a 401 in JSON of another shape', async () => jsonReply(401, { message: 'No data left' })],
     ['JSON cut short', cutShort],
     ['results with no ids', when('/sync/outbox', withoutIds, { otherwise: offline })],
+    ['a count that is one short', when('/sync/outbox', oneShort, { otherwise: offline })],
+    ['an empty 204', async () => ({ status: 204, headers: {}, body: Buffer.alloc(0) })],
   ])('%s confirms nothing and signs nobody out', async (_what, route) => {
     const { handset, jobId, clock, drains, stockUsed } = await setScene();
     const { lastSyncAt } = handset.sync;

@@ -4,6 +4,7 @@ import { entriesOf, entryId, isConfirmed, isSettled, type Receipt } from '../sto
 import type { Workspace } from '../workspace';
 import type { SyncContext } from './context';
 import { pageRequest, type Page } from './leanPages';
+import { prepareRecovery } from './restore';
 
 const notStored = (workspace: Workspace): SyncFailure => new SyncFailure('phone', workspace.cacheProblem);
 
@@ -65,7 +66,7 @@ async function enterEpoch(
   { epoch, protocol }: Page,
 ): Promise<void> {
   phoneReporter.forget();
-  workspace.cache.restart({ epoch, protocol });
+  workspace.cache.restart({ epoch, protocol, restored: true });
   workspace.changed();
   if (!(await workspace.storeCache())) throw notStored(workspace);
 }
@@ -92,6 +93,7 @@ export async function pull(context: SyncContext): Promise<boolean> {
       }
       const mark = clock.setBy(page.serverTime, outbox.lastSeq, page.askedAt);
       if (page.decisions?.length) await keepDecisions(workspace, page.decisions);
+      if (!page.more) await prepareRecovery(workspace);
       cache.take(page, mark);
       report.company(page.company);
       if (page.more) report.progressed();
@@ -105,6 +107,6 @@ export async function pull(context: SyncContext): Promise<boolean> {
   if (!stored && !(await workspace.storeCacheInPlaceOf(context.awaitingPull))) throw notStored(workspace);
   if (context.awaitingPull.size > 0) await settle(workspace, context.awaitingPull, page.serverTime);
   context.awaitingPull = new Set();
-  const serverIsNew = before.epoch === null || before.protocol !== page.protocol;
+  const serverIsNew = before.epoch === null || before.restored === true || before.protocol !== page.protocol;
   return resumed || (serverIsNew && outbox.jobs.size > 0) || unsettledReceipts(workspace).size > 0;
 }

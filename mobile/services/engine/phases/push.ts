@@ -14,6 +14,7 @@ import type { OpEntry, Outcome } from '../storage/entries';
 import { nextBatch, sendableIn, type Batch } from './batches';
 import type { SyncContext } from './context';
 import { pageRequest } from './leanPages';
+import { prepareRecovery, takesRecoveredWork } from './restore';
 
 /** A larger batch is a backlog. Its reply is kept short, so that its receipts get through a weak signal. */
 const MOST_OPS_BESIDE_PULL = 50;
@@ -23,7 +24,7 @@ const BROKEN_BATCHES_PER_SYNC = 40;
 /** An op that is sent though it has a receipt was confirmed in an earlier epoch, before a restore. */
 function opToSend({ workspace }: SyncContext, entry: OpEntry, { protocol }: PushTarget): OutboxOp {
   const op = withClockJump(entry, workspace.clock);
-  return entry.receipt && protocol > 1 ? { ...op, recovered: true } : op;
+  return entry.receipt && takesRecoveredWork(protocol) ? { ...op, recovered: true } : op;
 }
 
 function outcomeOf({ status, error }: OpResult, epoch: string): Outcome {
@@ -114,6 +115,7 @@ async function sendAll(context: SyncContext, target: PushTarget): Promise<void> 
 
 /** Sends every op that may go. If the server's epoch or protocol is unknown or has changed, the pull learns it. */
 export async function push(context: SyncContext): Promise<void> {
+  await prepareRecovery(context.workspace);
   const { epoch, protocol } = context.workspace.cache.cursor;
   try {
     if (epoch !== null) await sendAll(context, { epoch, protocol: Math.min(protocol, PROTOCOL) });

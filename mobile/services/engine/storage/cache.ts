@@ -29,6 +29,8 @@ export interface Cursor extends KnownServer {
   since: string | null;
   /** `since` is a position inside a pull. */
   more: boolean;
+  /** The server was restored, and the full pull that follows has not ended. */
+  restored?: true;
   lastSyncAt: Timestamp | null;
   clock: ClockMark | null;
   /** Kept here because every sync stores the cursor. */
@@ -81,7 +83,7 @@ export class Cache {
   }
 
   /** Makes the next pull a full one. */
-  restart(server?: KnownServer): void {
+  restart(server?: KnownServer & Pick<Cursor, 'restored'>): void {
     this.cursor = { ...this.cursor, ...server, since: null, more: false };
   }
 
@@ -101,8 +103,8 @@ export class Cache {
     this.stock.putPage(page.stockLevels);
     if (!page.more) this.dropStale();
     const { epoch, protocol = 1, since, more } = page;
-    const lastSyncAt = more ? this.cursor.lastSyncAt : page.serverTime;
-    this.cursor = { ...this.cursor, epoch, protocol, since, more, clock, lastSyncAt };
+    const ended = !more && { lastSyncAt: page.serverTime, restored: undefined };
+    this.cursor = { ...this.cursor, epoch, protocol, since, more, clock, ...ended };
   }
 
   /** For the end of a pull, whether it finished or broke off. */

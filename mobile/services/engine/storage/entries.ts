@@ -97,8 +97,6 @@ export const isSettled = (entry: Entry, epoch: string | null): boolean =>
 
 export const isRefused = ({ failure }: Entry): boolean => failure !== undefined && !failure.stalled;
 
-export { replacedField as fieldWritten } from '@jobcard/domain';
-
 /** What the last pull said of the server. */
 export interface KnownServer {
   epoch: string | null;
@@ -136,6 +134,7 @@ export function sendableOps(outbox: JobOutbox, server: KnownServer): OpEntry[] {
 
 /** Takes back a completion that the server has not confirmed, with its GPS stamp, and so reopens sign-off. */
 export function withoutCompletion(outbox: JobOutbox, epoch: string | null): JobOutbox {
+  if (outbox.ops.every((entry) => isConfirmed(entry, epoch) || !isCompletion(entry.op))) return outbox;
   return {
     ...outbox,
     ops: outbox.ops.filter((entry) => isConfirmed(entry, epoch) || !isPartOfSignOff(entry.op)),

@@ -1,0 +1,22 @@
+import { addRecoveryOps } from '../capture/recovery';
+import { isOutOfSpace } from '../storage/writeFailure';
+import type { Workspace } from '../workspace';
+
+/** Release 0.1.0's server knows nothing of recovered work, and gets it again unmarked. */
+export const takesRecoveredWork = (protocol: number): boolean => protocol > 1;
+
+/**
+ * Runs before each push from the news of a restore until its full pull ends, and once more before that drops
+ * the rows which the server has lost. Work that is captured meanwhile may name those too.
+ */
+export async function prepareRecovery(workspace: Workspace): Promise<void> {
+  const { restored, protocol } = workspace.cache.cursor;
+  if (!restored || !takesRecoveredWork(protocol)) return;
+  try {
+    await addRecoveryOps(workspace);
+  } catch (error) {
+    // A full phone frees space only by getting its work confirmed, so that must go regardless.
+    if (!isOutOfSpace(error)) throw error;
+    workspace.faults.record('Describe jobs for a restored server', error);
+  }
+}
