@@ -1,4 +1,4 @@
-import { merge, newTrial, templateFinder, toTimestamp } from '@jobcard/domain';
+import { merge, newTrial, PROTOCOL, templateFinder, toTimestamp, unpackOps } from '@jobcard/domain';
 import { SAMPLE_IDS, sampleCard, sampleClient, sampleId, sampleTemplate } from '@jobcard/domain/samples';
 
 // Gives the screens a job to work on and notes what arrives. It judges nothing: the real server does that, in e2e/.
@@ -53,16 +53,17 @@ export function answer(arrival: Arrival): unknown {
   const { company, stores } = server;
   const templates = [sampleTemplate()];
   if (url.includes('/auth/')) return { accessToken: 'access', refreshToken: 'refresh', user: USER, company };
-  if (url.endsWith('/photos')) return { remoteKey: parts.id?.content };
+  if (url.endsWith('/photos')) return { offset: 0, remoteKey: parts.id?.content };
   if (json) {
-    for (const op of json.ops) {
+    const ops = unpackOps(json.ops);
+    for (const op of ops) {
       const { card, client } = merge(server, op, {
         userId: USER.id,
         findTemplate: templateFinder(templates),
       });
       Object.assign(server, { card, client });
     }
-    return { results: json.ops.map(({ id }) => ({ id, status: 'applied' })) };
+    return { results: ops.map(({ id }) => ({ id, status: 'applied' })) };
   }
   const serverTime = toTimestamp(Date.now());
   return {
@@ -71,6 +72,7 @@ export function answer(arrival: Arrival): unknown {
       serverTime,
       more: false,
       epoch: 'first',
+      protocol: PROTOCOL,
       company,
       stores,
       templates,

@@ -12,9 +12,8 @@ import {
 import type { AxiosInstance } from 'axios';
 import { gzipSync, strFromU8, strToU8 } from 'fflate';
 import { strangeAnswer } from './failure';
-import { DEADLINE } from './http';
 import type { ReportFields } from './phoneReport';
-import { answersEvery, bodyOf, isPage, isUploadReply } from './replies';
+import { answersEvery, bodyOf, isPage } from './replies';
 import { Uploads } from './uploads';
 
 /** Below this, gzip's own header costs about what it saves. */
@@ -74,16 +73,6 @@ export class Api {
     });
     const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
     return bodyOf(response.status === 204 ? { ...response, data: { serverTime } } : response, isPage);
-  }
-
-  async upload(jobId: string, form: unknown, onProgress: (fraction: number) => void): Promise<void> {
-    const response = await this.http.post(`/jobs/${jobId}/photos`, form, {
-      headers: { 'Content-Type': 'multipart/form-data' },
-      // Progress is reported as bytes enter the socket's buffer, which a weak signal is slow to empty.
-      timeout: 3 * DEADLINE,
-      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-    });
-    bodyOf(response, isUploadReply);
   }
 
   /** An image as a `data:` URI. */

@@ -8,7 +8,6 @@ import {
   type LoginReply,
   type OutboxOp,
   type Tokens,
-  type UploadReply,
 } from '@jobcard/domain';
 import type { AxiosResponse } from 'axios';
 import { strangeAnswer, SyncFailure } from './failure';
@@ -34,8 +33,6 @@ export const isTokens = (body: unknown): body is Tokens => hasText(body, 'access
 
 export const isLoginReply = (body: unknown): body is LoginReply =>
   isTokens(body) && hasText(fieldsOf(body).user, 'id') && hasText(fieldsOf(body).company, 'id');
-
-export const isUploadReply = (body: unknown): body is UploadReply => hasText(body, 'remoteKey');
 
 export function isPage(body: unknown): body is LeanPage {
   const page = fieldsOf(body);
