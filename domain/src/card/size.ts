@@ -5,6 +5,7 @@ import type { JobCard } from './types';
 
 /** As stored: JSON in UTF-8, with each character past ASCII counted at its most. */
 export function bytesOf(value: unknown): number {
+  if (typeof value === 'number' || typeof value === 'boolean') return String(value).length;
   const json = JSON.stringify(value) ?? '';
   return 3 * json.length - 2 * json.replace(/[^ -~]+/g, '').length;
 }
