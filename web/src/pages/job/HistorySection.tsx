@@ -1,8 +1,11 @@
-import { Box, Stack, Typography } from '@mui/material';
-import type { ReactElement } from 'react';
+import { Box, Button, Stack, Typography } from '@mui/material';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState, type ReactElement } from 'react';
 import { formatMoment, PALETTE, type HistoryKind, type JobDetail } from '@jobcard/domain';
 import { Pill } from '../../components/Pill';
+import { ProblemAlert } from '../../components/ProblemAlert';
 import { Section } from '../../components/Section';
+import { useEarlierHistoryInfiniteQuery } from '../../store/jobApi';
 import { EventImage, EventText } from './eventParts';
 
 /** The kinds of entry whose summary does not say what became of it. */
@@ -13,13 +16,27 @@ const OUTCOMES: Partial<Record<HistoryKind, ReactElement>> = {
 };
 
 export function HistorySection({ job }: { job: JobDetail }): ReactElement {
+  const { id, earlierHistory: after } = job;
+  const [wanted, setWanted] = useState(false);
+  const earlier = useEarlierHistoryInfiniteQuery(wanted && after ? { id, after } : skipToken);
+  const pages = earlier.currentData?.pages ?? [];
+  const entries = [...pages.toReversed().flatMap((page) => page.items), ...job.history];
+  const showEarlier = (wanted ? earlier.hasNextPage || earlier.isFetching : after !== undefined) && (
+    <Button
+      loading={earlier.isFetching}
+      onClick={() => (wanted ? void earlier.fetchNextPage() : setWanted(true))}
+    >
+      Show earlier
+    </Button>
+  );
   return (
-    <Section title="History">
+    <Section title="History" action={showEarlier}>
+      <ProblemAlert error={earlier.error} onRetry={earlier.refetch} />
       <Stack component="ol" spacing={1.5} sx={{ m: 0, p: 0, listStyle: 'none' }}>
-        {job.history.map((entry, index) => (
+        {entries.map((entry, index) => (
           <Box
             component="li"
-            key={index}
+            key={entries.length - index}
             sx={{ display: 'grid', columnGap: 2, gridTemplateColumns: { sm: '136px minmax(0, 1fr)' } }}
           >
             <Typography variant="body2" color="textSecondary">
@@ -28,8 +45,8 @@ export function HistorySection({ job }: { job: JobDetail }): ReactElement {
             <div>
               <EventText event={entry} outcome={OUTCOMES[entry.kind]} />
               {entry.imageKey && (
-                <Box sx={{ width: 150, my: 0.5 }}>
-                  <EventImage event={entry} op={entry.op} />
+                <Box sx={{ width: 200, my: 0.5 }}>
+                  <EventImage event={entry} />
                 </Box>
               )}
               <Typography variant="caption" component="p" color="textSecondary">

@@ -9,20 +9,23 @@ import { Page } from '../../components/Page';
 import { StatusPill } from '../../components/Pill';
 import { useEditGate } from '../../hooks/useEditGate';
 import { LIVE } from '../../store/api';
-import { useCancelJobMutation, useJobQuery } from '../../store/jobsApi';
+import { useCancelJobMutation, useJobQuery } from '../../store/jobApi';
 import { JobDialog } from '../jobs/JobDialog';
+import { CapturedWork, useCapturedWorkCheck } from './CapturedWork';
 import { HistorySection } from './HistorySection';
 import { MissingRate } from './MissingRate';
 import { NotesSection } from './NotesSection';
 import { ProductsSection } from './ProductsSection';
 import { FormSections, PhotosSection, SignatureSection } from './proofSections';
-import { ReviewPanel } from './ReviewPanel';
+import { isInReview } from './review/decisions';
+import { ReviewPanel } from './review/ReviewPanel';
 import { ClientSection, TotalsSection, WorkSection } from './summarySections';
 import { TimeSection } from './TimeSection';
 
 function JobActions({ job }: { job: JobDetail }): ReactElement {
   const [cancel] = useCancelJobMutation();
   const [task, setTask] = useState<'edit' | 'cancel'>();
+  const checkCapturedWork = useCapturedWorkCheck();
   const gate = useEditGate();
   const close = (): void => setTask(undefined);
   return (
@@ -47,11 +50,12 @@ function JobActions({ job }: { job: JobDetail }): ReactElement {
           title={`Cancel ${job.number}?`}
           confirmLabel="Cancel job"
           cancelLabel="Keep job"
-          onConfirm={() => cancel(job.id).unwrap()}
+          onConfirm={() => checkCapturedWork(job).then(() => cancel(job.id).unwrap())}
+          notice={<CapturedWork jobId={job.id} before="cancel" />}
           onClose={close}
         >
-          It leaves the phone of {job.assigneeName} at its next sync. Any work that they have not yet sent
-          will come to you for review.
+          {job.assigneeName} is told at their phone's next sync. If they are busy with it, they can still have
+          it signed, and whatever they send comes to you for review.
         </ConfirmDialog>
       )}
     </>
@@ -61,7 +65,7 @@ function JobActions({ job }: { job: JobDetail }): ReactElement {
 function JobSections({ job }: { job: JobDetail }): ReactElement {
   return (
     <>
-      {job.needsReview && <ReviewPanel job={job} />}
+      {isInReview(job) && <ReviewPanel job={job} />}
       {job.status === 'completed' && <MissingRate job={job} />}
       <Box
         sx={{

@@ -1,20 +1,18 @@
 import DeleteOutlined from '@mui/icons-material/DeleteOutlined';
 import EditOutlined from '@mui/icons-material/EditOutlined';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { JobDetail } from '@jobcard/domain';
+import { isOpen, removalOf, type Change, type JobDetail } from '@jobcard/domain';
 import { AddButton } from '../../components/AddButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DataTable, type Column } from '../../components/DataTable';
 import { RowButton } from '../../components/RowButton';
 import { Section } from '../../components/Section';
 import { useEditGate } from '../../hooks/useEditGate';
-import { useCorrectJobMutation } from '../../store/jobsApi';
-import { voidOf, type LineEntity } from './correction';
+import { useCorrectJobMutation } from '../../store/jobApi';
 import { Quiet } from './parts';
 
 interface Props<Row> {
   job: JobDetail;
-  entity: LineEntity;
   rows: Row[];
   columns: Column<Row>[];
   words: { title: string; add: string; none: string; removing: string };
@@ -22,10 +20,9 @@ interface Props<Row> {
   dialog: (row: Row | undefined, onClose: () => void) => ReactNode;
 }
 
-/** A card's time or products, which a manager can correct once it is completed and until it is invoiced. */
+/** A card's time or products, which a manager can add to and correct until the job is invoiced or cancelled. */
 export function LinesSection<Row extends { id: string }>({
   job,
-  entity,
   rows,
   columns,
   words,
@@ -34,9 +31,9 @@ export function LinesSection<Row extends { id: string }>({
 }: Props<Row>): ReactElement {
   const [correct] = useCorrectJobMutation();
   const [editing, setEditing] = useState<{ row?: Row }>();
-  const [removing, setRemoving] = useState<Row>();
+  const [removing, setRemoving] = useState<{ row: Row; changes: Change[] }>();
   const gate = useEditGate();
-  const correctable = job.status === 'completed';
+  const correctable = isOpen(job.status) || job.status === 'completed';
   const actions: Column<Row> = {
     heading: 'Actions',
     align: 'right',
@@ -52,7 +49,7 @@ export function LinesSection<Row extends { id: string }>({
           action="Remove"
           subject={describe(row)}
           icon={<DeleteOutlined />}
-          onClick={gate(() => setRemoving(row))}
+          onClick={gate(() => setRemoving({ row, changes: [removalOf(job, row.id) ?? []].flat() }))}
         />
       </>
     ),
@@ -78,9 +75,9 @@ export function LinesSection<Row extends { id: string }>({
       {removing && (
         <ConfirmDialog
           danger
-          title={`Remove ${describe(removing)}?`}
+          title={`Remove ${describe(removing.row)}?`}
           confirmLabel="Remove"
-          onConfirm={() => correct({ id: job.id, changes: [voidOf(entity, removing.id, job.id)] }).unwrap()}
+          onConfirm={() => correct({ id: job.id, changes: removing.changes }).unwrap()}
           onClose={() => setRemoving(undefined)}
         >
           {words.removing}

@@ -4,7 +4,7 @@ import { billFor, formatRand, lacksHourlyRate, type JobDetail } from '@jobcard/d
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useEditGate } from '../../hooks/useEditGate';
 import { useMe } from '../../hooks/useMe';
-import { useRateLabourMutation } from '../../store/jobsApi';
+import { useRateLabourMutation } from '../../store/jobApi';
 
 export function MissingRate({ job }: { job: JobDetail }): ReactElement | null {
   const { company } = useMe();

@@ -17,7 +17,7 @@ function NotesDialog({ job, onClose }: { job: JobDetail; onClose: () => void }):
   const form = useOfficeForm({
     initial: { notes: job.notes },
     schema: jobPatchSchema,
-    save: ({ changed }) => update({ ...changed, id: job.id }).unwrap(),
+    save: ({ changed }) => update({ ...changed, id: job.id, seenNotes: job.notes }).unwrap(),
     onSaved() {
       toast.show('Notes saved');
       onClose();
@@ -28,7 +28,7 @@ function NotesDialog({ job, onClose }: { job: JobDetail; onClose: () => void }):
       <TextInput name="notes" label="Notes" autoFocus multiline minRows={5} maxRows={16} />
       {job.notes !== opened && (
         <Alert severity="warning">
-          The notes changed while you were editing. Saving yours moves these to the history:
+          These notes arrived after you opened the page. Saving yours moves them to the history:
           <TypedText>{job.notes}</TypedText>
         </Alert>
       )}

@@ -22,6 +22,7 @@ import { FormDialog } from '../../forms/FormDialog';
 import { momentOf } from '../../forms/readForm';
 import { useOfficeForm } from '../../forms/useOfficeForm';
 import { LinesSection } from './LinesSection';
+import { PresentLines } from './PresentLines';
 import { useCorrection } from './useCorrection';
 
 type Entry = JobDetail['timeEntries'][number];
@@ -45,7 +46,7 @@ function TimeDialog({
   onClose: () => void;
 }): ReactElement {
   const correct = useCorrection('timeEntry', entry?.id);
-  const start = entry?.start ?? job.completedAt ?? job.scheduledAt;
+  const start = entry?.start ?? job.completedAt ?? job.startedAt ?? job.scheduledAt;
   const form = useOfficeForm({
     initial: {
       startDay: formatDayNumeric(localDate(start)),
@@ -80,6 +81,7 @@ function TimeDialog({
         <TextInput name="end" label="End time" />
       </FieldRow>
       <CheckInput name="billable" label="Billable" />
+      <PresentLines jobId={job.id} error={form.error} />
     </FormDialog>
   );
 }
@@ -100,7 +102,6 @@ export function TimeSection({ job }: { job: JobDetail }): ReactElement {
   return (
     <LinesSection
       job={job}
-      entity="timeEntry"
       rows={job.timeEntries.toSorted((a, b) => a.start.localeCompare(b.start))}
       columns={columns}
       words={{

@@ -1,6 +1,6 @@
 import { Box, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { excerpt, type JobEvent, type OutboxOp } from '@jobcard/domain';
+import { excerpt, type JobEvent } from '@jobcard/domain';
 import { MediaImage } from '../../components/MediaImage';
 import { TypedText } from './parts';
 
@@ -26,10 +26,10 @@ export function EventText({
   );
 }
 
-export function EventImage({ event, op }: { event: JobEvent; op: OutboxOp | null }): ReactElement {
+export function EventImage({ event }: { event: JobEvent }): ReactElement {
   return (
     <div>
-      <MediaImage remoteKey={event.imageKey} alt={event.summary} whole={op?.entity === 'signature'} />
+      <MediaImage remoteKey={event.imageKey} alt={event.summary} whole />
     </div>
   );
 }

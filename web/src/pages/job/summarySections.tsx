@@ -15,17 +15,20 @@ import { Section } from '../../components/Section';
 import { useMe } from '../../hooks/useMe';
 import { ClientContact } from '../clients/ClientContact';
 import { Fact, Facts, Quiet, TypedText } from './parts';
+import { hasNewClient } from './review/decisions';
 
 function Stamp({
   label,
   at,
   lat,
   lng,
+  accuracy,
 }: {
   label: string;
   at: Timestamp | null;
   lat: number | null;
   lng: number | null;
+  accuracy?: number;
 }): ReactElement | null {
   if (!at) return null;
   return (
@@ -33,7 +36,7 @@ function Stamp({
       {formatMoment(at)}
       <Quiet>
         {lat !== null && 'GPS '}
-        {formatLocation(lat, lng)}
+        {formatLocation(lat, lng, accuracy)}
       </Quiet>
     </Fact>
   );
@@ -50,8 +53,20 @@ export function WorkSection({ job }: { job: JobDetail }): ReactElement {
         </Facts>
         {(job.startedAt ?? job.completedAt) && (
           <Facts>
-            <Stamp label="Started" at={job.startedAt} lat={job.startLat} lng={job.startLng} />
-            <Stamp label="Completed" at={job.completedAt} lat={job.completeLat} lng={job.completeLng} />
+            <Stamp
+              label="Started"
+              at={job.startedAt}
+              lat={job.startLat}
+              lng={job.startLng}
+              accuracy={job.startAccuracy}
+            />
+            <Stamp
+              label="Completed"
+              at={job.completedAt}
+              lat={job.completeLat}
+              lng={job.completeLng}
+              accuracy={job.completeAccuracy}
+            />
           </Facts>
         )}
       </Stack>
@@ -59,11 +74,12 @@ export function WorkSection({ job }: { job: JobDetail }): ReactElement {
   );
 }
 
-export function ClientSection({ job: { client } }: { job: JobDetail }): ReactElement {
+export function ClientSection({ job }: { job: JobDetail }): ReactElement {
+  const { client } = job;
   return (
     <Section title="Client">
       <Typography variant="body2" sx={{ fontWeight: 600 }}>
-        {client.name} {client.deleted && <Pill label="Deleted" />}
+        {client.name} {client.deleted && <Pill label={hasNewClient(job) ? 'New' : 'Deleted'} />}
       </Typography>
       <TypedText>{client.address}</TypedText>
       <Box sx={{ mt: 1 }}>
