@@ -16,7 +16,8 @@ beforeEach(async () => {
 });
 
 const download = (caller = admin, id = job.id) => caller.get(`/jobs/${id}/pdf`);
-const textNow = async () => pdfText((await download()).bytes);
+const downloadSigned = (id = job.id) => admin.get(`/jobs/${id}/pdf?as=signed`);
+const textNow = async () => (await pdfText((await download()).bytes)).replaceAll('\n', ' ');
 
 async function pngForm(width, fields = {}) {
   const png = await sharp({ create: { width, height: 40, channels: 3, background: '#333' } })
@@ -68,6 +69,38 @@ describe('GET /jobs/:id/pdf', () => {
     );
     expect(await textNow()).toContain('Status Invoiced');
     expect(await textNow()).not.toContain('edited');
+  });
+
+  it('says what changed beside the signature, and still prints the card as it was signed', async () => {
+    await ok(admin.post(`/jobs/${job.id}/corrections`, { changes: [office.line(job.id, { quantity: 1 })] }));
+    await ok(admin.patch(`/jobs/${job.id}`, { notes: 'Added by the office' }));
+    expect(await textNow()).toContain(
+      'Changed since it was signed Added: 1 × Ball valve at R150.00 Signed for R1,380.00, now R1,552.50',
+    );
+    const { headers, bytes } = await downloadSigned();
+    const signed = await pdfText(bytes);
+    expect(headers['content-disposition']).toBe('attachment; filename="JC-00002-as-signed.pdf"');
+    expect(signed).toContain('JC-00002, as signed');
+    expect(signed).toContain('Total R1,380.00');
+    expect(signed).not.toMatch(/Changed|edited|Added by the office/);
+  });
+
+  it('keeps the names of the day that it was signed', async () => {
+    await ok(admin.patch(`/products/${job.jobProducts[0].productId}`, { name: 'Renamed', sku: 'Renamed' }));
+    await ok(admin.patch(`/clients/${job.clientId}`, { name: 'Renamed', address: '2 Renamed Road' }));
+    for (const text of [await textNow(), await pdfText((await downloadSigned()).bytes)]) {
+      expect(text).toContain('Ball valve');
+      expect(text).not.toMatch(/Renamed|Changed/);
+    }
+  });
+
+  it('has no signed copy of a job that is not signed, and knows no other kind of copy', async () => {
+    const unsigned = await downloadSigned((await office.addJob()).id);
+    expect([unsigned.status, unsigned.body.error.message]).toEqual([
+      404,
+      expect.stringContaining('no signed copy'),
+    ]);
+    expect((await admin.get(`/jobs/${job.id}/pdf?as=billed`)).status).toBe(400);
   });
 
   it("is for the company's managers alone", async () => {

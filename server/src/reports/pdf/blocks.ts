@@ -57,11 +57,6 @@ export async function facts(
   }
 }
 
-export async function notice({ sheet }: Pen, text: string): Promise<void> {
-  sheet.y += 8;
-  await sheet.row([{ text, width: CONTENT_WIDTH }], { padding: 6, inset: 8, fill: PALETTE.ground });
-}
-
 const ABSENCES = {
   awaited: 'awaited from the phone',
   unreadable: 'could not be shown',

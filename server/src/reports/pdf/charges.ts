@@ -67,12 +67,13 @@ export async function charges(pen: Pen, job: JobDetail): Promise<void> {
         { title: 'Unit price', width: priceWidth, align: 'right' },
         { title: 'Amount', width: moneyWidth, align: 'right' },
       ],
-      items.map((item) => [
+      items.map((item, index) => [
         item.name,
         item.sku,
         `${item.quantity} ${item.unit}`,
-        formatRand(item.unitPriceCents),
-        formatRand(item.amountCents),
+        ...(bill.lines[index]?.product?.unitPriceCents === null
+          ? ['No price', '']
+          : [formatRand(item.unitPriceCents), formatRand(item.amountCents)]),
       ]),
     );
   }
@@ -92,4 +93,10 @@ export async function charges(pen: Pen, job: JobDetail): Promise<void> {
   await sum('Subtotal', bill.totals.subtotalCents);
   await sum(`VAT at ${formatVatRate(bill.rates.vatRate)}`, bill.totals.vatCents);
   await sum('Total', bill.totals.totalCents, true);
+  if (job.jobProducts.some(({ unitPriceCents }) => unitPriceCents === null))
+    await sheet.paragraph('Parts with no price are not in this total.', {
+      ...MUTED,
+      size: 8.5,
+      align: 'right',
+    });
 }

@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font, type GlyphRun } from 'fontkit';
+import { create, type Font, type Glyph, type GlyphRun } from 'fontkit';
 
 /**
  * One glyph for each character. Shaping would turn a typed "->" into an arrow, and even with its
  * features turned off it takes most of a long card's time.
  */
-function unshapedRun(font: Font, text: string): Pick<GlyphRun, 'glyphs' | 'positions' | 'advanceWidth'> {
-  const glyphs = font.glyphsForString(text);
+function unshapedRun(glyphs: Glyph[]): Pick<GlyphRun, 'glyphs' | 'positions' | 'advanceWidth'> {
   const positions = glyphs.map((glyph) => ({
     xAdvance: glyph.advanceWidth,
     yAdvance: 0,
@@ -27,7 +26,13 @@ function unshapedRun(font: Font, text: string): Pick<GlyphRun, 'glyphs' | 'posit
 function openInter(weight: string): Font {
   const file = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
   const font = create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font;
-  font.layout = (text: string) => unshapedRun(font, text) as GlyphRun;
+  const glyphs = new Map<string, Glyph>();
+  const glyphOf = (character: string): Glyph => {
+    const glyph = glyphs.get(character) ?? font.glyphForCodePoint(character.codePointAt(0) ?? 0);
+    glyphs.set(character, glyph);
+    return glyph;
+  };
+  font.layout = (text: string) => unshapedRun([...text].map(glyphOf)) as GlyphRun;
   return font;
 }
 

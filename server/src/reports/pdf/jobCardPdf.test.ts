@@ -1,3 +1,4 @@
+import { LIMITS } from '@jobcard/domain';
 import { sampleClient, sampleTemplate } from '@jobcard/domain/samples';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -71,6 +72,29 @@ describe('the job card PDF', () => {
     }
   });
 
+  it('claims no more than it knows of a rough fix, a gallery photo, an empty form and an unpriced part', async () => {
+    const template = sampleTemplate();
+    const text = await textOf({
+      startLat: -33.92487,
+      startLng: 18.42406,
+      startAccuracy: 3_000,
+      photos: [{ ...photo(null), source: 'gallery' }],
+      templates: [template],
+      templateIds: [template.id],
+      jobProducts: [{ productId: null, description: 'Brass elbow', quantity: 3, unitPriceCents: null }],
+    });
+    for (const words of [
+      '-33.92, 18.42 (within 3 km)',
+      'From the gallery, added 6 Jan 2027, 00:30',
+      'Geyser check\nEmpty: no answers were given.',
+      'Brass elbow 3 No price',
+      'Parts with no price are not in this total.',
+    ]) {
+      expect(text).toContain(words);
+    }
+    expect(text).not.toContain('Taken');
+  });
+
   it.each(['NFC', 'NFD'])('prints the letters of every South African language, typed as %s', async (form) => {
     const letters = 'ḓṱṅḽṋšêëôûïḒṰṄḼṊŠǀǁǂǃ';
     const template = sampleTemplate({ name: `Bold ${letters}`.normalize(form) });
@@ -110,6 +134,27 @@ describe('the job card PDF', () => {
       expect(page).toContain(`Page ${index + 1} of ${pages.length}`);
       expect(page.includes('Unit price')).toBe(page.includes('Part '));
     }
+  });
+
+  it('refuses a card that would run to thousands of pages, and names the limit', async () => {
+    const fields = Array.from({ length: LIMITS.fieldsPerForm }, (_, at) => ({
+      key: `k${at}`,
+      label: 'Note',
+      type: 'text',
+    }));
+    const template = sampleTemplate({ fields });
+    const answers = Object.fromEntries(fields.map(({ key }) => [key, 'x\n'.repeat(LIMITS.answerLength / 2)]));
+    await expect(
+      pdfOf({ templates: [template], formResponses: [{ templateId: template.id, answers }] }),
+    ).rejects.toMatchObject({ statusCode: 413, message: expect.stringContaining('at most 200 pages') });
+  });
+
+  it('does not keep a small PDF waiting for all the photos of a large one', async () => {
+    const reads = [];
+    const files = new Proxy({}, { get: (_files, key) => void reads.push(key) });
+    const many = Array.from({ length: 60 }, (_, at) => photo(`large${at}`));
+    await Promise.all([pdfOf({ photos: many }, files), pdfOf({ photos: [photo('small')] }, files)]);
+    expect(reads.slice(0, 15)).toContain('small');
   });
 
   it('shows the logo, the signature, and a photo the right way up with its caption', async () => {

@@ -3,18 +3,29 @@ import { MUTED } from './blocks';
 import { charges, timeEntries } from './charges';
 import { descriptionAndNotes, letterhead, particulars } from './opening';
 import { PictureQueue, type Picture, type ReadImage } from './pictures';
-import { forms, photos, signOff } from './proof';
+import { forms, photos } from './proof';
 import { CONTENT_WIDTH, Sheet } from './sheet';
+import { signOff } from './signOff';
 
 export interface PdfSource {
   job: JobDetail;
+  /** The job is the copy that the client signed. */
+  asSigned?: boolean;
   company: Company;
   readLogo: ReadImage;
   readFile: (key: string) => ReturnType<ReadImage>;
   now: number;
 }
 
-export async function jobCardPdf({ job, company, readLogo, readFile, now }: PdfSource): Promise<Buffer> {
+export async function jobCardPdf({
+  job,
+  asSigned,
+  company,
+  readLogo,
+  readFile,
+  now,
+}: PdfSource): Promise<Buffer> {
+  const title = asSigned ? `${job.number}, as signed` : job.number;
   const pictures = new PictureQueue();
   const pictureOf = async (key: string | null | undefined, format: 'jpeg' | 'png'): Promise<Picture> =>
     key ? pictures.add(() => readFile(key), format) : 'awaited';
@@ -24,12 +35,12 @@ export async function jobCardPdf({ job, company, readLogo, readFile, now }: PdfS
 
   const draw = async (): Promise<Buffer> => {
     const sheet = new Sheet({
-      Title: `Job card ${job.number}`,
+      Title: `Job card ${title}`,
       Author: company.name,
       CreationDate: new Date(now),
     });
     const pen = { sheet, company };
-    await letterhead(pen, job, await logo);
+    await letterhead(pen, title, await logo);
     await particulars(pen, job);
     await descriptionAndNotes(pen, job);
     await timeEntries(pen, job);
@@ -38,7 +49,7 @@ export async function jobCardPdf({ job, company, readLogo, readFile, now }: PdfS
     await signOff(pen, job, await signature);
     await photos(pen, shown);
     return sheet.finish((page, pages) => [
-      { ...MUTED, size: 8, width: CONTENT_WIDTH - 100, text: `Job card ${job.number}. Not a tax invoice.` },
+      { ...MUTED, size: 8, width: CONTENT_WIDTH - 100, text: `Job card ${title}. Not a tax invoice.` },
       { ...MUTED, size: 8, width: 100, align: 'right', text: `Page ${page} of ${pages}` },
     ]);
   };

@@ -14,7 +14,7 @@ const LOGO = { width: 110, height: 56 };
 const TITLE_WIDTH = 150;
 const HALF = CONTENT_WIDTH / 2;
 
-export async function letterhead({ sheet, company }: Pen, job: JobDetail, logo: Picture): Promise<void> {
+export async function letterhead({ sheet, company }: Pen, jobTitle: string, logo: Picture): Promise<void> {
   const { doc, y: top } = sheet;
   doc.rect(0, 0, doc.page.width, 10).fill(company.primaryColor);
 
@@ -22,7 +22,7 @@ export async function letterhead({ sheet, company }: Pen, job: JobDetail, logo: 
   const right = { left: MARGIN + CONTENT_WIDTH - TITLE_WIDTH };
   const colour = readableInk(company.primaryColor);
   await sheet.row([{ ...title, text: 'Job card', size: 20, bold: true, colour }], right);
-  await sheet.row([{ ...title, text: job.number, size: 12, bold: true }], right);
+  await sheet.row([{ ...title, text: jobTitle, size: 12, bold: true }], right);
   await sheet.row([{ ...title, ...MUTED, text: 'This is not a tax invoice.' }], right);
   const titleFoot = sheet.y;
 
@@ -51,27 +51,25 @@ export async function particulars(pen: Pen, job: JobDetail): Promise<void> {
       ['Technician', oneLine(job.assigneeName)],
       ['Scheduled', formatMoment(job.scheduledAt)],
       ['Started', job.startedAt && formatMoment(job.startedAt)],
-      ['GPS at start', formatLocation(job.startLat, job.startLng)],
+      ['GPS at start', formatLocation(job.startLat, job.startLng, job.startAccuracy)],
       ['Completed', job.completedAt && formatMoment(job.completedAt)],
-      ['GPS at end', formatLocation(job.completeLat, job.completeLng)],
+      ['GPS at end', formatLocation(job.completeLat, job.completeLng, job.completeAccuracy)],
     ],
     { left: MARGIN + HALF + 40, width: HALF - 40 },
   );
-  const foot = sheet.y;
-  const pageCount = sheet.doc.bufferedPageRange().count;
-  sheet.y = top;
-  await facts(
-    pen,
-    [
-      ['Client', oneLine(client.name)],
-      ['Address', oneLine(client.address)],
-      ['Contact', oneLine(client.contactName)],
-      ['Phone', localPhone(client.phone)],
-      ['E-mail', client.email],
-    ],
-    { left: MARGIN, width: HALF + 20 },
+  await sheet.beside(top, () =>
+    facts(
+      pen,
+      [
+        ['Client', oneLine(client.name)],
+        ['Address', oneLine(client.address)],
+        ['Contact', oneLine(client.contactName)],
+        ['Phone', localPhone(client.phone)],
+        ['E-mail', client.email],
+      ],
+      { left: MARGIN, width: HALF + 20 },
+    ),
   );
-  if (sheet.doc.bufferedPageRange().count === pageCount) sheet.y = Math.max(sheet.y, foot);
 }
 
 export async function descriptionAndNotes(pen: Pen, job: JobDetail): Promise<void> {

@@ -13,7 +13,7 @@ const BODY_SIZE = 9.5;
 const LEADING = 1.4;
 const GUTTER = 10;
 /** A card of 5,000 ordinary lines fits. Text that is mostly line breaks could otherwise fill thousands. */
-export const MAX_PAGES = 200;
+const MAX_PAGES = 200;
 
 export interface TextStyle {
   size?: number;
@@ -121,6 +121,15 @@ export class Sheet {
 
   paragraph(text: string, style: TextStyle = {}): Promise<void> {
     return this.row([{ ...style, text, width: CONTENT_WIDTH }]);
+  }
+
+  /** Draws a second column from `top`, beside what was drawn last, and carries on below the longer of the two. */
+  async beside(top: number, drawColumn: () => Promise<void>): Promise<void> {
+    const { y: foot, doc } = this;
+    const { page } = doc;
+    this.y = top;
+    await drawColumn();
+    if (doc.page === page) this.y = Math.max(this.y, foot);
   }
 
   /** Draws one line of a row at a fixed height, without moving down the page. */

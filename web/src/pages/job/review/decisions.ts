@@ -84,6 +84,14 @@ const dismiss = (job: JobInReview): Offer => ({
   done: 'Review closed',
 });
 
+const dismissCallOut = (job: JobInReview): Offer => ({
+  decision: 'dismiss',
+  label: 'Dismiss',
+  question: 'Dismiss this call-out?',
+  consequence: `${job.number} is cancelled and never billed, and any stock that it took goes back. This cannot be undone.`,
+  done: 'Call-out cancelled',
+});
+
 export function offersFor(job: JobInReview, bill: ChosenBill): Offer[] {
   const { status, heldOps, flags, review } = job;
   const isLate = heldOps.length > 0;
@@ -96,6 +104,7 @@ export function offersFor(job: JobInReview, bill: ChosenBill): Offer[] {
   if (hasFlag(job, 'recovered') && status !== 'invoiced' && review.status === 'completed')
     offers.push(alreadyInvoiced(job));
   if (isLate) offers.push(dismiss(job));
+  else if (hasFlag(job, 'call_out') && status !== 'invoiced') offers.push(dismissCallOut(job));
   return offers;
 }
 
