@@ -51,7 +51,7 @@ function JobActions({ job }: { job: JobDetail }): ReactElement {
           confirmLabel="Cancel job"
           cancelLabel="Keep job"
           onConfirm={() => checkCapturedWork(job).then(() => cancel(job.id).unwrap())}
-          notice={<CapturedWork jobId={job.id} before="cancel" />}
+          warning={<CapturedWork jobId={job.id} before="cancel" />}
           onClose={close}
         >
           {job.assigneeName} is told at their phone's next sync. If they are busy with it, they can still have
