@@ -36,3 +36,21 @@ export function withClockJump({ op, timer }: OpEntry, clock: EditClock): OutboxO
   const clockJumpMinutes = timer?.unchecked && jumpSince(timer.offset, clock);
   return clockJumpMinutes ? ({ ...op, payload: { ...op.payload, clockJumpMinutes } } as OutboxOp) : op;
 }
+
+/** Writes into waiting timers any jump that came to light only after they were stopped. */
+export function recordClockJumps({ outbox, cache, clock }: Workspace): Promise<void> {
+  const { epoch, clock: mark } = cache.cursor;
+  const checked = (entry: OpEntry): OpEntry => {
+    const { op, timer, seq } = entry;
+    if (!timer?.unchecked || seq > (mark?.seq ?? 0) || isConfirmed(entry, epoch)) return entry;
+    const clockJumpMinutes = jumpSince(timer.offset, clock);
+    const payload = { ...op.payload, ...(clockJumpMinutes && { clockJumpMinutes }) };
+    return { ...entry, op: { ...op, payload } as OutboxOp, timer: { offset: timer.offset } };
+  };
+  return outbox.mutex.runExclusive(async () => {
+    for (const [jobId, stored] of outbox.jobs) {
+      const ops = stored.ops.map(checked);
+      if (ops.some((entry, at) => entry !== stored.ops[at])) await outbox.commit(jobId, { ...stored, ops });
+    }
+  });
+}

@@ -57,7 +57,7 @@ export function contact(
 }
 
 export function answers(
-  { clock, views, ports }: Workspace,
+  { clock, views, newRowId }: Workspace,
   job: JobView,
   templateId: string,
   typed: Answers,
@@ -65,7 +65,7 @@ export function answers(
   const form = formsOn(job.card, views.findTemplate).find(({ template }) => template.id === templateId);
   if (!form) throw new Refusal('This form is no longer on the job.');
   const response = job.card.formResponses.find((candidate) => candidate.templateId === templateId);
-  const entityId = response?.id ?? ports.newId();
+  const entityId = response?.id ?? newRowId();
   const changes = Object.entries(typed)
     .filter(([key, answer]) => answer !== (ownValue(form.answers, key) ?? null))
     .map(([key, answer]): Change => ({

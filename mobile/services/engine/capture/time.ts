@@ -96,7 +96,7 @@ export function timerStart(workspace: Workspace, job: JobView, billable: boolean
       throw overlapWith(entry, 'start');
     start = toTimestamp(Math.ceil(Date.parse(entry.end) / MINUTE) * MINUTE);
   }
-  const started = upsert({ id: workspace.ports.newId(), jobId: job.id, start, end: null, billable });
+  const started = upsert({ id: workspace.newRowId(), jobId: job.id, start, end: null, billable });
   return { changes: [{ ...started, timer: { offset: workspace.clock.offset } }] };
 }
 

@@ -1,11 +1,14 @@
 import { isCompletion, jobOpenedBy, referencesOf, type Client } from '@jobcard/domain';
 import type { DecidedItem, ItemState, LocalFile, OutboxItem } from '../../../types/phone';
+import { WAITS_FOR_WIFI } from '../files/photoPolicy';
 import type { CachedJob } from '../storage/cache';
 import {
   entriesOf,
   entryId,
   isConfirmed,
   isSettled,
+  WAITS_FOR_SERVER,
+  waitsForServer,
   type FileEntry,
   type JobOutbox,
   type OpEntry,
@@ -14,8 +17,8 @@ import {
 /** What decides whether an entry has gone, or can go. */
 export interface Delivery {
   epoch: string | null;
-  /** Why an entry stays on the phone even with a connection. */
-  waitsFor(entry: OpEntry | FileEntry): string | null;
+  protocol: number;
+  waitsForWifi(file: FileEntry): boolean;
 }
 
 /** What a job's outbox means for the screen. */
@@ -46,7 +49,13 @@ function stateOf(entry: OpEntry | FileEntry, epoch: string | null): ItemState | 
   return failure.stalled ? 'stalled' : 'failed';
 }
 
-function itemsOf(outbox: JobOutbox, { epoch, waitsFor }: Delivery, jobId: string): OutboxItem[] {
+function itemsOf(outbox: JobOutbox, delivery: Delivery, jobId: string): OutboxItem[] {
+  const { epoch, waitsForWifi } = delivery;
+  const tooNew = waitsForServer(outbox, delivery);
+  const waitsFor = (entry: OpEntry | FileEntry): string | null => {
+    if ('op' in entry) return tooNew.has(entry.op.id) ? WAITS_FOR_SERVER : null;
+    return waitsForWifi(entry) ? WAITS_FOR_WIFI : null;
+  };
   return entriesOf(outbox)
     .sort((a, b) => a.seq - b.seq)
     .flatMap((entry): OutboxItem[] => {

@@ -1,7 +1,7 @@
 import type { FindTemplate, Naming } from '@jobcard/domain';
 import { lruMemoize } from 'reselect';
 import type { CatalogueView, JobView } from '../../../types/phone';
-import { WAITS_FOR_WIFI, type PhotoPolicy } from '../files/photoPolicy';
+import type { PhotoPolicy } from '../files/photoPolicy';
 import { stockKey, type Cache } from '../storage/cache';
 import type { Collection } from '../storage/collection';
 import type { Outbox } from '../storage/outbox';
@@ -21,10 +21,11 @@ function selectFrom<Row, Result>(
 const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
   new Map(rows.map((row) => [row.id, row]));
 
-const deliveryOf = (epoch: string | null, waitsForWifi: PhotoPolicy['holds'] | undefined): Delivery => ({
-  epoch,
-  waitsFor: (entry) => (!('op' in entry) && waitsForWifi?.(entry) ? WAITS_FOR_WIFI : null),
-});
+const deliveryOf = (
+  epoch: string | null,
+  protocol: number,
+  waitsForWifi: PhotoPolicy['holds'],
+): Delivery => ({ epoch, protocol, waitsForWifi });
 
 const catalogueOf = (
   loaded: boolean,
@@ -42,7 +43,7 @@ export class Views {
     userId: string,
     private readonly cache: Cache,
     private readonly outbox: Outbox,
-    private readonly photoPolicy?: PhotoPolicy,
+    private readonly photoPolicy: PhotoPolicy,
   ) {
     this.select = {
       jobs: selectFrom(cache.jobs, (jobs) => new Map(jobs.map((job) => [job.card.id, job]))),
@@ -75,12 +76,8 @@ export class Views {
 
   listing(): Listing {
     const { select, cache } = this;
-    const delivery = select.delivery(cache.cursor.epoch, this.photoPolicy?.holds);
+    const delivery = select.delivery(cache.cursor.epoch, cache.cursor.protocol, this.photoPolicy.holds);
     return select.listing(this.outbox.version, select.jobs(), select.clients(), this.findTemplate, delivery);
-  }
-
-  replayAll(): void {
-    this.listing();
   }
 
   catalogue(): CatalogueView {
