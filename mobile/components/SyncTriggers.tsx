@@ -1,16 +1,14 @@
 import { useEffect } from 'react';
-import { watchForSync } from '../services/platform/syncPrompts';
+import { watchSyncPrompts } from '../services/platform/syncPrompts';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { syncNow } from '../store/syncSlice';
 
 /** Syncs when the connection or the app's state changes. It stands outside the screens, which may crash. */
 export function SyncTriggers(): null {
   const dispatch = useAppDispatch();
-  const serverUrl = useAppSelector(
-    ({ session }) => session.phase === 'signed_in' && session.account.serverUrl,
-  );
+  const signedIn = useAppSelector((state) => state.session.phase === 'signed_in');
   useEffect(() => {
-    if (serverUrl) return watchForSync(serverUrl, () => void dispatch(syncNow()));
-  }, [dispatch, serverUrl]);
+    if (signedIn) return watchSyncPrompts(() => void dispatch(syncNow()));
+  }, [dispatch, signedIn]);
   return null;
 }

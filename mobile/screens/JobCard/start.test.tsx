@@ -52,7 +52,7 @@ describe('Start', () => {
     await startJobOffline();
     expect(screen.getByText('location not captured')).toBeVisible();
     await pass(25 * SECOND);
-    expect(screen.getByText('-33.92490, 18.42410')).toBeVisible();
+    expect(screen.getByText('-33.9249, 18.4241 (within 12 m)')).toBeVisible();
   });
 
   it('is blocked, with the reason, once the subscription has expired', async () => {

@@ -21,6 +21,7 @@ import type { Drawing } from '../../types/platform';
 import type { Navigation } from '../../types/routes';
 import { DRAFT_KEYS } from '../../utils/draftKeys';
 import { isSignature } from '../../utils/signature';
+import { signatureImage } from '../../utils/signatureImage';
 import { toast } from '../../utils/toast';
 
 const schema = object({ signerName: trimmedText(LIMITS.nameLength).required("Enter the signer's name.") });
@@ -79,7 +80,7 @@ export function SignatureForm({ job, shown, onSigning, children }: Props): React
   async function confirm(): Promise<void> {
     setTried(true);
     if (!drawing || problem) return void (await form.trigger());
-    const sourceUri = drawing.png;
+    const sourceUri = signatureImage(drawing.strokes);
     await submit(
       ({ signerName }) => dispatch(completeJob(job.id, { signatureId, signerName, sourceUri, shown })),
       completed,
