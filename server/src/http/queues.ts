@@ -83,6 +83,8 @@ export function queueRequests(api: FastifyInstance): void {
   // A place is given up when the reply is ready, however slowly it is read, or when the handler ends without one.
   api.addHook('onSend', (request, _reply, _payload, done) => {
     release(request);
+    // An idle connection keeps its last request, and a parsed body can be twenty times its text.
+    request.body = undefined;
     done();
   });
   api.addHook('onRoute', (route) => {
