@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { screen } from '@testing-library/react-native';
 import {
   job,
@@ -6,7 +6,9 @@ import {
   killAndRelaunch,
   launch,
   obstructStorage,
+  pass,
   reconnect,
+  setAppState,
   startJobOffline,
   tap,
 } from '../../testing/app';
@@ -44,13 +46,10 @@ describe('a photo', () => {
     expect(screen.getByText('Uploaded')).toBeVisible();
   });
 
-  it('shows as a fault, and not as being offline, when the phone cannot encode it', async () => {
+  it('shows as a fault, and not as being offline, when the phone cannot read it', async () => {
     await openPhotos();
     await tap('Camera');
-    const { getParts } = FormData.prototype;
-    jest.spyOn(FormData.prototype, 'getParts').mockImplementation(function () {
-      return getParts.call(this).map(({ uri: _uri, ...part }) => part);
-    });
+    jest.spyOn(File.prototype, 'bytes').mockRejectedValue(new Error('EIO (I/O error)'));
     await reconnect();
     expect(screen.getByText('1 change failed – tap to put right')).toBeVisible();
     expect(screen.queryByText(/^Offline/)).toBeNull();
@@ -62,7 +61,14 @@ describe('a photo', () => {
     await tap('Camera');
     await tap('Choose from gallery');
     expect(picker.launchCameraAsync).not.toHaveBeenCalled();
-    expect(job().card.photos).toHaveLength(1);
+    expect(job().card.photos).toMatchObject([{ source: 'gallery' }]);
+  });
+
+  it('from the camera has no gallery mark, and leaves nothing in the cache folder', async () => {
+    await openPhotos();
+    const cached = Paths.cache.list().length;
+    await tap('Camera');
+    expect([job().card.photos[0].source, Paths.cache.list().length]).toEqual([undefined, cached]);
   });
 
   it('shows and uploads after the cache folder is emptied and an update moves the documents folder', async () => {
@@ -101,6 +107,33 @@ describe('a photo', () => {
     expect(screen.getByText('Take the photo again')).toBeVisible();
     await tap('Open the photos');
     expect(screen.getByRole('button', { name: 'Camera' })).toBeVisible();
+  });
+
+  it.each([
+    ['a moment after the start', 0, () => pass(3_000)],
+    ['before the app next comes to the front', 60_000, () => setAppState('active')],
+  ])('is attached when Android hands it over %s', async (_when, delay, nextChance) => {
+    await killBehindCamera();
+    await launch();
+    await pass(delay);
+    picker.getPendingResultAsync.mockResolvedValueOnce(pickedImage());
+    await nextChance();
+    expect(screen.getByText(/It is now on JC-00001/)).toBeVisible();
+    expect(job().card.photos).toHaveLength(1);
+  });
+
+  it('that is missing is reported once, and is not lost to the next photo if it comes after all', async () => {
+    await killBehindCamera();
+    await launch();
+    await killAndRelaunch();
+    await pass(60_000);
+    expect(screen.queryByText(/The app closed/)).toBeNull();
+
+    picker.getPendingResultAsync.mockResolvedValueOnce(pickedImage());
+    await tap(/^JC-00001/);
+    await tap('Photos', 'tab');
+    await tap('Camera');
+    expect(job().card.photos).toHaveLength(2);
   });
 
   it('can be saved again, without retaking it, after storage was full', async () => {
