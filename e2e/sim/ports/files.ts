@@ -36,14 +36,13 @@ export class MemoryFiles {
     return uri;
   }
 
-  #keep(sourceUri: string, path: string, share = 1): number {
+  #keep(sourceUri: string, path: string, share = 1): void {
     const bytes = sourceUri.startsWith('data:')
       ? Buffer.from(sourceUri.slice(sourceUri.indexOf(',') + 1), 'base64')
       : this.cache.get(sourceUri);
     if (!bytes) throw new Error(`There is no file at ${sourceUri}.`);
     if (this.full) throw new Error('ENOSPC: no space left on device');
     this.documents.set(path, bytes.subarray(0, bytes.length * share));
-    return bytes.length;
   }
 
   port(launch: Launch, writes: Writes): FileStorage {
@@ -55,7 +54,6 @@ export class MemoryFiles {
           () => this.#keep(sourceUri, path, 0.5),
         ),
       read: (path) => launch.call(() => this.documents.get(path) ?? null),
-      exists: (path) => launch.call(() => this.documents.has(path)),
       remove: (path) => writes.make(launch, () => void this.documents.delete(path)),
       uploadForm: (id, path, mimeType) =>
         launch.call(() => {

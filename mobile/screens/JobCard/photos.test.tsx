@@ -130,6 +130,7 @@ describe('a photo', () => {
     expect(screen.queryByText(/The app closed/)).toBeNull();
 
     picker.getPendingResultAsync.mockResolvedValueOnce(pickedImage());
+    picker.launchCameraAsync.mockResolvedValue(pickedImage());
     await tap(/^JC-00001/);
     await tap('Photos', 'tab');
     await tap('Camera');

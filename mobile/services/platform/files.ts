@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import type { ShownFile } from '../../types/platform';
 import type { FileStorage } from '../engine/files/fileStorage';
 
@@ -15,15 +15,12 @@ export const files: FileStorage = {
     } else {
       await new File(sourceUri).copy(file, { overwrite: true });
     }
-    return file.size;
   },
 
   async read(path) {
     const file = fileAt(path);
     return file.exists ? file.bytes() : null;
   },
-
-  exists: async (path) => fileAt(path).exists,
 
   async remove(path) {
     const file = fileAt(path);

@@ -8,15 +8,12 @@ export const files: FileStorage = {
   async keep(sourceUri, path) {
     const image = await (await fetch(sourceUri)).blob();
     await writeDurably('files', path, image);
-    return image.size;
   },
 
   async read(path) {
     const image = await read(path);
     return image ? new Uint8Array(await image.arrayBuffer()) : null;
   },
-
-  exists: async (path) => (await (await browserDatabase()).count('files', path)) > 0,
 
   remove: (path) => writeDurably('files', path, null),
 
