@@ -72,23 +72,26 @@ test.each([NEW_URL, SERVER_URL])('none goes to a different installation at %s', 
   expect(await stockUsed()).toBe(2);
 });
 
-test('a user whom the backup lacks gets their work back once they are invited again', async () => {
-  const { backend, office, api, addHandset, jobId, drains, stockUsed, skip } = await setScene();
+test('a user and a job that the backup lacks reach review once the user is invited again', async () => {
+  const { backend, office, addJob, addHandset, drains, skip } = await setScene();
   const backup = backend.backup();
-  const before = await office.addUser();
-  await api.patch(`/jobs/${jobId}`, { assigneeId: before.id });
-  const handset = await addHandset(before);
+  const user = await office.addUser();
+  const jobId = await addJob({ assigneeId: user.id });
+  const handset = await addHandset(user);
   handset.device.route = offline;
-  await handset.doJob(jobId);
+  const { lineId } = await handset.doJob(jobId);
   await backend.restore(backup);
   await skip(0);
 
-  const after = await office.addUser({ email: before.email });
-  await api.patch(`/jobs/${jobId}`, { assigneeId: after.id });
   handset.device.route = online;
-  await handset.signIn(after);
+  await handset.signIn(await office.addUser({ email: user.email }));
   await drains(handset);
-  expect(await stockUsed()).toBe(2);
+  expect(await office.job(jobId)).toMatchObject({
+    status: 'completed',
+    needsReview: true,
+    jobProducts: [{ id: lineId }],
+    signature: { imageKey: expect.any(String) },
+  });
 });
 
 describe('work that release 0.1.0 stored', () => {

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { offline, online } from '../sim/ports';
 import stored from './fixtures/phone-format-1.json';
 import { setScene } from './support/scene';
+import { putOnPhone } from './support/storedPhone';
 
 // The fixture is a phone as version 0.1.0 left it: one card synced, one signed offline, one with its timer running.
 
@@ -9,12 +10,7 @@ test('an updated app opens what the released one stored, and sends it', async ()
   const { handset, office, api, addJob, drains } = await setScene();
   const { ids } = stored;
   const { device } = handset;
-  device.kill();
-  device.storage.values.clear();
-  for (const [key, value] of Object.entries(stored.storage)) device.storage.values.set(key, value);
-  for (const [path, bytes] of Object.entries(stored.documents))
-    device.files.documents.set(path, Buffer.from(bytes, 'base64'));
-  device.secrets.value = stored.secrets;
+  putOnPhone(device, stored);
   device.route = offline;
   await handset.launch();
 

@@ -18,7 +18,11 @@ test('capture goes on after both tokens expire, and all of it arrives once the s
 
   handset.device.route = online;
   await handset.syncNow();
-  expect(sessionOf(handset)).toMatchObject({ phase: 'signed_out', reason: 'session_ended', keptChanges: 8 });
+  expect(sessionOf(handset)).toMatchObject({
+    phase: 'signed_out',
+    reason: 'session_ended',
+    unsent: [{ changes: 8 }],
+  });
   await handset.signIn(office.technician);
   await drains();
   expect(await stockUsed()).toBe(2);
@@ -73,7 +77,7 @@ describe('secure storage', () => {
     const { handset, office, drains, stockUsed } = await withWorkWaiting();
     handset.device.secrets.value = null;
     await handset.launch();
-    expect(sessionOf(handset)).toMatchObject({ phase: 'signed_out', keptChanges: 8 });
+    expect(sessionOf(handset)).toMatchObject({ phase: 'signed_out', unsent: [{ changes: 8 }] });
     await handset.signIn(office.technician);
     await drains();
     expect(await stockUsed()).toBe(2);
@@ -98,7 +102,7 @@ test('on a shared phone B sees and sends none of A’s work, and it arrives as A
   await clock.advance(3 * SECOND);
   expect(handset.sync.running).toBe(true);
   await handset.phone.signOut();
-  expect(sessionOf(handset)).toMatchObject({ phase: 'signed_out', keptChanges: 8 });
+  expect(sessionOf(handset)).toMatchObject({ phase: 'signed_out', unsent: [{ changes: 8 }] });
   expect(handset.phone.view().jobs).toEqual([]);
 
   handset.device.route = online;
@@ -125,7 +129,11 @@ test('a deactivated user’s work is kept, and arrives after they are reactivate
   await api.patch(`/users/${office.technician.id}`, { active: false });
   await handset.syncNow();
   await handset.launch();
-  expect(sessionOf(handset)).toMatchObject({ phase: 'signed_out', reason: 'deactivated', keptChanges: 8 });
+  expect(sessionOf(handset)).toMatchObject({
+    phase: 'signed_out',
+    reason: 'deactivated',
+    unsent: [{ changes: 8 }],
+  });
   await expect(handset.signIn(office.technician)).rejects.toThrow(/deactivated/);
 
   await api.patch(`/users/${office.technician.id}`, { active: true });

@@ -4,8 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { Refusal } from '../../mobile/services/engine';
 import { ANDROID_READ_LIMIT, offline, online, replyJson, jsonReply, sampleJpeg, when } from '../sim/ports';
 import { setScene } from './support/scene';
-
-const keyOf = (handset, part) => [...handset.device.storage.values.keys()].find((key) => key.includes(part));
+import { keyWith } from './support/storedPhone';
 
 describe('a killed app', () => {
   test.each(['before', 'after'])(
@@ -220,7 +219,7 @@ describe('storage that cannot be read', () => {
     await scene.handset.syncNow();
     scene.handset.device.route = offline;
     await scene.handset.doJob(scene.jobId);
-    return { ...scene, other, key: keyOf(scene.handset, `outbox/${scene.jobId}`) };
+    return { ...scene, other, key: keyWith(scene.handset.device, `outbox/${scene.jobId}`) };
   }
 
   test('is never taken for empty or overwritten, while other jobs work', async () => {
@@ -251,7 +250,7 @@ describe('storage that cannot be read', () => {
 
       await handset.capture.setAsideDamaged(jobId);
       await handset.launch();
-      expect(handset.device.storage.values.get(keyOf(handset, '/damaged/'))).toBe(corrupt);
+      expect(handset.device.storage.values.get(keyWith(handset.device, '/damaged/'))).toBe(corrupt);
       expect(handset.device.files.documents.size).toBe(2);
       await handset.doJob(jobId);
       await drains();
@@ -276,7 +275,7 @@ describe('storage that cannot be read', () => {
     'reports a corrupt %s, keeps the work in view and pulls the cache again',
     async (part) => {
       const { handset, jobId, drains, stockUsed } = await withWorkOnTwoJobs();
-      handset.device.storage.values.set(keyOf(handset, part), 'x');
+      handset.device.storage.values.set(keyWith(handset.device, part), 'x');
       await handset.launch();
       expect(handset.sync).toMatchObject({ cacheDamaged: true, waiting: 8 });
       expect(handset.job(jobId).group).toBe('pending_sync');
@@ -331,5 +330,5 @@ test('confirmed work and its files leave the phone after a week', async () => {
   await drains();
   expect(handset.phone.view().jobs).toEqual([]);
   expect(handset.device.files.documents.size).toBe(0);
-  expect(keyOf(handset, jobId)).toBeUndefined();
+  expect(keyWith(handset.device, jobId)).toBeUndefined();
 });

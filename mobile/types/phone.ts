@@ -33,13 +33,7 @@ export type SessionView =
   | { phase: 'opening' }
   /** Storage could not be read, or a newer app wrote it. Nothing has been changed, and `open` tries again. */
   | { phase: 'unreadable'; reason: 'for_now' | 'newer' }
-  | {
-      phase: 'signed_out';
-      reason: SignedOutReason;
-      last: Account | null;
-      keptChanges: number;
-      unsent: UnsentWork[];
-    }
+  | { phase: 'signed_out'; reason: SignedOutReason; last: Account | null; unsent: UnsentWork[] }
   | { phase: 'signed_in'; account: Account };
 
 /** An entry of the fault log. It holds no tokens or client details. */

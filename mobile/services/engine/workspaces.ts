@@ -1,4 +1,5 @@
 import type { Account, UnsentWork } from '../../types/phone';
+import { addRecoveryOps } from './capture/recovery';
 import type { Ports } from './ports';
 import {
   isSameOwner,
@@ -43,8 +44,7 @@ export class Workspaces {
    * Moves in the user's work from their other workspaces, and says whether there was any. Release 0.1.0 began
    * one at each address, and a user who is invited again after a restore gets another.
    */
-  async gatherInto(workspace: Workspace, account: Account): Promise<boolean> {
-    const keys = await this.storage.listKeys();
+  async gatherInto(workspace: Workspace, account: Account, keys: readonly string[]): Promise<boolean> {
     let found = false;
     for (const owner of await this.owners(keys, (id) => prefixOf(id) !== prefixOf(workspace.id))) {
       const isSame = isSameOwner(owner, ownerOf(account));
@@ -52,6 +52,7 @@ export class Workspaces {
       const other = await this.open(owner, keys);
       if (!isSame && !sharesStore(other, workspace)) continue;
       found ||= other.outbox.jobs.size > 0;
+      if (other.cache.cursor.epoch !== workspace.cache.cursor.epoch) await addRecoveryOps(other);
       await workspace.takeWorkFrom(other);
     }
     return found;
@@ -67,7 +68,6 @@ export class Workspaces {
       const changes = views.listing().waiting + outbox.unreadable.size;
       if (changes > 0) unsent.push({ fullName: owner.fullName, serverUrl: owner.serverUrl, changes });
     }
-    await this.storage.root.mirror.checkCopies();
     return unsent;
   }
 

@@ -6,20 +6,24 @@ const MAX_FRAMES = 3;
 
 /** The ways in which a message can carry data. Each match is left out. */
 const DATA_PATTERNS = [
-  // From the first quote or bracket to the last, since the quoted text may hold quotes of its own.
-  /(?:["“‘`{[<]|\B')(?:.*["”’`}\]>']\B|.*)/g,
-  // Addresses, paths and storage keys.
-  /\S*(?:@|\w\w\/|\/\w\w)\S*/g,
+  // All that follows a quote or bracket, since there is no telling where quoted text ends.
+  /(?:["“‘`{[<]|\B')[^]*/,
+  // E-mail addresses, URLs, paths and storage keys.
+  /\S*(?:[@%]|\w:\w|\w\w\/|\/\w\w)\S*/g,
   // Tokens and ids.
   /Bearer \S+|(?=[\w.+=-]*\d)[\w.+=-]{16,}|[\w+=-]{32,}/g,
   // Phone, account and identity numbers.
   /\+?\d[\d ()-]{5,}\d/g,
 ];
 
-function redact(message: string): string {
-  const firstLine = message.slice(0, 10 * MAX_MESSAGE).split('\n')[0] ?? '';
-  return DATA_PATTERNS.reduce((text, pattern) => text.replace(pattern, '…'), firstLine).slice(0, MAX_MESSAGE);
-}
+/** Expo's native modules put a cause in the message, after this. */
+const NATIVE_CAUSE = '\n→ ';
+
+const withoutData = (text: string): string =>
+  DATA_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, '…'), text.slice(0, 10 * MAX_MESSAGE));
+
+const redact = (message: string): string =>
+  message.split(NATIVE_CAUSE, MAX_CAUSES).map(withoutData).join(' ').slice(0, MAX_MESSAGE);
 
 function headline(error: Error): string {
   const details = 'details' in error && isRecord(error.details) ? error.details : {};
