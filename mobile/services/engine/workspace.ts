@@ -17,8 +17,6 @@ import { describeWriteFailure, isOutOfSpace } from './storage/writeFailure';
 import { countedIds } from './syncIds';
 import { Views } from './views/views';
 
-export const STORAGE_FULL = "The phone's storage is full or cannot be written.";
-
 /** All that one user has on this phone for one installation. Signing out closes it and clears nothing. */
 export class Workspace {
   readonly userId: string;

@@ -36,8 +36,6 @@ export class Outbox {
   readonly unreadable = new Map<string, Unreadable>();
   /** Rises on every change. */
   version = 0;
-  /** Set when the latest change was to one job alone. */
-  changedJobId: string | undefined;
   lastSeq = 0;
   /** Jobs whose stored value lacks the latest results. Losing those only means sending again. */
   private readonly unwritten = new Set<string>();
@@ -100,6 +98,13 @@ export class Outbox {
     });
   }
 
+  /** Changes a job's entries in memory, for the next flush to store. The caller holds the mutex. */
+  amend(jobId: string, next: JobOutbox): void {
+    this.jobs.set(jobId, next);
+    this.unwritten.add(jobId);
+    this.changed();
+  }
+
   /** Stores noted outcomes, releasing the mutex after each job so that a save never waits behind all of them. */
   async flush(): Promise<void> {
     for (const jobId of [...this.unwritten]) {
@@ -160,7 +165,7 @@ export class Outbox {
     if (next === this.jobs.get(jobId)) return;
     if (empty) this.jobs.delete(jobId);
     else this.jobs.set(jobId, next);
-    this.changed(jobId);
+    this.changed();
   }
 
   private async evict(jobId: string, isEvictable: EntryTest): Promise<void> {
@@ -188,9 +193,8 @@ export class Outbox {
     if (jobIds.length > 0) this.changed();
   }
 
-  private changed(jobId?: string): void {
+  private changed(): void {
     this.version++;
-    this.changedJobId = jobId;
     this.onChange();
   }
 }
