@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { offline } from '../sim/ports';
 import { setScene } from './support/scene';
 
-const ANSWERS = { isolated: true, leaks: false, pressure: 400 };
+const ANSWERS = { isolated: true, leaks: false, pressure: 400, serial: 'SN-1' };
 
 async function openCallOut({ capture }, fields = {}) {
   const client = { id: randomUUID(), name: 'Sample Neighbour', address: '3 Sample Street' };

@@ -4,13 +4,30 @@ import { describe, expect, test } from 'vitest';
 import { offline } from '../sim/ports';
 import { setScene } from './support/scene';
 
+/** As on Android, the phone's count of elapsed time stands still while it sleeps. */
+async function letSleep({ handset, clock }) {
+  const { device } = handset;
+  const launch = device.launch.bind(device);
+  let slept = 0;
+  device.launch = () => {
+    const ports = launch();
+    return { ...ports, clock: { ...ports.clock, elapsed: () => ports.clock.elapsed() - slept } };
+  };
+  await handset.launch();
+  return (milliseconds) => {
+    clock.skip(milliseconds);
+    slept += milliseconds;
+  };
+}
+
 /** It is 08:00, and the job is started with its timer. */
 async function withTimer() {
   const scene = await setScene();
   const { handset, jobId, clock } = scene;
+  const sleepFor = await letSleep(scene);
   const startedAt = clock.now();
   await handset.capture.startJob(jobId, { timer: true });
-  return { ...scene, after: (milliseconds) => toTimestamp(startedAt + milliseconds) };
+  return { ...scene, sleepFor, after: (milliseconds) => toTimestamp(startedAt + milliseconds) };
 }
 
 const flagsOn = async ({ office, jobId }) => (await office.job(jobId)).flags.map(({ kind }) => kind);
@@ -92,10 +109,7 @@ describe('during an hour on the timer with no signal, which is sent the next day
       void (handset.device.skew = skew);
   const restart = ({ handset }) => handset.launch();
   const wait = ({ clock }) => clock.advance(HOUR);
-  const sleep = ({ handset, clock }) => {
-    clock.skip(HOUR);
-    handset.device.slept += HOUR;
-  };
+  const sleep = ({ sleepFor }) => sleepFor(HOUR);
 
   test.each([
     ['the phone slept', [sleep], undefined],

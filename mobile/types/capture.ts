@@ -116,7 +116,7 @@ export interface Capture {
 
   /** Sends a failed outbox item again. */
   retry(jobId: string, itemId: string): Promise<void>;
-  /** Gives up a failed outbox item, withdrawing a waiting completion. */
+  /** Gives up a failed outbox item, withdrawing a waiting completion that may have counted on it. */
   discard(jobId: string, itemId: string): Promise<void>;
   /** Keeps a job's damaged outbox value under another key, so that the job can be worked on again. */
   setAsideDamaged(jobId: string): Promise<void>;

@@ -47,10 +47,10 @@ export function recordClockJumps({ outbox, cache, clock }: Workspace): Promise<v
     const payload = { ...op.payload, ...(clockJumpMinutes && { clockJumpMinutes }) };
     return { ...entry, op: { ...op, payload } as OutboxOp, timer: { offset: timer.offset } };
   };
-  return outbox.mutex.runExclusive(async () => {
+  return outbox.mutex.runExclusive(() => {
     for (const [jobId, stored] of outbox.jobs) {
       const ops = stored.ops.map(checked);
-      if (ops.some((entry, at) => entry !== stored.ops[at])) await outbox.commit(jobId, { ...stored, ops });
+      if (ops.some((entry, at) => entry !== stored.ops[at])) outbox.amend(jobId, { ...stored, ops });
     }
   });
 }

@@ -1,3 +1,4 @@
+import { referencesOf } from '@jobcard/domain';
 import type { JobView, OutboxItem } from '../../../types/phone';
 import { Refusal } from '../refusal';
 import { entryId, keeping, withOutcomes, withoutCompletion } from '../storage/entries';
@@ -20,7 +21,8 @@ export function retry(_workspace: Workspace, job: JobView, itemId: string): Plan
 export function discard({ cache }: Workspace, job: JobView, itemId: string): Plan | undefined {
   const item = failedItem(job, itemId);
   if (!item) return undefined;
-  if (item.kind === 'file')
+  // The client signed for neither a file nor their contact details, so the completion stands.
+  if (item.kind === 'file' || referencesOf(item.op).clientId)
     return { revise: (outbox) => keeping(outbox, (entry) => entryId(entry) !== itemId) };
 
   // The server gave no verdict on a stalled row and may have it, so it is voided, not just forgotten.

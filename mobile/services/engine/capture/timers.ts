@@ -25,8 +25,6 @@ export interface OwnEntry extends TimeEntry {
 /** The minute that a clock shows. */
 export const floorToMinute = (time: number): number => Math.floor(time / MINUTE) * MINUTE;
 
-export { isLongEntry } from '@jobcard/domain';
-
 /** Whether to ask "When did you stop?". */
 export const needsStopTime = (timer: Span, now: number): boolean =>
   floorToMinute(now) - Date.parse(timer.start) > LIMITS.longTimerHours * HOUR;
