@@ -43,7 +43,7 @@ describe('the browser build', () => {
     await phone.tab('Photos');
     await phone.choosePhotos('Gallery', [Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic')]);
     await phone.sees('This browser cannot read HEIC photos. Use the camera, or choose a JPEG or PNG.');
-    await phone.sees('0 of 20 photos');
+    expect(await phone.button(/^Photo \d/).count()).toBe(0);
   });
 
   it("sends a fix's accuracy, a photo's source and a signature of a few kB", async () => {

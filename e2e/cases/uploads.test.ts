@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@jobcard/domain';
 import { describe, expect, test } from 'vitest';
-import { dropMidBody, loseReply, offline, online, sampleJpeg, when } from '../sim/ports';
+import { dropMidBody, loseReply, MULTIPART_TYPE, offline, online, sampleJpeg, when } from '../sim/ports';
 import { setScene } from './support/scene';
 
 const photoOf = (id) => sampleJpeg(id, 200_000);
@@ -122,6 +122,29 @@ test('a file whose every upload breaks off says so, holds up no other, and is tr
     problem: { message: expect.stringMatching(/keeps breaking off/) },
   });
   await drains();
+});
+
+test('a server that names no protocol is sent each file whole, and a drop stalls nothing', async () => {
+  const { handset, clock, addPhoto, arrivedWhole } = await withPhotosWaiting(0);
+  const older = (route) => async (request, deliver) => {
+    const reply = await route(request, deliver);
+    return (
+      reply && { ...reply, body: Buffer.from(reply.body.toString().replaceAll('"protocol"', '"unknown"')) }
+    );
+  };
+  handset.device.route = older(online);
+  await handset.syncNow();
+  const id = await addPhoto();
+  handset.device.route = older(dropsAfter(10_000));
+  await clock.advance(10 * MINUTE);
+  expect(handset.sync).toMatchObject({ waiting: 1, failed: 0 });
+
+  handset.device.route = older(online);
+  await handset.syncNow();
+  expect(await arrivedWhole(id)).toBe(true);
+  expect(
+    new Set(handset.delivered.filter(carriesFile).map(({ headers }) => headers['content-type'])),
+  ).toEqual(new Set([MULTIPART_TYPE]));
 });
 
 describe('with photos only on Wi-Fi', () => {

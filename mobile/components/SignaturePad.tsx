@@ -2,7 +2,6 @@ import { PALETTE } from '@jobcard/domain';
 import { useRef, type ReactElement } from 'react';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 import type { SignaturePadProps, Stroke } from '../types/platform';
-import { signatureImage } from '../utils/signatureImage';
 
 const BARE_PAD = `
   .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas { border: 0; box-shadow: none; bottom: 0; }
@@ -27,7 +26,7 @@ export function SignaturePad({ onDrawn, onTouching }: SignaturePadProps): ReactE
       }}
       onGetData={(json) => {
         strokes.current = JSON.parse(json) as Stroke[];
-        onDrawn({ strokes: strokes.current, png: signatureImage(strokes.current) });
+        onDrawn({ strokes: strokes.current });
       }}
       // iOS may end the web view's process in the background, and the pad then loads again, blank.
       onLoadEnd={() => {

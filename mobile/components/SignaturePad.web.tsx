@@ -2,14 +2,11 @@ import { PALETTE } from '@jobcard/domain';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import Pad from 'signature_pad';
 import type { SignaturePadProps } from '../types/platform';
-import { signatureImage } from '../utils/signatureImage';
 
 /** The canvas's `touch-action` keeps the page still, so this twin has no need of `onTouching`. */
 export function SignaturePad({ onDrawn }: SignaturePadProps): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
-  const drawn = useEffectEvent((pad: Pad) =>
-    onDrawn({ strokes: [...pad.toData()], png: signatureImage(pad.toData()) }),
-  );
+  const drawn = useEffectEvent((pad: Pad) => onDrawn({ strokes: [...pad.toData()] }));
 
   useEffect(() => {
     const canvas = canvasRef.current;

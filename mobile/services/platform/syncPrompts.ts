@@ -15,6 +15,3 @@ export function watchSyncPrompts(prompt: () => void): () => void {
     appState.remove();
   };
 }
-
-export const watchForSync = (_serverUrl: string, prompt: () => void): (() => void) =>
-  watchSyncPrompts(prompt);
