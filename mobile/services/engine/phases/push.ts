@@ -7,7 +7,7 @@ import {
   type OpResult,
   type OutboxOp,
 } from '@jobcard/domain';
-import { withClockJump } from '../capture/clockCheck';
+import { recordClockJumps } from '../capture/clockCheck';
 import type { PushTarget } from '../network/api';
 import { blamesContent, SyncFailure } from '../network/failure';
 import type { OpEntry, Outcome } from '../storage/entries';
@@ -22,10 +22,8 @@ const MOST_OPS_BESIDE_PULL = 50;
 const BROKEN_BATCHES_PER_SYNC = 40;
 
 /** An op that is sent though it has a receipt was confirmed in an earlier epoch, before a restore. */
-function opToSend({ workspace }: SyncContext, entry: OpEntry, { protocol }: PushTarget): OutboxOp {
-  const op = withClockJump(entry, workspace.clock);
-  return entry.receipt && takesRecoveredWork(protocol) ? { ...op, recovered: true } : op;
-}
+const opToSend = ({ op, receipt }: OpEntry, { protocol }: PushTarget): OutboxOp =>
+  receipt && takesRecoveredWork(protocol) ? { ...op, recovered: true } : op;
 
 function outcomeOf({ status, error }: OpResult, epoch: string): Outcome {
   if (status === 'applied') return { receipt: { epoch } };
@@ -40,7 +38,7 @@ async function sendBatch(
   deferredJobs: Set<string>,
 ): Promise<void> {
   const { api, batchPace, phoneReporter, workspace } = context;
-  const ops = entries.map((entry) => opToSend(context, entry, target));
+  const ops = entries.map((entry) => opToSend(entry, target));
   const withPull = !leavesMore && ops.length <= MOST_OPS_BESIDE_PULL && workspace.cache.isWhole;
   const pull = withPull ? pageRequest(context, entries) : undefined;
   // An earlier page would not show this batch's work.
@@ -96,6 +94,7 @@ async function sendAll(context: SyncContext, target: PushTarget): Promise<void> 
   const deferredJobs = new Set<string>();
   let brokenBatches = 0;
   for (;;) {
+    await recordClockJumps(workspace);
     const sendable = sendableIn(workspace, (jobId) => !deferredJobs.has(jobId));
     const batch = nextBatch(sendable, { ops: context.opsPerBatch, characters: batchPace.size });
     if (!batch) break;
