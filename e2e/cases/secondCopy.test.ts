@@ -178,12 +178,12 @@ describe('with both sides harmed at once', () => {
 });
 
 describe('the cache is pulled again', () => {
-  test('after a wipe while the app was running', async () => {
-    const { handset, jobId, addJob, drains } = await setScene();
+  test.each(['launch', 'signIn'])('after a wipe while the app was running, at the next %s', async (next) => {
+    const { handset, jobId, addJob, office, drains } = await setScene();
     handset.device.storage.wipe();
     await addJob();
     await handset.syncNow();
-    await handset.launch();
+    await handset[next](office.technician);
     await drains();
     expect(handset.job(jobId).client.name).toBe('Sample Client');
     expect(handset.phone.view().catalogue.products.size).toBe(1);

@@ -65,7 +65,5 @@ export async function readOwner(root: MirroredStore, id: WorkspaceId): Promise<O
   };
 }
 
-export async function keepOwner(root: MirroredStore, owner: Owner): Promise<void> {
-  if (JSON.stringify(await readOwner(root, owner)) !== JSON.stringify(owner))
-    await root.within(prefixOf(owner)).write('owner', owner);
-}
+export const writeOwner = (root: MirroredStore, owner: Owner): Promise<void> =>
+  root.within(prefixOf(owner)).write('owner', owner);
