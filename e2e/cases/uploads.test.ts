@@ -1,7 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@jobcard/domain';
 import { describe, expect, test } from 'vitest';
-import { dropMidBody, loseReply, MULTIPART_TYPE, offline, online, sampleJpeg, when } from '../sim/ports';
+import {
+  dropMidBody,
+  loseReply,
+  MULTIPART_TYPE,
+  offline,
+  online,
+  requestJson,
+  sampleJpeg,
+  when,
+  withJson,
+} from '../sim/ports';
 import { setScene } from './support/scene';
 
 const photoOf = (id) => sampleJpeg(id, 200_000);
@@ -127,7 +137,11 @@ test('a file whose every upload breaks off says so, holds up no other, and is tr
 test('a server that names no protocol is sent each file whole, and a drop stalls nothing', async () => {
   const { handset, clock, addPhoto, arrivedWhole } = await withPhotosWaiting(0);
   const older = (route) => async (request, deliver) => {
-    const reply = await route(request, deliver);
+    const sent =
+      request.path === '/sync/outbox'
+        ? withJson(request, { ...requestJson(request), lean: undefined })
+        : request;
+    const reply = await route({ ...sent, url: sent.url.replace('has=', 'unknown=') }, deliver);
     return (
       reply && { ...reply, body: Buffer.from(reply.body.toString().replaceAll('"protocol"', '"unknown"')) }
     );
