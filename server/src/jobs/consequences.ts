@@ -1,15 +1,18 @@
 import {
   differenceFlags,
   differencesBetween,
+  isFinished,
   openTimerFlag,
   signedSummary,
   signOffIn,
   timeFlags,
   unpricedFlags,
   withKeptRecords,
+  type JobCard,
   type JobState,
   type ReviewFlag,
   type SignedSummary,
+  type TimeEntry,
   type Timestamp,
 } from '@jobcard/domain';
 import { loadClientChanges } from './clientChanges';
@@ -44,9 +47,16 @@ async function checkCompletions(unit: UnitOfWork): Promise<void> {
     const last = changes.at(-1);
     const isMatched = last?.sameClient === 1 && last.previousId === summary.client.id;
     const expected = isMatched ? { ...summary, client: { ...summary.client, id: clientId } } : summary;
-    const openTimers = job.card.timeEntries.filter(({ end }) => end === null).map(openTimerFlag);
-    raiseFlags(job, [...flagsAgainst(expected, state, unit), ...openTimers], userId);
+    raiseFlags(job, flagsAgainst(expected, state, unit), userId);
   }
+}
+
+/** The running timers that this write has left on a finished card. */
+function newlyStranded({ card, stored }: JobDraft): TimeEntry[] {
+  const running = ({ status, timeEntries }: JobCard): TimeEntry[] =>
+    isFinished(status) ? timeEntries.filter(({ end }) => end === null) : [];
+  const before = new Set(running(stored.card));
+  return running(card).filter((timer) => !before.has(timer));
 }
 
 /** Flags whatever a manager must see in work that came from phones. `arrivedAt` is for what was not held first. */
@@ -54,6 +64,7 @@ export async function checkFieldWork(unit: UnitOfWork, arrivedAt?: Timestamp): P
   await checkCompletions(unit);
   for (const job of unit.jobs.values()) {
     const heldAt = new Map([...job.decisions.keys()].map(({ op, at }) => [op.entityId, at]));
+    for (const timer of newlyStranded(job)) raiseFlags(job, [openTimerFlag(timer)], timer.userId);
     for (const entry of newTimeOn(job))
       raiseFlags(job, timeFlags(entry, heldAt.get(entry.id) ?? arrivedAt ?? entry.end), entry.userId);
   }

@@ -24,21 +24,6 @@ export const formsNamedBy = (card: JobCard): FormReference[] => [
   ...card.formResponses.map(({ templateId: id, templateVersion: version }) => ({ id, version })),
 ];
 
-export const templateIdsOn = (card: JobCard): string[] => formsNamedBy(card).map(({ id }) => id);
-
-/** Every version of these templates. */
-export async function loadTemplates(db: Database, companyId: string, ids: string[]): Promise<FormTemplate[]> {
-  const rows = await inChunks(new Set(ids), (chunk) =>
-    db
-      .selectFrom('templates')
-      .selectAll()
-      .where('companyId', '=', companyId)
-      .where('id', 'in', chunk)
-      .execute(),
-  );
-  return rows.map(templateOf);
-}
-
 /** The versions that are named, and the newest of each form. */
 export async function loadForms(
   db: Database,

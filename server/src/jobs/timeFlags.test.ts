@@ -46,6 +46,12 @@ test('a timer that runs is ordinary, until its card is completed', async () => {
   expect(await kinds()).toEqual(['open_timer']);
 });
 
+test("another phone's running timer is flagged when it is accepted onto a completed card", async () => {
+  await field.send(...field.job.wholeCard(), field.job.time(-1, null));
+  await ok(field.admin.post(`/jobs/${field.job.id}/review`, { decision: 'accept' }));
+  expect(await kinds()).toEqual(['open_timer']);
+});
+
 test('a completion dated in the future takes its time of arrival', async () => {
   const ops = field.job.wholeCard();
   Object.assign(ops[4].payload, { completedAt: hour(24 * 365) });

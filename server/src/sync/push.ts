@@ -83,11 +83,7 @@ export async function push(
   arrivals: Arrival[],
   completionsWait: boolean,
 ): Promise<OpResult[]> {
-  const earlier = await loadReceipts(
-    write.db,
-    user.id,
-    arrivals.map(({ id }) => id),
-  );
+  const earlier = await loadReceipts(write.db, user, arrivals);
   const fresh = arrivals.flatMap(({ id, read }) => (read.ok && !earlier.has(id) ? read.value : []));
   const jobIds = await jobsWithinBudget(write, fresh.map(jobIdOf));
   const ops = fresh.filter((op) => jobIds.has(jobIdOf(op)));

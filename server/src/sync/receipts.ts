@@ -1,19 +1,32 @@
 import { setImmediate } from 'node:timers/promises';
-import { DAY, LIMITS, toTimestamp } from '@jobcard/domain';
-import { sql } from 'kysely';
+import { deflateSync, inflateSync } from 'node:zlib';
+import { DAY, LIMITS, toTimestamp, type User } from '@jobcard/domain';
 import { inChunks, insertAll } from '../db/chunks';
 import type { Database, Tables } from '../db/tables';
+import { writeCompany, type CompanyWrite } from '../db/write';
 import type { Context } from '../http/context';
 import { DECISIONS_KEPT } from '../jobs/decisions';
 
+type Sender = Pick<User, 'id' | 'companyId'>;
+type ReceiptRow = Omit<Tables['receivedOps'], 'userId'>;
+
 /** Op ids, with the status that a repeat of each gets. */
-export type Receipts = Map<string, Pick<Tables['receivedOps'], 'status' | 'jobId'>>;
+export type Receipts = Map<string, Omit<ReceiptRow, 'opId'>>;
 
-const KEPT_AFTER_INVOICING = 90 * DAY;
+const ARCHIVED_AFTER = 90 * DAY;
+const JOBS_PER_WRITE = 100;
 
-export async function loadReceipts(db: Database, userId: string, opIds: string[]): Promise<Receipts> {
-  const keys = opIds.filter((id) => id.length <= LIMITS.opIdLength).map((id) => JSON.stringify(id));
-  const rows = await inChunks(keys, (chunk) =>
+const pack = (rows: ReceiptRow[]): string => deflateSync(JSON.stringify(rows)).toString('base64');
+const unpack = (text: string): ReceiptRow[] =>
+  JSON.parse(inflateSync(Buffer.from(text, 'base64')).toString()) as ReceiptRow[];
+
+export async function loadReceipts(
+  db: Database,
+  { id: userId, companyId }: Sender,
+  ops: { id: string; jobId: string | undefined }[],
+): Promise<Receipts> {
+  const keys = ops.filter(({ id }) => id.length <= LIMITS.opIdLength).map(({ id }) => JSON.stringify(id));
+  const recent = await inChunks(keys, (chunk) =>
     db
       .selectFrom('receivedOps')
       .select(['opId', 'status', 'jobId'])
@@ -21,6 +34,15 @@ export async function loadReceipts(db: Database, userId: string, opIds: string[]
       .where('opId', 'in', chunk)
       .execute(),
   );
+  const archives = await inChunks(new Set(ops.flatMap(({ jobId }) => jobId ?? [])), (jobIds) =>
+    db
+      .selectFrom('archivedReceipts')
+      .select('receipts')
+      .where((archive) => archive.and({ companyId, userId }))
+      .where('jobId', 'in', jobIds)
+      .execute(),
+  );
+  const rows = [...archives.flatMap(({ receipts }) => unpack(receipts)), ...recent];
   return new Map(rows.map(({ opId, ...receipt }) => [JSON.parse(opId) as string, receipt]));
 }
 
@@ -29,32 +51,52 @@ export async function saveReceipts(db: Database, userId: string, receipts: Recei
   await insertAll(db, 'receivedOps', rows);
 }
 
+async function archive(
+  { db, companyId, changedAt }: CompanyWrite,
+  userId: string,
+  jobIds: string[],
+): Promise<void> {
+  const rows = await db
+    .deleteFrom('receivedOps')
+    .where('userId', '=', userId)
+    .where('jobId', 'in', jobIds)
+    .returning(['opId', 'status', 'jobId'])
+    .execute();
+  const archives = jobIds.map((jobId) => {
+    return { companyId, jobId, userId, changedAt, receipts: pack(rows.filter((row) => row.jobId === jobId)) };
+  });
+  await insertAll(db, 'archivedReceipts', archives);
+}
+
 /**
- * Forgets the applied ops of jobs that were invoiced long ago, and old decisions. An invoiced card never changes
- * and knows each of its rows by id, so such an op that comes again adds nothing. A held op's receipt stays,
- * since its rows are on no card.
+ * Folds the receipts of each job that closed long ago into one zipped row, and drops old decisions.
+ * No op id is forgotten, since a phone that lost a reply can come back after any time.
  */
-export async function pruneReceipts({ db, now }: Pick<Context, 'db' | 'now'>): Promise<void> {
-  const invoicedLongAgo = db
-    .selectFrom('jobs')
-    .select('id')
-    .whereRef('jobs.id', '=', sql.ref('receivedOps.jobId'))
-    .where('status', '=', 'invoiced')
-    .where('updatedAt', '<', toTimestamp(now() - KEPT_AFTER_INVOICING));
-  // A user at a time, so that no statement holds the database for long.
+export async function pruneReceipts(context: Pick<Context, 'db' | 'now' | 'newId'>): Promise<void> {
+  const { db } = context;
+  const now = Math.floor(context.now());
+  // In small writes, so that none holds the database for long.
   for (const { id: userId, companyId } of await db
     .selectFrom('users')
     .select(['id', 'companyId'])
     .execute()) {
-    await db
-      .deleteFrom('receivedOps')
-      .where((receipt) => receipt.and({ userId, status: 'applied' }))
-      .where(({ exists }) => exists(invoicedLongAgo.where('companyId', '=', companyId)))
+    const closed = await db
+      .selectFrom('jobs')
+      .select('id')
+      .where('companyId', '=', companyId)
+      .where('id', 'in', db.selectFrom('receivedOps').select('jobId').where('userId', '=', userId))
+      .where('status', 'in', ['invoiced', 'cancelled'])
+      .where('updatedAt', '<', toTimestamp(now - ARCHIVED_AFTER))
       .execute();
+    while (closed.length > 0) {
+      const jobIds = closed.splice(0, JOBS_PER_WRITE).map(({ id }) => id);
+      await writeCompany(context, companyId, (write) => archive(write, userId, jobIds));
+      await setImmediate();
+    }
     await db
       .deleteFrom('decisions')
       .where('userId', '=', userId)
-      .where('changedAt', '<', Math.floor(now()) - DECISIONS_KEPT)
+      .where('changedAt', '<', now - DECISIONS_KEPT)
       .execute();
     await setImmediate();
   }

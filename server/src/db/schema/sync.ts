@@ -1,9 +1,17 @@
 import type { ChangeReferences, Timestamp } from '@jobcard/domain';
-import { required, type JsonText, type SchemaKit } from './parts';
+import { required, type ClockReading, type JsonText, type SchemaKit } from './parts';
 
 export interface SyncTables {
   /** Every op that was applied or held, so that a repeat changes nothing. */
   receivedOps: { userId: string; opId: JsonText; status: 'applied' | 'held'; jobId: string | null };
+  /** Those of a job that closed long ago, as zipped JSON in base64. */
+  archivedReceipts: {
+    companyId: string;
+    jobId: string;
+    userId: string;
+    changedAt: ClockReading;
+    receipts: string;
+  };
   /** The job that each time entry, product line, photo and signature belongs to. */
   rowOwners: { id: string; companyId: string; jobId: string; entity: NonNullable<ChangeReferences['row']> };
   /** The finished time entries on cards, to find a user's overlaps across jobs. */

@@ -27,6 +27,14 @@ async function createTables({ db, text, companyTable, index }: SchemaKit): Promi
     .execute();
   await index('decisions', 'decisionsByUser', ['userId', 'changedAt']);
 
+  await companyTable('archivedReceipts')
+    .addColumn('jobId', text, required)
+    .addColumn('userId', text, required)
+    .addColumn('changedAt', 'bigint', required)
+    .addColumn('receipts', text, required)
+    .addPrimaryKeyConstraint('archivedReceiptsKey', ['companyId', 'jobId', 'userId', 'changedAt'])
+    .execute();
+
   await companyTable('clientChanges')
     .addColumn('jobId', text, required)
     .addColumn('changedAt', 'bigint', required)
