@@ -45,8 +45,8 @@ export const contact: ChangeKind<UpsertOf<'client', ContactEdit & { jobId: strin
   protocol: () => 1,
   references: ({ entityId }) => ({ clientId: entityId }),
   office: false,
-  problem: ({ card }, { entityId }) =>
-    entityId === card.clientId ? undefined : "This is not the job's client.",
+  problem: ({ client }, { entityId }) =>
+    entityId === client.id ? undefined : "This is not the job's client.",
   merge: ({ client }, { entityId, payload }, context, log) =>
     entityId === client.id ? { client: mergeContact(client, payload, context, log) } : {},
   replaces: ({ entityId, payload }) => `client/${entityId}/${fieldsIn(payload).join()}`,

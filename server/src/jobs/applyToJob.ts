@@ -8,6 +8,7 @@ import {
   type Change,
   type Verdict,
 } from '@jobcard/domain';
+import { clientMeant } from './clientChanges';
 import { eventsOf } from './opEvents';
 import { isOwnedElsewhere, rowOf } from './rowOwners';
 import { stateOf, type JobDraft, type SentOp, type UnitOfWork } from './unitOfWork';
@@ -51,9 +52,13 @@ export function applyToJob(
   if (problem) return rejected('invalid_op', problem);
 
   const { references } = unit;
-  const before = stateOf(unit, job);
+  // An edit reaches the client that it was typed for, even if the office has since given the job another.
+  const named = referencesOf(op).clientId;
+  const clientId = named && clientMeant(unit, job.card, named);
+  const before = stateOf(unit, job, clientId);
+  const change = clientId ? { ...op, entityId: clientId } : op;
   const context = { actor, userId: workerId, arrivedAt: at, held: job.held };
-  const verdict = applyChange(before, op, { ...context, findTemplate: references.findTemplate });
+  const verdict = applyChange(before, change, { ...context, findTemplate: references.findTemplate });
   if (verdict.status === 'rejected') return verdict;
 
   if (verdict.status === 'held') {

@@ -57,6 +57,7 @@ export async function clientsSeenBy(
       .select('previousId as clientId')
       .where('companyId', '=', companyId)
       .where('previousId', 'in', ids)
+      .where('sameClient', '=', 0)
       .where('jobId', 'in', ownJobs.select('id'))
       .execute()),
   ]);

@@ -103,6 +103,12 @@ describe('a call-out', () => {
       'rejected',
       'applied',
     ]);
+    const edit = opOf('client', hidden.id, { jobId: onClient.id, updatedAt: hour(0), contactName: 'Sam' });
+    await field.send(edit, callOut({ id: hidden.id }).open);
+    expect((await field.detail(onClient)).client).toMatchObject({
+      name: 'New Neighbour',
+      contactName: 'Sam',
+    });
     expect(await field.detail(theirs)).toEqual(before);
     expect(JSON.stringify(await pullPage(field.technician))).not.toMatch(/Hidden|Secret|4567"|Mine/);
   });

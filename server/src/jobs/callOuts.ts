@@ -58,7 +58,14 @@ async function placeClients(
   const renamed = jobs.flatMap(({ card, client }): ClientChange | [] =>
     placed.get(client.id) === client.id
       ? []
-      : { companyId, jobId: card.id, changedAt, previousId: client.id, sameClient: 1, pulledAt: null },
+      : {
+          companyId,
+          jobId: card.id,
+          changedAt,
+          previousId: client.id,
+          sameClient: 1,
+          pulledAt: card.scheduledAt,
+        },
   );
   await insertAll(db, 'clientChanges', renamed);
   return placed;

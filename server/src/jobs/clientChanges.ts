@@ -75,6 +75,15 @@ export async function loadClientChanges(
   return changes;
 }
 
+/** The record that stands for a client whom a phone names, if the job has or had that client. */
+export function clientMeant(unit: UnitOfWork, card: JobCard, namedId: string): string | undefined {
+  if (namedId === card.clientId) return namedId;
+  const changes = unit.clientChanges.get(card.id) ?? [];
+  const from = changes.findIndex(({ previousId }) => previousId === namedId);
+  if (from < 0) return undefined;
+  return changes.slice(from).find(({ sameClient }) => !sameClient)?.previousId ?? card.clientId;
+}
+
 /** Records that a phone now has these jobs' clients, since a completion of protocol 1 does not name its own. */
 export async function notePulledJobs(
   db: Database,

@@ -15,7 +15,7 @@ import {
   type TimeEntry,
   type Timestamp,
 } from '@jobcard/domain';
-import { loadClientChanges } from './clientChanges';
+import { clientMeant } from './clientChanges';
 import { raiseFlags } from './flags';
 import { loadRowEvents, loadSignedCard, summaryOfCompletion } from './signedCards';
 import { findOverlaps, newTimeOn } from './spans';
@@ -23,31 +23,31 @@ import { stateOf, type JobDraft, type UnitOfWork } from './unitOfWork';
 
 // What follows from a write's changes, worked out from each card before and after them.
 
-const flagsAgainst = (signed: SignedSummary, state: JobState, { references }: UnitOfWork): ReviewFlag[] =>
-  differenceFlags(differencesBetween(signed, signedSummary(state, references), references.findTemplate));
+function flagsAgainst(signed: SignedSummary, state: JobState, unit: UnitOfWork): ReviewFlag[] {
+  const { references } = unit;
+  // A manager who matched a call-out's client to a listed one has seen that difference.
+  const client = {
+    ...signed.client,
+    id: clientMeant(unit, state.card, signed.client.id) ?? signed.client.id,
+  };
+  return differenceFlags(
+    differencesBetween({ ...signed, client }, signedSummary(state, references), references.findTemplate),
+  );
+}
 
 /** Keeps what each new completion was signed for, and flags a card that is not just that. */
 async function checkCompletions(unit: UnitOfWork): Promise<void> {
   const completed = [...unit.jobs.values()].flatMap((job) =>
     job.completion ? { job, ...job.completion } : [],
   );
-  const idsOf = (some: typeof completed): string[] => some.map(({ card }) => card.id);
-  const clientChanges = await loadClientChanges(unit.scope, idsOf(completed));
-  const rowEvents = await loadRowEvents(
-    unit.scope,
-    idsOf(completed.filter(({ op }) => !signOffIn(op)?.summary)),
-  );
+  const unsummarised = completed.filter(({ op }) => !signOffIn(op)?.summary).map(({ card }) => card.id);
+  const rowEvents = await loadRowEvents(unit.scope, unsummarised);
 
   for (const { job, userId, ...state } of completed) {
-    const { id, clientId } = state.card;
-    const changes = clientChanges.get(id) ?? [];
-    const summary = await summaryOfCompletion(unit, job, changes, rowEvents.get(id));
+    const summary = await summaryOfCompletion(unit, job, rowEvents.get(job.row.id));
     if (!summary) continue;
     job.signed = { summary, card: withKeptRecords(state, unit.rates, unit.references) };
-    const last = changes.at(-1);
-    const isMatched = last?.sameClient === 1 && last.previousId === summary.client.id;
-    const expected = isMatched ? { ...summary, client: { ...summary.client, id: clientId } } : summary;
-    raiseFlags(job, flagsAgainst(expected, state, unit), userId);
+    raiseFlags(job, flagsAgainst(summary, state, unit), userId);
   }
 }
 

@@ -218,6 +218,19 @@ test.each([
   expect(await field.detail()).toMatchObject({ status: 'completed', needsReview });
 });
 
+test('a contact edit reaches the client that it was typed for, and holds no card back', async () => {
+  const other = await changeClient();
+  const edit = opOf('client', field.clientId, {
+    jobId: field.job.id,
+    updatedAt: hour(0),
+    contactName: 'Sam',
+  });
+  const results = await pushOps(field.technician, [edit, ...withSummary()], { completionsWait: true });
+  expect(results.map(({ status }) => status)).toEqual(Array(6).fill('applied'));
+  const contactOf = async (id) => (await ok(field.admin.get(`/clients/${id}`))).contactName;
+  expect([await contactOf(field.clientId), await contactOf(other.id)]).toEqual(['Sam', null]);
+});
+
 test('the second of two corrections of one line is refused', async () => {
   const ops = withSummary();
   await field.send(...ops);

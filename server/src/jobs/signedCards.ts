@@ -7,9 +7,7 @@ import {
   type SignedSummary,
   type Timestamp,
 } from '@jobcard/domain';
-import { loadClients } from '../clients/clients';
 import { inChunks } from '../db/chunks';
-import type { ClientChange } from './clientChanges';
 import type { CardRow, NewEvent, StoredEvent } from './history';
 import { loadReferences } from './references';
 import type { CompanyRead, JobDraft, UnitOfWork } from './unitOfWork';
@@ -109,22 +107,18 @@ const EARLIER_CLIENT = { id: '', name: 'the client that the job had before', add
 
 /** What the completion that a job has just taken was signed for. */
 export async function summaryOfCompletion(
-  { scope, references }: UnitOfWork,
+  { scope, references, clientChanges, storedClients }: UnitOfWork,
   { completion, stored, events }: JobDraft,
-  clientChanges: ClientChange[],
   rowEvents: RowEvent[] = [],
 ): Promise<SignedSummary | undefined> {
   const signOff = completion && signOffIn(completion.op);
   if (!signOff || signOff.summary) return signOff?.summary;
 
   const signedAt = signOff.updatedAt > signOff.completedAt ? signOff.updatedAt : signOff.completedAt;
-  const unseen = clientChanges.find(({ pulledAt }) => pulledAt === null || pulledAt > signedAt);
-  const [previous = EARLIER_CLIENT] = await loadClients(
-    scope.db,
-    scope.companyId,
-    unseen?.previousId ? [unseen.previousId] : [],
-  );
-  const client = unseen ? previous : completion.client;
+  const unseen = clientChanges
+    .get(stored.card.id)
+    ?.find(({ pulledAt }) => pulledAt === null || pulledAt > signedAt);
+  const client = unseen ? (storedClients.get(unseen.previousId ?? '') ?? EARLIER_CLIENT) : completion.client;
   const card = {
     ...completion.card,
     ...signedRows(completion.card, signedRowIds(signOff), [...rowEvents, ...events], completion.userId),

@@ -17,6 +17,7 @@ import { cardOf, type JobRow } from '../db/schema/jobs';
 import type { Database, Tables } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
+import { loadClientChanges, type ClientChange } from './clientChanges';
 import type { NewEvent } from './history';
 import { loadReferences, type References } from './references';
 import { loadRowOwners, rowOf, type RowOwner } from './rowOwners';
@@ -58,6 +59,8 @@ export interface UnitOfWork<Scope extends CompanyRead = CompanyRead> {
   jobs: Map<string, JobDraft>;
   storedClients: Map<string, Client>;
   editedClients: Map<string, Client>;
+  /** By job, oldest first. */
+  clientChanges: Map<string, ClientChange[]>;
   references: References;
   rates: Rates;
   storedOwners: Map<string, RowOwner>;
@@ -113,7 +116,9 @@ export async function openUnitOfWork<Scope extends CompanyRead>(
   const { db, companyId } = scope;
   const jobs = await loadDrafts(scope, jobIds);
   const cards = [...jobs.values()].map((job) => job.card);
-  const clientIds = cards.map((card) => card.clientId);
+  const clientChanges = await loadClientChanges(scope, [...jobs.keys()]);
+  const earlierIds = [...clientChanges.values()].flat().flatMap(({ previousId }) => previousId ?? []);
+  const clientIds = [...cards.map((card) => card.clientId), ...earlierIds];
   const heldOps = [...jobs.values()].flatMap((job) => job.held.map(({ op }) => op));
   const rowIds = changes.flatMap((change) => rowOf(companyId, change)?.id ?? []);
   const { hourlyRateCents, vatRate } = await loadCompany(db, companyId, 0);
@@ -124,6 +129,7 @@ export async function openUnitOfWork<Scope extends CompanyRead>(
       (await loadClients(db, companyId, clientIds)).map((client) => [client.id, client]),
     ),
     editedClients: new Map(),
+    clientChanges,
     references: await loadReferences(db, companyId, cards, [...heldOps, ...changes]),
     rates: { hourlyRateCents, vatRate },
     storedOwners: await loadRowOwners(db, rowIds),
@@ -145,8 +151,9 @@ export async function openJob<Scope extends CompanyRead>(
 export function stateOf(
   { editedClients, storedClients }: UnitOfWork,
   { card }: Pick<JobDraft, 'card'>,
+  clientId = card.clientId,
 ): JobState {
-  const client = editedClients.get(card.clientId) ?? storedClients.get(card.clientId);
+  const client = editedClients.get(clientId) ?? storedClients.get(clientId);
   if (!client) throw new Error('A job names a client that does not exist.');
   return { card, client };
 }
