@@ -1,44 +1,11 @@
-import type { PulledDecision, Timestamp } from '@jobcard/domain';
 import { SyncFailure } from '../network/failure';
-import { entriesOf, entryId, isConfirmed, isSettled, type Receipt } from '../storage/entries';
 import type { Workspace } from '../workspace';
 import type { SyncContext } from './context';
 import { pageRequest, type Page } from './leanPages';
+import { keepDecisions, settle, unsettledReceipts } from './receipts';
 import { prepareRecovery } from './restore';
 
 const notStored = (workspace: Workspace): SyncFailure => new SyncFailure('phone', workspace.cacheProblem);
-
-function unsettledReceipts({ outbox, cache }: Workspace): Set<string> {
-  const { epoch } = cache.cursor;
-  const unsettled = outbox.entries().filter((entry) => isConfirmed(entry, epoch) && !isSettled(entry, epoch));
-  return new Set(unsettled.map(entryId));
-}
-
-function addToReceipts(
-  { outbox }: Workspace,
-  fieldsFor: (entryId: string) => Partial<Receipt> | undefined,
-): Promise<void> {
-  return outbox.note(
-    [...outbox.jobs].flatMap(([jobId, jobOutbox]) =>
-      entriesOf(jobOutbox).flatMap((entry) => {
-        const [id, { receipt }] = [entryId(entry), entry];
-        const fields = fieldsFor(id);
-        return receipt && fields ? [{ jobId, id, outcome: { receipt: { ...receipt, ...fields } } }] : [];
-      }),
-    ),
-  );
-}
-
-/** The cached cards now hold these entries' effects, so they need no more replaying. */
-const settle = (workspace: Workspace, ids: Set<string>, settledAt: Timestamp): Promise<void> =>
-  addToReceipts(workspace, (id) => (ids.has(id) ? { settledAt } : undefined));
-
-/** Stored before the cursor, since the server tells each decision once. */
-async function keepDecisions(workspace: Workspace, decisions: PulledDecision[]): Promise<void> {
-  const byOp = new Map(decisions.flatMap(({ decision, opIds }) => opIds.map((id) => [id, { decision }])));
-  await addToReceipts(workspace, (id) => byOp.get(id));
-  await workspace.outbox.flush();
-}
 
 async function nextPage(context: SyncContext): Promise<Page> {
   const { api, pagePace, phoneReporter, pageFromPush, workspace } = context;
@@ -92,7 +59,7 @@ export async function pull(context: SyncContext): Promise<boolean> {
         return true;
       }
       const mark = clock.setBy(page.serverTime, outbox.lastSeq, page.askedAt);
-      if (page.decisions?.length) await keepDecisions(workspace, page.decisions);
+      await keepDecisions(workspace, page);
       if (!page.more) await prepareRecovery(workspace);
       cache.take(page, mark);
       report.company(page.company);
@@ -105,7 +72,7 @@ export async function pull(context: SyncContext): Promise<boolean> {
   }
 
   if (!stored && !(await workspace.storeCacheInPlaceOf(context.awaitingPull))) throw notStored(workspace);
-  if (context.awaitingPull.size > 0) await settle(workspace, context.awaitingPull, page.serverTime);
+  await settle(workspace, context.awaitingPull, page.serverTime);
   context.awaitingPull = new Set();
   const serverIsNew = before.epoch === null || before.restored === true || before.protocol !== page.protocol;
   return resumed || (serverIsNew && outbox.jobs.size > 0) || unsettledReceipts(workspace).size > 0;
