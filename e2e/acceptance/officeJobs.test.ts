@@ -33,7 +33,7 @@ describe('the board and a job', () => {
       notes: '<b>Seized</b>',
       captions: ['New valve'],
     });
-    Object.assign(captured.ops[0].payload, { startLat: -33.9249, startLng: 18.4241 });
+    Object.assign(captured.ops[0].payload, { startLat: -33.9249, startLng: 18.4241, startAccuracy: 12 });
     await sendWork(company.technician.api, { ...captured, files: [] });
 
     await office.section('Completed').getByRole('link', { name: job.number }).click();
@@ -45,7 +45,7 @@ describe('the board and a job', () => {
       await office.imageWidth('Signature of Sample Signer'),
     ]).toEqual([1200, 600]);
     expect(await office.textOf('Work')).toContain(
-      'Started 2 Mar 2026, 08:00 GPS -33.92490, 18.42410 Completed 2 Mar 2026, 10:00 location not captured',
+      'Started 2 Mar 2026, 08:00 GPS -33.9249, 18.4241 (within 12 m) Completed 2 Mar 2026, 10:00 location not captured',
     );
     expect(await office.textOf('Time')).toContain('2 Mar 2026, 08:00–10:00 Sample Technician Yes 2 h');
     expect(await office.textOf('Products')).toContain('2 each R150.00 R300.00');
@@ -175,7 +175,7 @@ describe('late work', () => {
     expect(await office.textOf('History')).toContain("Get the client's name and signature");
   });
 
-  it('can only be dismissed once the job is invoiced, which also locks the card', async () => {
+  it('can be billed only as a follow-up once the job is invoiced, which also locks the card', async () => {
     await complete();
     await company.admin.api.post('/exports', {
       from: '2026-03-02',
@@ -187,7 +187,21 @@ describe('late work', () => {
     await office.openJob(job.id);
     expect(await office.front.getByRole('button').filter({ hasText: /\w/ }).allInnerTexts()).toEqual([
       'PDF',
+      'Bill as a follow-up job',
       'Dismiss',
+    ]);
+    await office.page.getByRole('checkbox', { name: '11:00–13:00' }).uncheck();
+    await office.press('Bill as a follow-up job');
+    await office.sees('Sample Client is billed R345.00', office.front);
+    await office.finish('Bill as a follow-up job');
+    await office.sees('moved to JC-00002', office.section('History'));
+    const [followUp] = (await company.admin.api.get('/jobs?status=completed')).items;
+    expect(await company.job(followUp.id)).toMatchObject({
+      needsReview: false,
+      totals: { totalCents: 34_500 },
+    });
+    expect([(await company.job(job.id)).totals.totalCents, await company.stockOf(valve.id)]).toEqual([
+      138_000, 6,
     ]);
   });
 

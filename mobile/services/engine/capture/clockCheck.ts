@@ -31,12 +31,6 @@ export function needsClockCheck({ outbox, cache }: Workspace): boolean {
   return [...outbox.jobs.values()].some(({ ops }) => ops.some(waits));
 }
 
-/** An entry's op as it is sent: with any jump that came to light only after its timer was stopped. */
-export function withClockJump({ op, timer }: OpEntry, clock: EditClock): OutboxOp {
-  const clockJumpMinutes = timer?.unchecked && jumpSince(timer.offset, clock);
-  return clockJumpMinutes ? ({ ...op, payload: { ...op.payload, clockJumpMinutes } } as OutboxOp) : op;
-}
-
 /** Writes into waiting timers any jump that came to light only after they were stopped. */
 export function recordClockJumps({ outbox, cache, clock }: Workspace): Promise<void> {
   const { epoch, clock: mark } = cache.cursor;
