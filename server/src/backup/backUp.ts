@@ -1,7 +1,9 @@
+import { existsSync } from 'node:fs';
 import { readdir, rm } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { toTimestamp } from '@jobcard/domain';
 import { inFolder, OperatorError } from '../cli/operatorError';
+import { codeOf } from '../db/faults';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
 import { DATABASE_FILE, makePrivateFolder, MEDIA_FOLDER, withData } from '../serve/data';
@@ -17,23 +19,39 @@ export interface BackupSummary {
   missing: string[];
 }
 
-async function summarise(file: string, copied: Set<string>): Promise<BackupSummary> {
+async function namedKeys(db: Database): Promise<string[]> {
+  const named = await db
+    .selectFrom('companies')
+    .select('logoKey as key')
+    .union(db.selectFrom('files').select('mediaKey as key'))
+    .execute();
+  return named.flatMap(({ key }) => key ?? []);
+}
+
+async function summarise(file: string, copied: Set<string>, stillNamed: Set<string>): Promise<BackupSummary> {
   const db = await openDatabase({ file });
   try {
     const { jobs } = await db
       .selectFrom('jobs')
       .select((row) => row.fn.countAll<number>().as('jobs'))
       .executeTakeFirstOrThrow();
-    const named = await db
-      .selectFrom('companies')
-      .select('logoKey as key')
-      .union(db.selectFrom('files').select('mediaKey as key'))
-      .execute();
-    const missing = named.flatMap(({ key }) => (key === null || copied.has(key) ? [] : [key]));
+    const missing = (await namedKeys(db)).filter((key) => !copied.has(key) && stillNamed.has(key));
     return { jobs, images: copied.size, missing };
   } finally {
     await db.destroy();
   }
+}
+
+/** Gives the keys that it copied. Housekeeping may delete an image meanwhile, if no card names it. */
+async function copyImages(from: string, to: string): Promise<Set<string>> {
+  const keys = new Set(await mediaKeysIn(from));
+  await eachFile([...keys], (key) =>
+    copyWhole(join(from, key), join(to, key)).catch((error: unknown) => {
+      if (codeOf(error) !== 'ENOENT' || existsSync(join(from, key))) throw error;
+      keys.delete(key);
+    }),
+  );
+  return keys;
 }
 
 /** An image is on disk before its row commits, and never changes. So a later copy has all that the snapshot names. */
@@ -42,11 +60,10 @@ async function copyData(db: Database, settings: DataSettings, folder: string): P
   const file = join(folder, DATABASE_FILE);
   await writeSnapshot(db, settings.databaseUrl !== undefined, file);
 
-  const keys = await mediaKeysIn(join(settings.dataDir, MEDIA_FOLDER));
-  const images = keys.map((key) => `${MEDIA_FOLDER}/${key}`);
-  await eachFile(images, (path) => copyWhole(join(settings.dataDir, path), join(folder, path)));
+  const keys = await copyImages(join(settings.dataDir, MEDIA_FOLDER), join(folder, MEDIA_FOLDER));
+  const images = [...keys].map((key) => `${MEDIA_FOLDER}/${key}`);
 
-  const summary = await summarise(file, new Set(keys));
+  const summary = await summarise(file, keys, new Set(await namedKeys(db)));
   await syncFile(file);
   await syncNames(folder, images);
   await writeManifest(folder, takenAt, [DATABASE_FILE, ...images]);

@@ -4,8 +4,7 @@ import { inChunks } from '../db/chunks';
 import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import type { StoredEvent } from '../jobs/history';
-import { loadReceipts, saveReceipts } from '../sync/receipts';
-import { addMissingRows, isAnyOf } from './tables';
+import { addMissingRows, isAnyOf, type Condition } from './tables';
 
 /** The ids of the ops that a user sent late for these jobs: those that are held, and those that were decided. */
 async function lateOpIds(
@@ -36,15 +35,18 @@ export async function carryReceipts(
 ): Promise<void> {
   const users = await replaced.selectFrom('users').select('id').where('companyId', '=', companyId).execute();
   for (const { id: userId } of users) {
-    const late = await inChunks(jobIds, async (ids) => {
-      const theirs = sql<boolean>`"userId" = ${userId} and ${isAnyOf('jobId', ids)}`;
-      await db.deleteFrom('receivedOps').where(theirs).execute();
-      await addMissingRows(replaced, db, 'receivedOps', theirs);
+    const theirs = (column: string, values: string[]): Condition =>
+      sql`"userId" = ${userId} and ${isAnyOf(column, values)}`;
+    const lateIds = await inChunks(jobIds, async (ids) => {
+      await db.deleteFrom('receivedOps').where(theirs('jobId', ids)).execute();
+      await addMissingRows(replaced, db, 'receivedOps', theirs('jobId', ids));
       return lateOpIds(replaced, companyId, userId, ids);
     });
     // Release 0.1.0's receipts name no job.
-    const present = await loadReceipts(db, userId, late);
-    const missing = late.filter((id) => !present.has(id));
-    await saveReceipts(db, userId, await loadReceipts(replaced, userId, missing));
+    await inChunks(lateIds, async (ids) => {
+      const keys = ids.map((id) => JSON.stringify(id));
+      await addMissingRows(replaced, db, 'receivedOps', theirs('opId', keys));
+      return [];
+    });
   }
 }

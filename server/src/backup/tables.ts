@@ -1,4 +1,4 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { inChunks, insertAll } from '../db/chunks';
 import { DERIVED_TABLES } from '../db/schema/jobLists';
 import type { Database, Tables } from '../db/tables';
@@ -34,7 +34,7 @@ export interface RowSet {
   values: Iterable<string>;
 }
 
-type Condition = ReturnType<typeof sql<SqlBool>>;
+export type Condition = RawBuilder<SqlBool>;
 
 export const isAnyOf = (column: string, values: string[]): Condition =>
   sql`${sql.ref(column)} in (${sql.join(values)})`;
