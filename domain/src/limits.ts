@@ -13,7 +13,7 @@ export const LIMITS = {
   finishedCardBytes: 1_900_000,
   /** More than one phone can have waiting for one job. */
   heldOpsPerJob: 2_000,
-  heldBytesPerJob: 2_000_000,
+  heldBytesPerJob: 1_000_000,
   flagsOfAKind: 10,
   /** Past these the phone asks, and the server flags. */
   longEntryHours: 12,
@@ -31,6 +31,8 @@ export const LIMITS = {
   fieldsPerForm: 200,
   optionsPerField: 50,
   formsPerJob: 20,
+  /** Higher, since a form keeps its answers when the office takes it off the job. */
+  answeredFormsPerJob: 40,
   /** With the price limit, keeps any one line's amount a safe integer. */
   quantity: 1_000_000,
   priceCents: 1_000_000_000,

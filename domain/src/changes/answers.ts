@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { answersProblem, fieldOn, formatAnswer, missingFields, ownValue, UNKNOWN_FORM } from '../card/forms';
 import { isOpenTo } from '../card/status';
+import { LIMITS } from '../limits';
 import type { Answers, Timestamp } from '../records';
 import { checkedNumber } from '../schemaParts';
 import * as field from './fields';
@@ -36,7 +37,10 @@ export const answers: ChangeKind<UpsertOf<'formResponse', Payload>> = {
     forms: [{ id: payload.templateId, version: payload.templateVersion }],
   }),
   office: false,
-  problem(_state, { payload }, { findTemplate }) {
+  problem({ card }, { payload }, { findTemplate }) {
+    const others = card.formResponses.filter(({ templateId }) => templateId !== payload.templateId);
+    if (others.length >= LIMITS.answeredFormsPerJob)
+      return `A job can have answers on at most ${LIMITS.answeredFormsPerJob} forms.`;
     const template = findTemplate(payload.templateId, payload.templateVersion);
     return template ? answersProblem(template, payload.answers) : UNKNOWN_FORM;
   },

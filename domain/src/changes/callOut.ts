@@ -1,6 +1,5 @@
 import { array, object } from 'yup';
 import { blankCard } from '../card/types';
-import { isRecord } from '../isRecord';
 import { LIMITS } from '../limits';
 import type { Client, Timestamp } from '../records';
 import { nameText, trimmedText } from '../schemaParts';
@@ -23,6 +22,14 @@ export const UNNUMBERED = 'Call-out';
 
 const { id, isList, isShape, isText } = field;
 const named = { id: field.isStoredId, name: isText(LIMITS.nameLength) };
+const isWord = isText(LIMITS.nameLength);
+const isOptions = isList(LIMITS.optionsPerField, isWord);
+/** Only its outline. The server checks a form in full if it has to make it. */
+const isFormField = field.isMap(
+  5,
+  isWord,
+  (value) => typeof value === 'boolean' || isWord(value) || isOptions(value),
+);
 const isRecovered = isShape({
   number: isText(20),
   products: isList(
@@ -31,8 +38,8 @@ const isRecovered = isShape({
   ),
   stores: isList(LIMITS.rowsPerJob, isShape(named)),
   templates: isList(
-    2 * LIMITS.formsPerJob,
-    isShape({ ...named, version: field.isVersion, fields: isList(LIMITS.fieldsPerForm, isRecord) }),
+    LIMITS.answeredFormsPerJob,
+    isShape({ ...named, version: field.isVersion, fields: isList(LIMITS.fieldsPerForm, isFormField) }),
   ),
 });
 

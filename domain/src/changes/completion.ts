@@ -49,7 +49,7 @@ const isSummary = isShape({
     unitPriceCents: (price) => price === null || isNumber(priceProblem)(price),
   }),
   forms: isList(
-    LIMITS.rowsPerJob,
+    LIMITS.formsPerJob + LIMITS.answeredFormsPerJob,
     isShape({ templateId: isStoredId, version: field.isVersion, answers: field.isAnswers }),
   ),
 });

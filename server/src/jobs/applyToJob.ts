@@ -1,7 +1,6 @@
 import {
   applyChange,
   isFinished,
-  LIMITS,
   referencesOf,
   rejected,
   type Actor,
@@ -9,15 +8,10 @@ import {
   type Verdict,
 } from '@jobcard/domain';
 import { clientMeant } from './clientChanges';
+import { heldLoadProblem, loadWith } from './heldLoad';
 import { eventsOf } from './opEvents';
 import { isOwnedElsewhere, rowOf } from './rowOwners';
 import { stateOf, type JobDraft, type SentOp, type UnitOfWork } from './unitOfWork';
-
-const TOO_MUCH_HELD = rejected(
-  'too_much_held',
-  `At most ${LIMITS.heldOpsPerJob} changes (${LIMITS.heldBytesPerJob / 1e6} MB) to one job can wait for review. ` +
-    'Ask the office to review it, then retry.',
-);
 
 /** Why a change names something that is not its job's or its company's. */
 function referenceProblem(unit: UnitOfWork, change: Change): string | undefined {
@@ -62,10 +56,11 @@ export function applyToJob(
   if (verdict.status === 'rejected') return verdict;
 
   if (verdict.status === 'held') {
-    const heldBytes = job.heldBytes + JSON.stringify(op).length;
-    if (job.held.length >= LIMITS.heldOpsPerJob || heldBytes > LIMITS.heldBytesPerJob) return TOO_MUCH_HELD;
+    const load = loadWith(job.heldLoad, op);
+    const tooMuch = heldLoadProblem(load);
+    if (tooMuch) return rejected('too_much_held', tooMuch);
     job.held.push(sent);
-    job.heldBytes = heldBytes;
+    job.heldLoad = load;
   } else {
     const { card, client } = verdict;
     job.events.push(...eventsOf(sent, actor, before.card, verdict, references));

@@ -19,7 +19,6 @@ import { raiseFlags } from './flags';
 import { addJobs } from './newJobs';
 import { predatesRestore, RECOVERED } from './recovered';
 import { addMissingRecords } from './recoveredRecords';
-import { loadForms } from './references';
 import type { UnitOfWork } from './unitOfWork';
 
 // The one road for a job that starts on a phone: a call-out, or a job that a restored backup lacks.
@@ -73,8 +72,16 @@ async function placeClients(
 
 async function addOpenedJobs(write: CompanyWrite, user: User, jobs: OpenedJob[]): Promise<void> {
   const clientIds = await placeClients(write, user, jobs);
-  const named = jobs.flatMap(({ card }) => card.templateIds.map((id) => ({ id })));
-  const formIds = new Set((await loadForms(write.db, write.companyId, named)).map(({ id }) => id));
+  const forms = await inChunks(new Set(jobs.flatMap(({ card }) => card.templateIds)), (ids) =>
+    write.db
+      .selectFrom('templates')
+      .select('id')
+      .distinct()
+      .where('companyId', '=', write.companyId)
+      .where('id', 'in', ids)
+      .execute(),
+  );
+  const formIds = new Set(forms.map(({ id }) => id));
   await addJobs(
     write,
     jobs.map(({ card }) => ({

@@ -3,7 +3,6 @@ import { inChunks, insertAll } from '../db/chunks';
 import { productRow } from '../db/schema/catalogue';
 import { bit } from '../db/schema/parts';
 import type { CompanyWrite } from '../db/write';
-import { loadForms } from './references';
 
 // After a restore, a phone's work can name records that the backup lacks. They are made again from what
 // the phone holds, and kept out of use where that is possible, so that the card can reach a manager.
@@ -80,7 +79,14 @@ async function addTemplates(
   { db, companyId, changedAt }: CompanyWrite,
   templates: Records<'templates'>,
 ): Promise<string[]> {
-  const known = await loadForms(db, companyId, templates);
+  const known = await inChunks(new Set(templates.map(({ id }) => id)), (ids) =>
+    db
+      .selectFrom('templates')
+      .select(['id', 'version', 'archived'])
+      .where('companyId', '=', companyId)
+      .where('id', 'in', ids)
+      .execute(),
+  );
   const knownKeys = new Set(known.map(versionKey));
   const inUse = new Set(known.filter(({ archived }) => !archived).map(({ id }) => id));
   const rows = distinct(templates, versionKey).flatMap((template) => {

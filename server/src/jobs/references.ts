@@ -10,6 +10,9 @@ import {
 import { inChunks } from '../db/chunks';
 import { templateOf } from '../db/schema/forms';
 import type { Database } from '../db/tables';
+import { errors } from '../http/errors';
+
+const VERSIONS_PER_QUERY = 20;
 
 /** The company's records that some cards and changes name. An id that is not the company's is absent. */
 export interface References extends Naming {
@@ -29,6 +32,7 @@ export async function loadForms(
   db: Database,
   companyId: string,
   forms: FormReference[],
+  mostBytes = Infinity,
 ): Promise<FormTemplate[]> {
   const versions = new Map<string, Set<number>>();
   for (const { id, version = 0 } of forms)
@@ -41,14 +45,24 @@ export async function loadForms(
       .groupBy('id')
       .execute(),
   );
-  const loaded: FormTemplate[][] = [];
+  const loaded: FormTemplate[] = [];
+  let bytes = 0;
   for (const { id, version } of newest) {
-    const rows = await inChunks(versions.get(id)?.add(version) ?? [], (wanted) =>
-      templates.selectAll().where('id', '=', id).where('version', 'in', wanted).execute(),
-    );
-    loaded.push(rows.map(templateOf));
+    for (const wanted = [...(versions.get(id)?.add(version) ?? [])]; wanted.length > 0;) {
+      const some = wanted.splice(0, VERSIONS_PER_QUERY);
+      for (const row of await templates
+        .selectAll()
+        .where('id', '=', id)
+        .where('version', 'in', some)
+        .execute()) {
+        bytes += row.fields.length;
+        loaded.push(templateOf(row));
+      }
+      if (bytes > mostBytes)
+        throw errors.tooLarge(`A batch can name at most ${mostBytes / 1e6} MB of forms.`);
+    }
   }
-  return loaded.flat();
+  return loaded;
 }
 
 export async function loadReferences(
@@ -56,6 +70,7 @@ export async function loadReferences(
   companyId: string,
   cards: JobCard[],
   changes: Change[],
+  mostFormBytes?: number,
 ): Promise<References> {
   const named = changes.map(referencesOf);
   const lines = [...cards.flatMap((card) => card.jobProducts), ...named];
@@ -80,6 +95,6 @@ export async function loadReferences(
   return {
     findProduct: (id) => products.get(id),
     storeNames: new Map(stores.map(({ id, name }) => [id, name])),
-    findTemplate: templateFinder(await loadForms(db, companyId, forms)),
+    findTemplate: templateFinder(await loadForms(db, companyId, forms, mostFormBytes)),
   };
 }

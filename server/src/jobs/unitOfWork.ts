@@ -18,6 +18,7 @@ import type { Database, Tables } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import { loadClientChanges, type ClientChange } from './clientChanges';
+import { loadWith, NOTHING_HELD, type HeldLoad } from './heldLoad';
 import type { NewEvent } from './history';
 import { loadReferences, type References } from './references';
 import { loadRowOwners, rowOf, type RowOwner } from './rowOwners';
@@ -37,7 +38,7 @@ export interface JobDraft {
   card: JobCard;
   /** Oldest first. */
   held: SentOp[];
-  heldBytes: number;
+  heldLoad: HeldLoad;
   flags: ReviewFlag[];
   events: NewEvent[];
   /** Whoever last changed the card. Its stock moves in their name. */
@@ -85,7 +86,7 @@ async function loadDrafts({ db, companyId }: CompanyRead, jobIds: string[]): Pro
       const stored = { card, held: [], flags: [] };
       return [
         row.id,
-        { row, stored, card, held: [], heldBytes: 0, flags: [], events: [], decisions: new Map() },
+        { row, stored, card, held: [], heldLoad: NOTHING_HELD, flags: [], events: [], decisions: new Map() },
       ];
     }),
   );
@@ -98,8 +99,9 @@ async function loadDrafts({ db, companyId }: CompanyRead, jobIds: string[]): Pro
     });
   for (const { jobId, op, userId, at } of await load('heldOps')) {
     const job = drafts.get(jobId) as JobDraft;
-    job.stored.held.push({ op: JSON.parse(op) as OutboxOp, userId, at });
-    job.heldBytes += op.length;
+    const sent = { op: JSON.parse(op) as OutboxOp, userId, at };
+    job.stored.held.push(sent);
+    job.heldLoad = loadWith(job.heldLoad, sent.op);
   }
   for (const { jobId, kind, message, rowId } of await load('reviewFlags'))
     drafts.get(jobId)?.stored.flags.push({ kind, message, ...(rowId !== null && { rowId }) });
@@ -112,6 +114,7 @@ export async function openUnitOfWork<Scope extends CompanyRead>(
   scope: Scope,
   jobIds: string[],
   changes: Change[],
+  mostFormBytes?: number,
 ): Promise<UnitOfWork<Scope>> {
   const { db, companyId } = scope;
   const jobs = await loadDrafts(scope, jobIds);
@@ -130,7 +133,7 @@ export async function openUnitOfWork<Scope extends CompanyRead>(
     ),
     editedClients: new Map(),
     clientChanges,
-    references: await loadReferences(db, companyId, cards, [...heldOps, ...changes]),
+    references: await loadReferences(db, companyId, cards, [...heldOps, ...changes], mostFormBytes),
     rates: { hourlyRateCents, vatRate },
     storedOwners: await loadRowOwners(db, rowIds),
     newOwners: new Map(),

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   claimedJobId,
   isCompletion,
@@ -20,7 +21,7 @@ import { raiseFlags } from '../jobs/flags';
 import { predatesRestore, RECOVERED } from '../jobs/recovered';
 import { saveUnitOfWork } from '../jobs/save';
 import { openUnitOfWork, type JobDraft, type UnitOfWork } from '../jobs/unitOfWork';
-import { BYTES_PER_PUSH, jobsWithinBudget } from './pushBudget';
+import { BYTES_PER_PUSH, FORM_BYTES_PER_PUSH, inParts, jobsWithinBudget } from './pushBudget';
 import { loadReceipts, saveReceipts, type Receipts } from './receipts';
 
 type Outcome = Omit<OpResult, 'id'>;
@@ -76,19 +77,22 @@ function receive(unit: UnitOfWork<CompanyWrite>, job: JobDraft, op: OutboxOp, us
   return { status: verdict.status };
 }
 
-/** Applies a batch in order. Its effects and its op ids are committed together, or not at all. */
-export async function push(
-  write: CompanyWrite,
-  user: User,
-  arrivals: Arrival[],
-  completionsWait: boolean,
-): Promise<OpResult[]> {
+/** What the earlier ops of a batch mean for its later ones. */
+interface Batch {
+  user: User;
+  completionsWait: boolean;
+  failedJobIds: Set<string | undefined>;
+  waitingJobIds: Set<string | undefined>;
+}
+
+async function applyPart(write: CompanyWrite, batch: Batch, arrivals: Arrival[]): Promise<OpResult[]> {
+  const { user, completionsWait, failedJobIds, waitingJobIds } = batch;
   const earlier = await loadReceipts(write.db, user, arrivals);
   const fresh = arrivals.flatMap(({ id, read }) => (read.ok && !earlier.has(id) ? read.value : []));
   const jobIds = await jobsWithinBudget(write, fresh.map(jobIdOf));
   const ops = fresh.filter((op) => jobIds.has(jobIdOf(op)));
   const flagCallOuts = await openCallOuts(write, user, ops);
-  const unit = await openUnitOfWork(write, [...jobIds], ops);
+  const unit = await openUnitOfWork(write, [...jobIds], ops, ops.length > 1 ? FORM_BYTES_PER_PUSH : Infinity);
   flagCallOuts(unit);
   const ownJobIds = await everAssigned(
     write.db,
@@ -96,8 +100,6 @@ export async function push(
     [...unit.jobs.values()].map((job) => job.row),
   );
   const receipts: Receipts = new Map();
-  const failedJobIds = new Set<string | undefined>();
-  const waitingJobIds = new Set<string | undefined>();
 
   const decide = ({ jobId, read }: Arrival): Outcome => {
     if (waitingJobIds.has(jobId)) return WAITING;
@@ -127,3 +129,26 @@ export async function push(
   await saveReceipts(write.db, user.id, receipts);
   return results;
 }
+
+/** Applies a batch in order. Each op's effects and its id are committed together, or not at all. */
+export async function applyBatch(
+  inWrite: (work: (write: CompanyWrite) => Promise<OpResult[]>) => Promise<OpResult[]>,
+  user: User,
+  arrivals: Arrival[],
+  completionsWait: boolean,
+): Promise<OpResult[]> {
+  const batch: Batch = { user, completionsWait, failedJobIds: new Set(), waitingJobIds: new Set() };
+  const results: OpResult[][] = [];
+  for (const part of inParts(arrivals)) {
+    if (results.length > 0) await setImmediate();
+    results.push(await inWrite((write) => applyPart(write, batch, part)));
+  }
+  return results.flat();
+}
+
+export const push = (
+  write: CompanyWrite,
+  user: User,
+  arrivals: Arrival[],
+  completionsWait: boolean,
+): Promise<OpResult[]> => applyBatch((work) => work(write), user, arrivals, completionsWait);

@@ -103,6 +103,16 @@ test('a batch that would load too many large cards is taken in parts', async () 
   expect(await field.send(...notes)).toEqual(Array(22).fill('applied'));
 });
 
+test('a batch that names too many large forms is refused whole, and its halves are taken', async () => {
+  const ops = [];
+  for (let count = 0; count < 160; count++) ops.push((await longForm())(field.job.id, 'x'));
+  const reply = await field.technician.post('/sync/outbox', { ops });
+  expect(reply).toMatchObject({ status: 413, body: { error: { message: expect.stringContaining('8 MB') } } });
+  const results = await pushOps(field.technician, ops.slice(0, 80));
+  expect(results.filter(({ status }) => status === 'applied')).toHaveLength(LIMITS.answeredFormsPerJob);
+  expect(results.at(-1).error.message).toContain('at most 40 forms');
+});
+
 test('receipts are pruned long after invoicing, and a card sent again then still counts once', async () => {
   const { server, admin, job } = field;
   const wrong = job.line(9);
