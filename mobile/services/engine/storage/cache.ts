@@ -10,11 +10,12 @@ import type {
 } from '@jobcard/domain';
 import type { ClockMark } from '../editClock';
 import type { DataUse } from '../network/dataUse';
+import { stockKey } from './cacheStock';
 import { Collection } from './collection';
 import type { KnownServer } from './entries';
 import type { NamespacedStore } from './namespacedStore';
 
-export const stockKey = (storeId: string, productId: string): string => `${storeId}/${productId}`;
+export { stockKey };
 
 export interface CachedJob {
   card: JobCard;
