@@ -89,6 +89,22 @@ describe('a lean pull', () => {
   );
 });
 
+test('a page of jobs ends early when their forms are large', async () => {
+  const fields = Array.from({ length: 100 }, (_, at) => ({
+    key: `field${at}`,
+    label: `${at} ${'x'.repeat(150)}`,
+    type: 'text',
+    required: false,
+  }));
+  const { since } = await pullPage(field.technician);
+  for (const name of ['First', 'Second', 'Third']) {
+    const { id } = await ok(field.admin.post('/templates', { name, fields }));
+    await field.addJob({ templateIds: [id] });
+  }
+  const { jobs, templates, more } = await ok(pull({ since, pageKb: 30 }));
+  expect([jobs.length, templates.length, more]).toEqual([2, 2, true]);
+});
+
 describe('a lean push', () => {
   test('counts what was applied and lists the rest, though its page cannot be read', async () => {
     const bad = field.job.line(-1);

@@ -14,6 +14,7 @@ import { readSince, writeSince, type Position } from './cursor';
 import {
   emptyCatalogue,
   pullCatalogue,
+  ROWS_PER_KB,
   sectionStart,
   withStockInline,
   type Catalogue,
@@ -28,8 +29,6 @@ export interface PullQuery extends Pick<PullScope, 'leaveOut'> {
 
 /** The section before the catalogue's. */
 const JOBS = -1;
-/** Products and stock levels. */
-const CATALOGUE_ROWS_PER_KB = 12;
 /** A catalogue's changes go with the jobs only when they are too few to delay them. */
 const BESIDE_JOBS = 200;
 
@@ -43,7 +42,7 @@ interface PullPage {
 
 async function readPage(scope: PullScope, position: Position): Promise<PullPage> {
   if (scope.from === scope.to) return { jobs: NO_JOBS, catalogue: emptyCatalogue() };
-  const room = Math.ceil(scope.pageKb * CATALOGUE_ROWS_PER_KB);
+  const room = Math.ceil(scope.pageKb * ROWS_PER_KB);
   if (position.section !== JOBS) {
     const { page, next } = await pullCatalogue(scope, position, room);
     return { jobs: NO_JOBS, catalogue: page, next };

@@ -21,7 +21,9 @@ interface Entry {
 /** Reads a table's rows in order of change, so that one changed during a pull moves to the end and is not missed. */
 type Section = (scope: PullScope, after: RowKey, limit: number) => Promise<Entry[]>;
 
-const ROWS_A_QUERY = 2_000;
+/** Products and stock levels, as JSON. */
+export const ROWS_PER_KB = 12;
+const ROWS_A_QUERY = 500;
 /** A product weighs more with each store that stocks it, so a short query first finds out how many fit a page. */
 const ROWS_IN_FIRST_QUERY = 50;
 
@@ -67,7 +69,7 @@ const templates: Section = async ({ db, user }, [changedAt, id, version], limit)
     .execute();
   return rows.map((row) => ({
     key: [row.changedAt, row.id, String(row.version)],
-    weight: Math.ceil(row.fields.length / 200),
+    weight: Math.ceil((row.fields.length / 1_000) * ROWS_PER_KB),
     addTo: (page) => page.templates.push(templateOf(row)),
   }));
 };
@@ -134,7 +136,13 @@ const changedLevels: Section = async ({ db, user, from }, after, limit) => {
   }));
 };
 
-const SECTIONS = [stores, templates, products, changedLevels];
+const SECTIONS = [
+  { read: stores, mostRows: ROWS_A_QUERY },
+  // One form can be as large as a thousand products.
+  { read: templates, mostRows: 20 },
+  { read: products, mostRows: ROWS_A_QUERY },
+  { read: changedLevels, mostRows: ROWS_A_QUERY },
+];
 
 export const sectionStart = ({ from }: PullScope, section: number): Position => ({
   section,
@@ -151,10 +159,11 @@ export async function pullCatalogue(
   let position = start;
   let left = room;
   let limit = ROWS_IN_FIRST_QUERY;
-  for (let read = SECTIONS[position.section]; read; read = SECTIONS[position.section]) {
+  for (let table = SECTIONS[position.section]; table; table = SECTIONS[position.section]) {
     const { section } = position;
     const leftBefore = left;
-    const entries = await read(scope, position.after, limit);
+    limit = Math.min(limit, table.mostRows);
+    const entries = await table.read(scope, position.after, limit);
     for (const entry of entries) {
       if (left <= 0) return { page, next: position };
       entry.addTo(page);
@@ -162,10 +171,7 @@ export async function pullCatalogue(
       position = { section, after: entry.key };
     }
     if (entries.length < limit) [position, limit] = [sectionStart(scope, section + 1), ROWS_IN_FIRST_QUERY];
-    else {
-      const rowsThatFit = Math.ceil((Math.max(left, 0) * entries.length) / (leftBefore - left));
-      limit = Math.min(rowsThatFit + 1, ROWS_A_QUERY);
-    }
+    else limit = 1 + Math.ceil((Math.max(left, 0) * entries.length) / (leftBefore - left));
   }
   return { page };
 }

@@ -1,22 +1,13 @@
-import {
-  formsOn,
-  PAGE_KB,
-  templateFinder,
-  type Client,
-  type FormTemplate,
-  type JobCard,
-  type PullReply,
-  type User,
-} from '@jobcard/domain';
+import { PAGE_KB, type Client, type JobCard, type PullReply, type User } from '@jobcard/domain';
 import { loadClients } from '../clients/clients';
 import { clientOf } from '../db/schema/clients';
 import { withCards } from '../db/schema/jobCards';
 import { cardOf, OFF_PHONE } from '../db/schema/jobs';
 import type { ClockReading } from '../db/schema/parts';
 import type { Database } from '../db/tables';
-import { formsNamedBy, loadForms } from '../jobs/references';
 import { loadJobRows } from '../jobs/unitOfWork';
 import { BEGINNING } from './cursor';
+import { formWeigher, templatesFor } from './pullForms';
 
 /** What a job takes of a page when it is only named. */
 const MENTION_BYTES = 40;
@@ -91,13 +82,6 @@ async function changedClients({ db, user, from }: PullScope): Promise<Client[]> 
   return rows.map(clientOf);
 }
 
-/** The version that each form is shown on, and the newest, which a Start would pin. */
-async function templatesFor({ db, user }: PullScope, cards: JobCard[]): Promise<FormTemplate[]> {
-  const findTemplate = templateFinder(await loadForms(db, user.companyId, cards.flatMap(formsNamedBy)));
-  const shown = cards.flatMap((card) => formsOn(card, findTemplate).map((form) => form.template));
-  return [...new Set(shown.flatMap((template) => [template, findTemplate(template.id) ?? template]))];
-}
-
 /** Takes items until their bytes fill a page, and always the first. `bytesOf` is asked only of those taken. */
 function fillPage<T>(items: T[], pageKb: number, bytesOf: (item: T) => number): T[] {
   let bytes = 0;
@@ -122,12 +106,13 @@ export async function pullJobs(scope: PullScope, afterId: string): Promise<JobsP
   const read = fillPage(waiting, leaveOut ? PAGE_KB.largest : pageKb, (job) => job.bytes);
   const rows = await loadJobRows(db, user.companyId, idsWhere(read, true));
   const cards = new Map(rows.sort((a, b) => a.sequence - b.sequence).map((row) => [row.id, cardOf(row)]));
+  const formBytes = await formWeigher(scope, [...cards.values()]);
   const sentIds = new Set<string>();
   const page = fillPage(read, pageKb, ({ id, bytes }) => {
     const card = cards.get(id);
     if (!card || leaveOut?.(card)) return MENTION_BYTES;
     sentIds.add(id);
-    return bytes;
+    return bytes + formBytes(card);
   });
 
   const jobs = [...cards.values()].filter(({ id }) => sentIds.has(id));
