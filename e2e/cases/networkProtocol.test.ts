@@ -43,7 +43,7 @@ test.each([
   });
   await handset.capture.saveNotes(jobId, 'After the part');
   await handset.capture.startJob(otherId, { timer: true });
-  await clock.skip(5 * MINUTE);
+  clock.skip(5 * MINUTE);
   await handset.capture.stopTimer(otherId);
   await clock.advance(MINUTE);
 
@@ -56,6 +56,20 @@ test.each([
 
   await drains();
   expect(await office.job(jobId)).toMatchObject({ notes: 'After the part', jobProducts: [{ quantity: 1 }] });
+});
+
+test('recent work goes again to a server that was rolled back, though its epoch is the same', async () => {
+  const { handset, jobId, backend, office } = await setScene();
+  const backup = backend.backup();
+  const { epoch } = await backend.db.selectFrom('installation').select('epoch').executeTakeFirst();
+  await handset.capture.saveNotes(jobId, 'After the update');
+  await handset.syncNow();
+  await backend.restore(backup);
+  await backend.db.updateTable('installation').set({ epoch }).execute();
+  handset.device.route = release010;
+  await handset.syncNow();
+  expect(handset.card(jobId).notes).toBe('After the update');
+  expect((await office.technician.api.get('/sync')).jobs).toMatchObject([{ notes: 'After the update' }]);
 });
 
 test('work that goes again after a restore is marked as recovered, even after it has stalled', async () => {

@@ -1,8 +1,9 @@
 import { SyncFailure } from '../network/failure';
+import type { KnownServer } from '../storage/entries';
 import type { Workspace } from '../workspace';
 import type { SyncContext } from './context';
 import { pageRequest, type Page } from './leanPages';
-import { keepDecisions, settle, unsettledReceipts } from './receipts';
+import { keepDecisions, settle, unsettledReceipts, voidReceipts } from './receipts';
 import { prepareRecovery } from './restore';
 
 const notStored = (workspace: Workspace): SyncFailure => new SyncFailure('phone', workspace.cacheProblem);
@@ -27,12 +28,17 @@ async function nextPage(context: SyncContext): Promise<Page> {
   }
 }
 
-/** The server was restored. Recent work goes again before any of its older cards are taken. */
-async function enterEpoch(
+/** No release opens a later one's data, so an older protocol means older data, even from a copy that kept its epoch. */
+const wasRestored = (known: KnownServer, { epoch, protocol }: Page): boolean =>
+  known.epoch !== null && (epoch !== known.epoch || protocol < known.protocol);
+
+/** Recent work goes again before any of its older cards are taken. */
+async function startAgain(
   { workspace, phoneReporter }: SyncContext,
   { epoch, protocol }: Page,
 ): Promise<void> {
   phoneReporter.forget();
+  if (epoch === workspace.cache.cursor.epoch) await voidReceipts(workspace);
   workspace.cache.restart({ epoch, protocol, restored: true });
   workspace.changed();
   if (!(await workspace.storeCache())) throw notStored(workspace);
@@ -54,8 +60,8 @@ export async function pull(context: SyncContext): Promise<boolean> {
     do {
       page = await nextPage(context);
       report.reached(0);
-      if (cache.cursor.epoch !== null && page.epoch !== cache.cursor.epoch) {
-        await enterEpoch(context, page);
+      if (wasRestored(cache.cursor, page)) {
+        await startAgain(context, page);
         return true;
       }
       const mark = clock.setBy(page.serverTime, outbox.lastSeq, page.askedAt);

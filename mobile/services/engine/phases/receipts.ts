@@ -47,3 +47,9 @@ export async function keepDecisions(
   });
   await workspace.outbox.flush();
 }
+
+/** Makes all confirmed work wait again, as a new epoch does. */
+export async function voidReceipts(workspace: Workspace): Promise<void> {
+  await reviseReceipts(workspace, (_id, receipt) => receipt && { epoch: 'void' });
+  await workspace.outbox.flush();
+}
