@@ -4,7 +4,7 @@ import { formsNamedBy, loadForms } from '../jobs/references';
 import type { PullScope } from './pullJobs';
 
 /** The version that each form is shown on, and the newest, which a Start would pin. */
-async function templatesFor({ db, user }: PullScope, cards: JobCard[]): Promise<FormTemplate[]> {
+export async function templatesFor({ db, user }: PullScope, cards: JobCard[]): Promise<FormTemplate[]> {
   const findTemplate = templateFinder(await loadForms(db, user.companyId, cards.flatMap(formsNamedBy)));
   const shown = cards.flatMap((card) => formsOn(card, findTemplate).map((form) => form.template));
   return [...new Set(shown.flatMap((template) => [template, findTemplate(template.id) ?? template]))];
