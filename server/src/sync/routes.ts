@@ -13,7 +13,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { readEpoch } from '../db/epoch';
 import { isStorageUnavailable } from '../db/faults';
 import type { Database } from '../db/tables';
-import { readTogether, writeCompany } from '../db/write';
+import { readTogether, writeCompany, type CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
 import { LEAN_HEADERS } from '../http/headers';
 import { notePulledJobs } from '../jobs/clientChanges';
@@ -21,7 +21,7 @@ import { notePhone } from '../phones/notePhone';
 import { ageOutJobs } from './ageOut';
 import { leanPull } from './leanPull';
 import { pull, type PullQuery } from './pull';
-import { push, readArrival } from './push';
+import { applyBatch, readArrival } from './push';
 import { readPull, readPush, type Push } from './requests';
 
 /** Phones go on getting their jobs while the disk is full. */
@@ -56,10 +56,12 @@ async function applyPush(request: FastifyRequest, given: Push): Promise<OpResult
     return [];
   }
   const arrivals = ops.map(readArrival);
-  return writeCompany(server.context, user.companyId, async (write) => {
-    await notePhone(request, write.db);
-    return push(write, user, arrivals, completionsWait);
-  });
+  const inWrite = <T>(work: (write: CompanyWrite) => Promise<T>): Promise<T> =>
+    writeCompany(server.context, user.companyId, async (write) => {
+      await notePhone(request, write.db);
+      return work(write);
+    });
+  return applyBatch(inWrite, user, arrivals, completionsWait);
 }
 
 /** The ops are committed, so a page that cannot be read must not fail the reply. The phone then pulls for itself. */
