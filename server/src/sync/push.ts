@@ -145,10 +145,3 @@ export async function applyBatch(
   }
   return results.flat();
 }
-
-export const push = (
-  write: CompanyWrite,
-  user: User,
-  arrivals: Arrival[],
-  completionsWait: boolean,
-): Promise<OpResult[]> => applyBatch((work) => work(write), user, arrivals, completionsWait);
