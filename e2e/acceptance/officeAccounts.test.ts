@@ -1,5 +1,7 @@
+import { DAY, toTimestamp } from '@jobcard/domain';
 import { describe, expect, it } from 'vitest';
 import { SAMPLE_PASSWORD, setUpCompany, signIn } from '../support/company';
+import { doJob } from '../support/fieldWork';
 import { openOffice } from '../support/office';
 import { useProduct } from '../support/product';
 
@@ -135,7 +137,9 @@ describe('users', () => {
     await company.technician.api.get('/sync');
     const [office, theirs] = [await openOffice(product, company.admin), await openOffice(product, manager)];
     await office.menuItem('Users').click();
-    expect(await office.row('Sample Technician').locator('time').innerText()).toMatch(/just now|min ago/);
+    expect(await office.row(company.technician.email).locator('time').innerText()).toMatch(
+      /just now|min ago/,
+    );
 
     await office.press('Deactivate Sample Admin');
     await office.press('Deactivate');
@@ -154,5 +158,61 @@ describe('users', () => {
     await office.press('Password reset link for Sample Manager');
     const again = await choosePassword(await office.field('Link').inputValue(), 'a-new-password');
     await again.menuItem('Users').waitFor();
+  });
+
+  it('corrects a mistyped invitation, even one whose reply was lost, and withdraws it', async () => {
+    const office = await openOffice(product, (await setUpCompany(product.url)).admin);
+    await office.menuItem('Users').click();
+    await office.press('Invite a user');
+    await office.fill({ 'Full name': 'Sample Invitee', 'E-mail': 'ivnitee@example.com' });
+    await office.page.route('**/users', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await office.press('Create invitation');
+    await office.sees('The server did not answer');
+    await office.fill({ 'E-mail': 'invitee@example.con' });
+    await office.press('Create invitation');
+    const oldLink = await office.field('Link').inputValue();
+    await office.finish('Done');
+    await office.sees('invitee@example.con', office.row('Sample Invitee'));
+
+    await office.press('Edit Sample Invitee');
+    await office.fill({ 'E-mail': 'invitee@example.com' });
+    await office.press('Save');
+    await office.sees('a password for invitee@example.com');
+    const newLink = await office.field('Link').inputValue();
+    await office.finish('Done');
+    await (await choosePassword(oldLink, SAMPLE_PASSWORD)).sees('This link has been used or has expired.');
+
+    await office.press('Withdraw Sample Invitee');
+    await office.finish('Withdraw');
+    await office.row('Sample Invitee').waitFor({ state: 'detached' });
+    await (await choosePassword(newLink, SAMPLE_PASSWORD)).sees('This link has been used or has expired.');
+  });
+});
+
+describe('phones', () => {
+  it('warns of a quiet one before an export and a deactivation, and signs it out', async () => {
+    const company = await setUpCompany(product.url);
+    const { api, id } = company.technician;
+    await doJob(api, (await company.addJob()).id);
+    await company.addJob();
+    await api.get('/sync?version=0.2.0&waiting=8&failed=1');
+    const lastHeardAt = toTimestamp(Date.now() - 2 * DAY);
+    await product.database.updateTable('sessions').set({ lastHeardAt }).where('userId', '=', id).execute();
+
+    const office = await openOffice(product, company.admin);
+    await office.menuItem('Reports').click();
+    await office.sees('Phones that have been silent for over a day');
+    await office.sees(/Sample Technician, 1 open job: .*8 changes waiting and 1 change failed/);
+
+    await office.menuItem('Users').click();
+    await office.sees('Quiet', office.row('App version 0.2.0'));
+    await office.press('Deactivate Sample Technician');
+    await office.sees('Their phone has been silent for over a day', office.front);
+    await office.finish('Cancel');
+
+    await office.press('Sign out the phone of Sample Technician');
+    await office.finish('Sign out');
+    await office.sees('No phones yet');
+    expect((await api.send('GET', '/sync')).status).toBe(401);
   });
 });

@@ -1,11 +1,12 @@
-import { existsSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
 import { describe, expect, it } from 'vitest';
 import { apiAt } from '../support/api';
 import { setUpCompany } from '../support/company';
 import { sendWork } from '../support/fieldWork';
 import { expectWholeCard, waitingCard } from './support/cards';
-import { backedUpCompany, rowsOf } from './support/backups';
+import { backedUpCompany, rowsOf, signInAgain } from './support/backups';
 import {
   DATABASES,
   HAS_POSTGRES,
@@ -15,6 +16,7 @@ import {
   serveAgain,
   temporaryFolder,
 } from './support/jobcard';
+import { FIXTURES } from './support/recording';
 
 const digitsOf = ({ number }) => Number(number.slice('JC-'.length));
 
@@ -89,18 +91,15 @@ describe.each(DATABASES)('on %s', (kind) => {
     const newMachine = await newInstallation(kind);
     expect((await jobcard(newMachine, 'restore', backup)).code).toBe(0);
     await serveAgain(newMachine, server);
-    const replies = await Promise.all(
-      cards.map(({ jobId }) => company.admin.api.send('GET', `/jobs/${jobId}`)),
-    );
+    const { admin, stockOf } = await signInAgain(company);
+    const replies = await Promise.all(cards.map(({ jobId }) => admin.api.send('GET', `/jobs/${jobId}`)));
     const jobs = await Promise.all(replies.filter(({ ok }) => ok).map((reply) => reply.json()));
     const completed = jobs.filter(({ status }) => status === 'completed');
     expect(completed.length).toBeGreaterThan(0);
-    expect(await company.stockOf(product.id)).toBe(1_000 - 2 * completed.length);
+    expect(await stockOf(product.id)).toBe(1_000 - 2 * completed.length);
     for (const { id } of completed.filter(({ photos }) => photos[0].remoteKey)) {
-      await expectWholeCard(
-        company.admin.api,
-        cards.find(({ jobId }) => jobId === id),
-      );
+      const card = cards.find(({ jobId }) => jobId === id);
+      await expectWholeCard(admin.api, card, ['recovered']);
     }
   });
 
@@ -115,18 +114,23 @@ describe.each(DATABASES)('on %s', (kind) => {
 it.runIf(HAS_POSTGRES)('moves every row from SQLite to PostgreSQL and back', async () => {
   const { settings, server, company, card, backup } = await backedUpCompany('SQLite');
   await server.stop();
-  const [postgres, sqlite, second] = [
-    await newInstallation('PostgreSQL'),
-    await newInstallation(),
-    temporaryFolder(),
-  ];
+  const original = rowsOf(settings.DATA_DIR);
+  const second = temporaryFolder();
+  const postgres = { ...(await newInstallation('PostgreSQL')), ...settings };
   expect((await jobcard(postgres, 'restore', backup)).code).toBe(0);
   expect((await jobcard(postgres, 'backup', second)).code).toBe(0);
-  expect((await jobcard(sqlite, 'restore', second)).code).toBe(0);
 
-  const original = rowsOf(settings.DATA_DIR);
-  const companies = original.companies.map((row) => ({ ...row, lastJobNumber: row.lastJobNumber + 2_000 }));
-  expect(rowsOf(sqlite.DATA_DIR)).toEqual({ ...original, companies, installation: expect.any(Array) });
+  const companies = original.companies.map((row) => ({
+    ...row,
+    lastJobNumber: row.lastJobNumber + 1_000,
+    versionFloor: 100,
+    changeClock: expect.any(Number),
+  }));
+  expect(rowsOf(second)).toEqual({ ...original, companies, installation: expect.any(Array) });
+  const sqlite = await newInstallation();
+  cpSync(second, sqlite.DATA_DIR, { recursive: true });
+  expect((await jobcard(sqlite, 'restore', second)).code).toBe(0);
+  await expectWholeCard(apiAt((await serve(sqlite)).url, company.admin.accessToken), card.sent);
   await serveAgain(postgres, server);
   await expectWholeCard(company.admin.api, card.sent);
 });
@@ -161,7 +165,42 @@ it('restores over a damaged database and a damaged image, and keeps both', async
     true,
   ]);
   await serveAgain(settings, server);
-  await expectWholeCard(company.admin.api, card.sent);
+  await expectWholeCard((await signInAgain(company)).admin.api, card.sent, ['recovered']);
+});
+
+it('trusts nothing in a replaced database that opens but has a damaged page', async () => {
+  const { settings, server, company, card, backup } = await backedUpCompany('SQLite');
+  await server.stop();
+  const file = join(settings.DATA_DIR, 'jobcard.db');
+  const database = new Sqlite(file);
+  const page = database.prepare("select rootpage from sqlite_master where name = 'history'").pluck().get();
+  const size = database.pragma('page_size', { simple: true });
+  database.close();
+  writeFileSync(file, readFileSync(file).fill(0, (page - 1) * size, page * size));
+
+  expect((await jobcard(settings, 'restore', backup)).stdout).toContain('No readable database');
+  await serveAgain(settings, server);
+  await expectWholeCard((await signInAgain(company)).admin.api, card.sent, ['recovered']);
+});
+
+it("carries invoicing and deactivations over from release 0.1.0's database, and keeps that as it was", async () => {
+  const backup = join(FIXTURES, '0.1.0', 'backup');
+  const settings = await newInstallation();
+  cpSync(backup, settings.DATA_DIR, { recursive: true });
+  new Sqlite(join(settings.DATA_DIR, 'jobcard.db'))
+    .exec("update jobs set status = 'invoiced' where status = 'completed'")
+    .exec("update users set active = 0 where role = 'employee'")
+    .close();
+  const before = rowsOf(settings.DATA_DIR);
+
+  const { stdout } = await jobcard(settings, 'restore', backup);
+
+  expect(stdout).toMatch(/invoiced jobs \([1-9]\d*\) were carried over/);
+  const after = rowsOf(settings.DATA_DIR);
+  expect(after.jobs).toMatchObject(before.jobs.map(({ id, status }) => ({ id, status })));
+  for (const table of ['users', 'history', 'heldOps', 'stockMovements', 'receivedOps', 'files'])
+    expect(after[table], table).toMatchObject(before[table]);
+  expect(rowsOf(/is kept in (.+)/.exec(stdout)[1])).toEqual(before);
 });
 
 it('writes no backup over other files, or inside the media folder', async () => {

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
-import type { Product } from '@jobcard/domain';
+import type { Page, Product, StockLevel } from '@jobcard/domain';
 import Sqlite from 'better-sqlite3';
 import { expect } from 'vitest';
-import { setUpCompany, type SampleCompany } from '../../support/company';
+import { setUpCompany, signIn, type SampleCompany } from '../../support/company';
 import { sendWork, type Captured } from '../../support/fieldWork';
 import { waitingCard } from './cards';
 import {
@@ -36,6 +36,21 @@ export async function backedUpCompany(kind: DatabaseKind): Promise<BackedUp> {
   const backup = join(temporaryFolder(), 'last night');
   expect(await jobcard(settings, 'backup', backup)).toMatchObject({ code: 0, stderr: '' });
   return { settings, server, company, product, card, backup };
+}
+
+/** The office on a new session, as after a restore without the replaced database. */
+export async function signInAgain(
+  company: SampleCompany,
+): Promise<Pick<SampleCompany, 'admin' | 'job' | 'stockOf'>> {
+  const admin = await signIn(company.admin.api.url, company.admin.email);
+  return {
+    admin,
+    job: (id) => admin.api.get(`/jobs/${id}`),
+    async stockOf(productId) {
+      const { items } = await admin.api.get<Page<StockLevel>>(`/stock?productId=${productId}`);
+      return items[0]?.quantity ?? 0;
+    },
+  };
 }
 
 /** Every row of the product's tables in a SQLite data folder, in a fixed order. */

@@ -1,4 +1,4 @@
-import type { JobDetail, Product } from '@jobcard/domain';
+import type { JobDetail, Product, ReviewFlag } from '@jobcard/domain';
 import { expect } from 'vitest';
 import type { Api } from '../../support/api';
 import type { SampleCompany } from '../../support/company';
@@ -29,11 +29,16 @@ export async function waitingCard(
 export type CardProof = Pick<Captured, 'jobId' | 'files'>;
 
 /** The office has each part of a `waitingCard` once, and its images byte for byte. */
-export async function expectWholeCard(office: Api, { jobId, files }: CardProof): Promise<void> {
+export async function expectWholeCard(
+  office: Api,
+  { jobId, files }: CardProof,
+  flags: ReviewFlag['kind'][] = [],
+): Promise<void> {
   const card = await office.get<JobDetail>(`/jobs/${jobId}`);
   expect(card).toMatchObject({
     status: 'completed',
-    needsReview: false,
+    needsReview: flags.length > 0,
+    flags: flags.map((kind) => ({ kind })),
     notes: 'Valve replaced',
     timeEntries: [{ billable: true }],
     jobProducts: [{ quantity: 2 }],
