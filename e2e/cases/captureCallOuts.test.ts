@@ -119,3 +119,52 @@ describe('a card reaches a manager by itself when a restored backup lacks its cl
     }
   });
 });
+
+test('a line that the office added after the backup, and the client signed for, survives a restore', async () => {
+  const { handset, jobId, backend, api, product, office, drains, stockUsed } = await setScene();
+  const lastNight = backend.backup();
+  const payload = {
+    jobId,
+    productId: product.id,
+    storeId: office.store.id,
+    quantity: 1,
+    unitPriceCents: 15_000,
+  };
+  await api.post(`/jobs/${jobId}/corrections`, {
+    changes: [{ entity: 'jobProduct', entityId: randomUUID(), op: 'upsert', payload }],
+  });
+  await handset.syncNow();
+  await handset.doJob(jobId);
+  await drains();
+  await backend.restore(lastNight);
+  await drains();
+  expect(await office.job(jobId)).toMatchObject({ status: 'completed', signed: { differences: [] } });
+  expect(await stockUsed()).toBe(3);
+});
+
+test('a card that the backup lacks reaches a manager even when the phone has lost its cache', async () => {
+  const { handset, backend, addJob, office, drains } = await setScene();
+  const lastNight = backend.backup();
+  const pipe = await office.addProduct({ name: 'Copper pipe', unitPriceCents: 8_000 });
+  const jobId = await addJob({ clientId: (await office.addClient({ name: 'Sample Bakery' })).id });
+  await handset.syncNow();
+  await handset.capture.addProduct(jobId, {
+    id: randomUUID(),
+    productId: pipe.id,
+    storeId: office.store.id,
+    quantity: 1,
+  });
+  await handset.doJob(jobId);
+  await drains();
+  await backend.restore(lastNight);
+  const { values } = handset.device.storage;
+  for (const key of values.keys()) if (key.includes('/cache/')) values.delete(key);
+  await handset.launch();
+  await drains();
+  expect(await office.job(jobId)).toMatchObject({
+    status: 'completed',
+    needsReview: true,
+    client: { name: 'Sample Bakery' },
+    jobProducts: [{ name: 'Copper pipe' }, {}],
+  });
+});

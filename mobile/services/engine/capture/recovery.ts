@@ -1,83 +1,74 @@
 import {
-  formsOn,
+  describeChange,
+  isOpen,
   jobOpenedBy,
   readOp,
-  referencesOf,
-  describeChange,
-  type OutboxOp,
-  type RecoveredRecords,
+  type Change,
+  type JobProduct,
+  type SummaryTime,
 } from '@jobcard/domain';
 import type { OpEntry } from '../storage/entries';
 import type { Workspace } from '../workspace';
+import { recoveredJob, summaryIn } from './recoveredJob';
 
-const distinct = <T>(values: (T | undefined)[]): T[] =>
-  [...new Set(values)].filter((value) => value !== undefined);
+type Line = Pick<JobProduct, 'id' | 'quantity' | 'unitPriceCents'> & Partial<JobProduct>;
 
-/** The products, stores and form versions that a job's work names, as this phone knows them. */
-function recordsNamed(
-  { cache, views }: Workspace,
-  ops: OpEntry[],
-  formsOnCard: RecoveredRecords['templates'],
-): Omit<RecoveredRecords, 'number'> {
-  const named = ops.map(({ op }) => referencesOf(op));
-  const products = distinct(named.map(({ productId = '' }) => cache.products.get(productId)));
-  const stores = distinct(named.map(({ storeId = '' }) => cache.stores.get(storeId)));
-  const forms = named.flatMap(({ forms = [] }) =>
-    forms.map(({ id, version }) => views.findTemplate(id, version)),
-  );
-  return {
-    products: products.map(({ id, sku, name, unit, unitPriceCents }) => ({
-      id,
-      sku,
-      name,
-      unit,
-      unitPriceCents,
-    })),
-    stores: stores.map(({ id, name }) => ({ id, name })),
-    templates: distinct([...formsOnCard, ...forms]).map(({ id, name, version, fields }) => ({
-      id,
-      name,
-      version,
-      fields,
-    })),
-  };
+const timeChange = (jobId: string, { id, start, end, billable }: SummaryTime): Change => ({
+  entity: 'timeEntry',
+  entityId: id,
+  op: 'upsert',
+  payload: { jobId, start, end, billable },
+});
+
+function lineChange(jobId: string, line: Line): Change {
+  const { id, productId, storeId, description = '', quantity, unitPriceCents } = line;
+  const row = { entity: 'jobProduct', entityId: id, op: 'upsert' } as const;
+  return productId && storeId && unitPriceCents !== null
+    ? { ...row, payload: { jobId, productId, storeId, quantity, unitPriceCents } }
+    : { ...row, payload: { jobId, description, quantity, unitPriceCents } };
 }
 
-/** Undefined when a damaged cache has left the phone too little to say what the job was. */
-function recoveryOp(workspace: Workspace, jobId: string, work: OpEntry[]): OutboxOp | undefined {
-  const { cache, views, userId, ports } = workspace;
-  const opened = work[0] && jobOpenedBy(work[0].op, userId);
-  const card = cache.jobs.get(jobId)?.card ?? opened?.card;
-  const client = (card && cache.clients.get(card.clientId)) ?? opened?.client;
-  if (!card || !client) return undefined;
-  const forms = formsOn(card, views.findTemplate).map(({ template }) => template);
-  const payload = {
-    jobId,
-    description: card.description,
-    openedAt: card.scheduledAt,
-    client: { id: client.id, name: client.name, address: client.address },
-    templateIds: card.templateIds.filter((id) => forms.some((form) => form.id === id)),
-    recovered: { number: card.number, ...recordsNamed(workspace, work, forms) },
-  };
-  const read = readOp({ id: ports.newId(), entity: 'callOut', entityId: jobId, op: 'upsert', payload });
-  return read.ok ? read.value : undefined;
+/**
+ * The rows that the client has signed for, or is about to, and that none of this phone's ops would
+ * bring back: those that the office added. The server rejects a completion that lacks one.
+ */
+function rowsWithoutOps({ cache, userId }: Workspace, jobId: string, ops: OpEntry[]): Change[] {
+  const card = cache.jobs.get(jobId)?.card;
+  const open = card && isOpen(card.status) ? card : undefined;
+  const signed = summaryIn(ops);
+  const time =
+    signed?.timeEntries ??
+    open?.timeEntries.flatMap(({ end, ...entry }) =>
+      end !== null && entry.userId === userId ? { ...entry, end } : [],
+    );
+  const lines: Line[] | undefined =
+    signed?.lines.map(
+      (line) => card?.jobProducts.find(({ id }) => id === line.id) ?? { ...line, description: line.name },
+    ) ?? open?.jobProducts;
+  const sentIds = new Set(ops.map(({ op }) => op.entityId));
+  return [
+    ...(time ?? []).map((entry) => timeChange(jobId, entry)),
+    ...(lines ?? []).map((line) => lineChange(jobId, line)),
+  ].filter(({ entityId }) => !sentIds.has(entityId));
 }
 
-async function addRecoveryOp(workspace: Workspace, jobId: string): Promise<void> {
-  const { outbox, views, userId } = workspace;
+async function recoverJob(workspace: Workspace, jobId: string): Promise<void> {
+  const { outbox, views, userId, ports } = workspace;
   const stored = outbox.of(jobId);
-  const earlier = stored.ops.find(({ op }) => jobOpenedBy(op, userId)?.recovered);
-  const work = stored.ops.filter((entry) => entry !== earlier);
-  const [first] = work;
-  const op = first && recoveryOp(workspace, jobId, work);
-  if (!op || JSON.stringify(op.payload) === JSON.stringify(earlier?.op.payload)) return;
-  const entry = {
-    op,
-    seq: first.seq,
-    savedAt: first.savedAt,
-    summary: describeChange(op, undefined, views.naming),
+  const [first, ...rest] = stored.ops;
+  if (!first) return;
+  const entryFor = (change: Change): OpEntry[] => {
+    const read = readOp({ id: ports.newId(), recovered: true, ...change });
+    const summary = describeChange(change, undefined, views.naming);
+    return read.ok ? [{ op: read.value, seq: first.seq, savedAt: first.savedAt, summary }] : [];
   };
-  await outbox.commit(jobId, { ...stored, ops: [entry, ...work] });
+
+  const rows = rowsWithoutOps(workspace, jobId, stored.ops).flatMap(entryFor);
+  const [job] = entryFor(recoveredJob(workspace, jobId, [first, ...rest, ...rows]));
+  if (!job || (rows.length === 0 && JSON.stringify(job.op.payload) === JSON.stringify(first.op.payload)))
+    return;
+  const work = jobOpenedBy(first.op, userId)?.recovered ? rest : stored.ops;
+  await outbox.commit(jobId, { ...stored, ops: [job, ...rows, ...work] });
 }
 
 /**
@@ -87,5 +78,5 @@ async function addRecoveryOp(workspace: Workspace, jobId: string): Promise<void>
 export async function addRecoveryOps(workspace: Workspace): Promise<void> {
   const { outbox } = workspace;
   for (const jobId of [...outbox.jobs.keys()])
-    await outbox.mutex.runExclusive(() => addRecoveryOp(workspace, jobId));
+    await outbox.mutex.runExclusive(() => recoverJob(workspace, jobId));
 }

@@ -17,7 +17,7 @@ interface Props {
 const TABLE = {
   tableLayout: 'fixed',
   'th, td': { px: { xs: 0.5, sm: 1 }, py: 0.75, overflowWrap: 'anywhere' },
-  'thead th:first-of-type': { width: '46%' },
+  'thead th:first-of-type': { width: { xs: '40%', sm: '46%' } },
 };
 const DIFFERS = { backgroundColor: alpha(PALETTE.warning, 0.09) };
 const STRONG = { 'th, td': { fontWeight: 600 } };
