@@ -80,7 +80,7 @@ export interface CatalogueView {
   products: ReadonlyMap<string, Product>;
   stores: Store[];
   /** Quantities as last synced, by `stockKey`. A missing level is 0. */
-  onHand: ReadonlyMap<string, number>;
+  onHand: Pick<ReadonlyMap<string, number>, 'get'> & Iterable<[string, number]>;
   /** Every cached version. */
   templates: FormTemplate[];
 }

@@ -2,7 +2,8 @@ import type { FindTemplate, Naming } from '@jobcard/domain';
 import { lruMemoize } from 'reselect';
 import type { CatalogueView, JobView } from '../../../types/phone';
 import type { PhotoPolicy } from '../files/photoPolicy';
-import { stockKey, type Cache } from '../storage/cache';
+import type { Cache } from '../storage/cache';
+import { onHandFrom } from '../storage/cacheStock';
 import type { Collection } from '../storage/collection';
 import type { Outbox } from '../storage/outbox';
 import type { Delivery } from './digest';
@@ -51,11 +52,7 @@ export class Views {
       templates: selectFrom(cache.templates, (templates) => templates),
       stores: selectFrom(cache.stores, (stores) => [...stores].sort((a, b) => compareText(a.name, b.name))),
       products: selectFrom(cache.products, byId),
-      onHand: selectFrom(
-        cache.stock,
-        (levels) =>
-          new Map(levels.map((level) => [stockKey(level.storeId, level.productId), level.quantity])),
-      ),
+      onHand: selectFrom(cache.stock, onHandFrom),
       catalogue: lruMemoize(catalogueOf),
       delivery: lruMemoize(deliveryOf),
       listing: createListingSelector(userId, outbox),
