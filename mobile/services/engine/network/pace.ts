@@ -1,9 +1,10 @@
-import { SECOND } from '@jobcard/domain';
+import { MINUTE, SECOND } from '@jobcard/domain';
 import type { Clock } from '../ports';
 import { SyncFailure } from './failure';
 
-/** Long enough that round trips cost little, and short enough that a dropped link wastes little. */
-const AIM = 3 * SECOND;
+/** How long a request should take. A longer one spares round trips, but wastes more if the link drops. */
+const AIM = { steady: 6 * SECOND, afterDrop: 2.5 * SECOND };
+const DROP_REMEMBERED = 10 * MINUTE;
 /** A request that fails sooner than this probably found no signal at all, which says nothing of its size. */
 const AT_ONCE = SECOND;
 const GROWTH = { steady: 8, afterFailure: 2 };
@@ -19,6 +20,7 @@ export class Pace {
   size: number;
   /** The size before any failures that came at once. */
   private tested: number;
+  private droppedAt = -Infinity;
   private growth = GROWTH.steady;
 
   constructor(
@@ -48,7 +50,7 @@ export class Pace {
       if (error instanceof SyncFailure && error.unanswered) {
         this.resize(Math.min(size, this.size) / 2);
         this.growth = GROWTH.afterFailure;
-        if (took() >= AT_ONCE) this.tested = this.size;
+        if (took() >= AT_ONCE) [this.tested, this.droppedAt] = [this.size, this.clock.elapsed()];
       }
       throw error;
     }
@@ -62,9 +64,10 @@ export class Pace {
 
   private fitting(carried: number | undefined, took: number): number {
     if (carried === undefined) return this.sizes.first;
-    const inAim = (carried * AIM) / took;
+    const aim = this.clock.elapsed() - this.droppedAt < DROP_REMEMBERED ? AIM.afterDrop : AIM.steady;
+    const inAim = (carried * aim) / took;
     // A short request is mostly its round trip, so it is no reason to shrink.
-    return took < AIM ? Math.max(this.size, inAim) : inAim;
+    return took < aim ? Math.max(this.size, inAim) : inAim;
   }
 
   private resize(size: number): void {
