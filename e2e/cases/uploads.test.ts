@@ -117,6 +117,21 @@ describe('on a link that drops', () => {
   });
 });
 
+test('a photo is not failed when a restore takes its job away in the middle of its upload', async () => {
+  const { handset, backend, clock, addJob, api, drains } = await setScene();
+  const backup = backend.backup();
+  const jobId = await addJob();
+  await handset.syncNow();
+  await handset.capture.startJob(jobId);
+  const id = await handset.addPhoto(jobId);
+  const restoreFirst = (request, deliver) =>
+    clock.track(backend.restore(backup)).then(() => deliver(request));
+  handset.device.route = when(carriesFile, restoreFirst, { times: 1 });
+  await handset.syncNow();
+  await drains();
+  expect(await api.bytes(`/media/${id}`)).toEqual(sampleJpeg(id));
+});
+
 test('a file whose every upload breaks off says so, holds up no other, and is tried less and less', async () => {
   const { handset, clock, ids, stateOf, drains } = await withPhotosWaiting(2);
   let tries = 0;

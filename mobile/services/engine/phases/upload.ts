@@ -46,11 +46,11 @@ async function send(context: SyncContext, epoch: string, upload: Upload): Promis
       if (error instanceof SessionEnded) throw error;
       const failure = asFailure(error);
       const { status, error: verdict } = failure.details;
-      if (verdict && status !== 500 && blamesContent(failure))
-        return { failure: { message: verdict.message } };
       if (status !== undefined && !blamesContent(failure)) throw failure;
       if (failure.unanswered && api.uploads.timesStuck(upload.file.id) === 0) throw failure;
+      // Also before a verdict: a server that has just been restored may refuse a file only for lack of its job.
       await api.probe(epoch);
+      if (verdict && status !== 500) return { failure: { message: verdict.message } };
       if (failure.unanswered)
         throw new SyncFailure('server', 'The server answers, but an upload keeps breaking off.');
       if (!lastTry) continue;
