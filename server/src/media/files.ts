@@ -30,3 +30,16 @@ export async function readJobImage(
   const bytes = file && (await media.get(file.mediaKey));
   return bytes && { jobId: file.jobId, contentType: file.contentType, bytes };
 }
+
+/** Two ids on a job can share their bytes. The caller holds the company's lock. */
+export async function removeBytesIfUnused(
+  { db, media }: Pick<Context, 'db' | 'media'>,
+  { companyId, jobId, mediaKey }: Pick<Tables['files'], 'companyId' | 'jobId' | 'mediaKey'>,
+): Promise<void> {
+  const sharing = await db
+    .selectFrom('files')
+    .select('id')
+    .where((file) => file.and({ companyId, jobId, mediaKey }))
+    .executeTakeFirst();
+  if (!sharing) await media.remove(mediaKey);
+}

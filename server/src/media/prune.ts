@@ -3,6 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Database, Tables } from '../db/tables';
 import { writeCompany } from '../db/write';
 import type { Context } from '../http/context';
+import { removeBytesIfUnused } from './files';
 import { pruneUnfinished } from './unfinished';
 
 export const UNNAMED_KEPT = 30 * DAY;
@@ -35,7 +36,7 @@ async function isNamed(db: Database, { companyId, jobId, id }: StoredFile): Prom
 
 /** Under the company's lock, so that neither the op nor the same bytes can arrive halfway through. */
 function pruneIfUnnamed(context: Context, file: StoredFile): Promise<void> {
-  const { companyId, jobId, id, mediaKey } = file;
+  const { companyId, id } = file;
   return writeCompany(context, companyId, async ({ db }) => {
     if (await isNamed(db, file)) {
       await db
@@ -49,12 +50,7 @@ function pruneIfUnnamed(context: Context, file: StoredFile): Promise<void> {
       .deleteFrom('files')
       .where((row) => row.and({ companyId, id }))
       .execute();
-    const sameBytes = await db
-      .selectFrom('files')
-      .select('id')
-      .where((row) => row.and({ companyId, jobId, mediaKey }))
-      .executeTakeFirst();
-    if (!sameBytes) await context.media.remove(mediaKey);
+    await removeBytesIfUnused({ db, media: context.media }, file);
   });
 }
 

@@ -136,6 +136,16 @@ describe('an upload', () => {
     expect([(await upload()).status, (await upload(ids[0])).status]).toEqual([413, 200]);
   });
 
+  test('that loses a race for the last place leaves no bytes behind', async () => {
+    const ids = Array.from({ length: LIMITS.filesPerJob + 10 }, () => randomUUID());
+    await ok(upload(ids.pop()));
+    const replies = await Promise.all(ids.map((id) => upload(id, sampleImage(id))));
+    expect([replies.filter(({ status }) => status === 413).length, files.size]).toEqual([
+      10,
+      LIMITS.filesPerJob,
+    ]);
+  });
+
   test('finds room where a photo was removed, and always for the signature', async () => {
     const photos = Array.from({ length: LIMITS.filesPerJob + 2 }, () => field.job.photo());
     await field.send(...photos);

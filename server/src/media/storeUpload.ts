@@ -8,6 +8,7 @@ import { saveRowOwners } from '../jobs/rowOwners';
 import { saveUnitOfWork } from '../jobs/save';
 import { openJob } from '../jobs/unitOfWork';
 import { admitFile, ownerOf, type FileRef, type Sender } from './admitFile';
+import { removeBytesIfUnused } from './files';
 
 const storing = new KeyedQueue(4);
 
@@ -32,8 +33,15 @@ export async function storeUpload(context: Context, file: FileRef, bytes: Buffer
   if (knownKey !== undefined) return;
 
   await writeCompany(context, companyId, async (write) => {
-    if ((await admitFile(write.db, file, contentType)) !== undefined) return;
-    // Pruning may just have deleted another file with the same bytes.
+    let isNew = false;
+    try {
+      isNew = (await admitFile(write.db, file, contentType)) === undefined;
+    } finally {
+      // Another request has taken this id, or the job's last place.
+      if (!isNew) await removeBytesIfUnused({ db: write.db, media: context.media }, { ...file, mediaKey });
+    }
+    if (!isNew) return;
+    // The same bytes may just have been removed as another file's.
     if ((await context.media.size(mediaKey)) === undefined) await context.media.put(mediaKey, bytes);
     const { unit, job } = await openJob(write, jobId);
     const isOnCard = [...job.card.photos, job.card.signature].some((image) => image?.id === file.id);
