@@ -24,6 +24,8 @@ export interface Stage {
   /** The first has the opening stock of every product. */
   storeIds: [string, ...string[]];
   templateId: string;
+  /** Another installation, where the same e-mail addresses and passwords sign in. */
+  elsewhere: { server: SimServer; snapshot: Snapshot };
 }
 
 async function inTurn<T>(count: number, make: (number: number) => Promise<T>): Promise<[T, ...T[]]> {
@@ -34,9 +36,11 @@ async function inTurn<T>(count: number, make: (number: number) => Promise<T>): P
 
 export const shortName = ({ email }: User): string => email.split('@')[0] ?? email;
 
-export async function setStage(): Promise<Stage> {
-  const clock = new VirtualClock();
-  const server = await SimServer.start({ now: clock.now, newId: createRandom(-1).uuid });
+/** A new server, with a company and its people. */
+async function install(
+  seed: number,
+): Promise<Pick<Stage, 'server' | 'admin' | 'technicians'> & { office: Caller }> {
+  const server = await SimServer.start({ now: new VirtualClock().now, newId: createRandom(seed).uuid });
   const email = 'admin@example.com';
   const admin = await new Caller(server, email).must<LoginReply>('POST', '/auth/signup', {
     companyName: 'Sample Plumbing',
@@ -45,9 +49,6 @@ export async function setStage(): Promise<Stage> {
     password: PASSWORD,
   });
   const office = new Caller(server, email, admin.accessToken);
-  const create = async (url: string, body: object): Promise<string> =>
-    (await office.must<{ id: string }>('POST', url, body)).id;
-
   const technicians = await inTurn(3, async (number) => {
     const user = {
       email: `tech${number}@example.com`,
@@ -57,6 +58,16 @@ export async function setStage(): Promise<Stage> {
     const { inviteToken: token } = await office.must<InviteReply>('POST', '/users', user);
     return office.must<LoginReply>('POST', '/auth/password', { token, password: PASSWORD });
   });
+  return { server, admin, technicians, office };
+}
+
+export async function setStage(): Promise<Stage> {
+  const { server, admin, technicians, office } = await install(-1);
+  const other = await install(-2);
+  const create = async (url: string, body: object): Promise<string> =>
+    (await office.must<{ id: string }>('POST', url, body)).id;
+
+  await office.must('PATCH', '/company', { hourlyRateCents: 45_000 });
   const clientIds = await inTurn(3, (number) =>
     create('/clients', { name: `Sample Client ${number}`, address: `${number} Sample Street` }),
   );
@@ -90,5 +101,6 @@ export async function setStage(): Promise<Stage> {
     productIds,
     storeIds,
     templateId,
+    elsewhere: { server: other.server, snapshot: other.server.snapshot() },
   };
 }

@@ -1,11 +1,14 @@
-import { MINUTE, SECOND, type JobDetail } from '@jobcard/domain';
-import { setActive } from './actions/faults';
+import { MINUTE, SECOND } from '@jobcard/domain';
+import { pruneServer } from './actions/operator';
 import { checkFiles, checkOutboxes, undrained } from './checks/drains';
-import type { Evidence, Outbox } from './checks/evidence';
+import { gatherEvidence, type Outbox } from './checks/evidence';
 import { checkSavedOnce } from './checks/once';
+import { checkRepeatsAfterPruning } from './checks/pruning';
 import { checkStock } from './checks/stock';
 import { checkPrivacy, checkView } from './checks/views';
+import { setActive } from './faults/session';
 import type { Handset } from './handset';
+import { closeTheMonth } from './office/invoicing';
 import { sameAuthor } from './record';
 import type { World } from './world';
 
@@ -21,6 +24,7 @@ async function liftFaults(world: World): Promise<void> {
   for (const { line, device } of world.handsets) {
     line.mishapRate = 0;
     line.onReply = undefined;
+    line.midUpload = undefined;
     device.writes.spare();
   }
   world.journal.note('every fault is lifted');
@@ -93,11 +97,14 @@ export async function liftFaultsAndCheck(world: World): Promise<void> {
   await liftFaults(world);
   const outboxes = await drainEveryOutbox(world);
   if (!outboxes) return;
-  const evidence: Evidence = { world, outboxes, jobs: new Map() };
-  for (const id of world.jobIds)
-    evidence.jobs.set(id, await world.office.must<JobDetail>('GET', `/jobs/${id}`));
+  await pruneServer(world);
+  const evidence = await gatherEvidence(world, outboxes);
   checkSavedOnce(evidence);
   checkOutboxes(evidence);
   await checkFiles(evidence);
   await checkStock(evidence);
+
+  for (const { device } of world.handsets) device.kill();
+  await closeTheMonth(world);
+  if (world.random.chance(0.3)) await checkRepeatsAfterPruning(world, outboxes);
 }

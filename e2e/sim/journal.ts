@@ -5,6 +5,10 @@ export const CHECKS = {
   drains: 'Check 2, outboxes drain and files match',
   stock: 'Check 3, stock adds up',
   views: 'Check 4, each view is true and private',
+  billing: 'Check 5, a card is billed as worked and signed',
+  review: 'Check 6, an ordinary card needs no review',
+  exports: 'Check 7, an export is right and made once',
+  restores: 'Check 8, a restore or pruning undoes nothing that must stand',
   crash: 'Nothing crashes',
 } as const;
 
@@ -63,11 +67,11 @@ export class Journal {
   }
 
   /** The last lines that bear on the first breach. */
-  shortTrace(): string[] {
+  shortTrace(count = SHORT_TRACE_LINES): string[] {
     const jobId = this.breaches[0]?.jobId;
     return this.#lines
       .filter(({ jobIds }) => jobIds && (!jobId || jobIds.length === 0 || jobIds.includes(jobId)))
-      .slice(-SHORT_TRACE_LINES)
+      .slice(-count)
       .map((line) => this.#format(line));
   }
 

@@ -1,4 +1,4 @@
-import type { JobPatch, OpStatus, OutboxOp } from '@jobcard/domain';
+import { jobIdOf, type JobPatch, type OpStatus, type OutboxOp } from '@jobcard/domain';
 import type { Work } from './work';
 
 /** One user on one phone, which is to say one outbox; or the office. */
@@ -28,7 +28,11 @@ export interface Entry extends Author {
 
 export type OfficeAct = { order: number } & (
   | { kind: 'plan'; jobId: string; fields: JobPatch }
-  | { kind: 'cancel' | 'reassign' | 'accept' | 'dismiss'; jobId: string }
+  | { kind: 'cancel' | 'accept' | 'dismiss'; jobId: string }
+  /** It settled something about a bill: a correction, a review, or an export. */
+  | { kind: 'decision'; jobId: string }
+  /** It made a client, product, store, form version or rate that a card can depend on. */
+  | { kind: 'record' }
   | { kind: 'adjustment'; storeId: string; productId: string; thousandths: number }
 );
 
@@ -38,10 +42,26 @@ export interface Arrival extends Author {
   at: number;
   op: OutboxOp;
   status: OpStatus;
+  reason: string | undefined;
   /** The network damaged it on the way, to have it rejected. */
   damaged: boolean;
   /** A restore took the server back to before it. */
   undone: boolean;
+}
+
+export interface Restore {
+  /** The replaced database could not be read. */
+  diskLost: boolean;
+  /** The jobs that the server had just afterwards. */
+  keptJobIds: string[];
+  /** Those of them that were invoiced, and so came over from the replaced database as they were. */
+  carriedJobIds: string[];
+}
+
+/** What the office had done since the backup. */
+interface Loss {
+  touchedJobIds: string[];
+  lostRecords: boolean;
 }
 
 type Unordered<T> = T extends unknown ? Omit<T, 'order'> : never;
@@ -51,16 +71,17 @@ export class RunRecord {
   entries: Entry[] = [];
   officeActs: OfficeAct[] = [];
   readonly arrivals: Arrival[] = [];
+  readonly discarded: (Author & { op: OutboxOp })[] = [];
   readonly uploads: { id: string; order: number; at: number; undone: boolean }[] = [];
   /** Every job that each user was ever given, also in a past that a restore has undone. */
   readonly given = new Set<`${string}/${string}`>();
   /** Ids of the files that were deleted behind the app's back. */
   readonly lostFiles = new Set<string>();
   /** Timers whose start the app died in, so that nobody saw their ids. */
-  readonly unseenTimers: (Author & { jobId: string })[] = [];
+  readonly unseenTimers: (Author & { jobId: string; at: number })[] = [];
   /** When each phone last had no room for a write. */
   readonly ranShortAt = new Map<string, number>();
-  restores = 0;
+  readonly restores: (Restore & Loss)[] = [];
   #order = 0;
 
   /** A number above all that have been given out. */
@@ -70,6 +91,14 @@ export class RunRecord {
 
   add(entry: Omit<Entry, 'order'>): void {
     this.entries.push({ ...entry, order: this.next() });
+  }
+
+  entryOf(kind: Work['kind'], id: string): Entry | undefined {
+    return this.entries.find(({ work }) => work.kind === kind && 'id' in work && work.id === id);
+  }
+
+  wasReassigned(jobId: string): boolean {
+    return [...this.given].filter((pair) => pair.endsWith(jobId)).length > 1;
   }
 
   officeDid(act: Unordered<OfficeAct>): void {
@@ -85,10 +114,24 @@ export class RunRecord {
   }
 
   /** What the office did since the backup is gone. What technicians did is still promised. */
-  restoreTo(backupOrder: number): void {
-    this.restores += 1;
-    this.entries = this.entries.filter(({ phone, order }) => phone !== OFFICE || order < backupOrder);
-    this.officeActs = this.officeActs.filter(({ order }) => order < backupOrder);
-    for (const arrival of [...this.arrivals, ...this.uploads]) arrival.undone ||= arrival.order > backupOrder;
+  restoreTo(backupOrder: number, restore: Restore): void {
+    const isLost = ({ order, jobId = '' }: { order: number; jobId?: string }): boolean =>
+      order > backupOrder && !restore.carriedJobIds.includes(jobId);
+    const isContact = ({ work }: Entry): boolean => work.kind === 'edit' && work.field.of === 'contact';
+    const ofOffice = this.entries.filter(({ phone }) => phone === OFFICE);
+    // A client's contact details come over only along with an invoiced job.
+    for (const entry of ofOffice) if (isContact(entry) && entry.order > backupOrder) entry.state = 'unsure';
+    const entries = ofOffice.filter((entry) => !isContact(entry) && isLost(entry));
+    const acts = this.officeActs.filter(isLost);
+    this.restores.push({
+      ...restore,
+      touchedJobIds: [...entries, ...acts].flatMap((lost) => ('jobId' in lost ? lost.jobId : [])),
+      lostRecords: acts.some(({ kind }) => kind === 'record'),
+    });
+    this.entries = this.entries.filter((entry) => !entries.includes(entry));
+    this.officeActs = this.officeActs.filter((act) => !acts.includes(act));
+    for (const arrival of this.arrivals)
+      arrival.undone ||= isLost({ ...arrival, jobId: jobIdOf(arrival.op) });
+    for (const upload of this.uploads) upload.undone ||= isLost(upload);
   }
 }

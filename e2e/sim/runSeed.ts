@@ -1,13 +1,19 @@
 import { DAY, HOUR, SECOND } from '@jobcard/domain';
-import { backUp, FAULT_WEIGHTS, faultStrikes, setActive } from './actions/faults';
-import { createJob, MANAGER_WEIGHTS, managerActs } from './actions/manager';
-import { technicianActs } from './actions/technician';
+import { backUp, pruneServer } from './actions/operator';
+import { addSomething, finishAJob, technicianActs } from './actions/technician';
+import { checkStalls } from './checks/drains';
 import { checkPrivacy, checkWorkStaysInView } from './checks/views';
 import type { Stage } from './company';
 import { liftFaultsAndCheck } from './ending';
+import { FAULT_WEIGHTS, faultStrikes } from './faults';
+import { MISHAPS } from './faults/mishaps';
+import { setActive } from './faults/session';
 import { Handset } from './handset';
 import type { Journal } from './journal';
-import { MISHAPS } from './line';
+import { MANAGER_WEIGHTS, managerActs } from './office';
+import { reviewAll } from './office/invoicing';
+import { createJob } from './office/planning';
+import { liftRecovered } from './office/review';
 import type { Random } from './ports';
 import { World } from './world';
 
@@ -29,6 +35,7 @@ async function handOutPhones(world: World): Promise<void> {
     const disk = random.fork();
     const slowest = random.pick([0, 0, 40, 400]);
     handset.device.diskDelay = () => disk.int(0, slowest);
+    handset.device.storage.platform = random.pick(['android', 'ios']);
     handset.device.acceptsGzip = random.chance(0.1);
     handset.device.skew = random.pick([0, 0, -HOUR, 3 * DAY]);
     await createJob(world, user.id);
@@ -52,25 +59,37 @@ async function reactivateUsers(world: World): Promise<void> {
   }
 }
 
-async function liveThroughADay(world: World): Promise<void> {
+/** Gives a function that lets so many things happen, each drawn from this run's own mix. */
+function drawMix(world: World): (steps: number) => Promise<void> {
   const { random, clock, handsets, journal } = world;
   const faults = someOf(random, FAULT_WEIGHTS, random.weighted(FAULT_WEIGHTS));
-  const actors = { technician: 6, manager: 2, fault: random.pick([1, 2, 5]), operator: 0.2 };
+  const actors = {
+    technician: 6,
+    manager: random.pick([2, 4]),
+    fault: random.pick([1, 2, 5]),
+    backup: 0.2,
+    pruning: 0.2,
+  };
   const officeActs = someOf(random, MANAGER_WEIGHTS, 'review');
-  for (let steps = random.int(15, 55); steps > 0 && journal.breaches.length === 0; steps--) {
+  async function step(): Promise<void> {
     const handset = random.pick(handsets as [Handset, ...Handset[]]);
     const actor = random.weighted(actors);
     if (actor === 'technician') await technicianActs(world, handset);
     else if (actor === 'manager') await managerActs(world, random.weighted(officeActs));
     else if (actor === 'fault') await faultStrikes(world, random.weighted(faults), handset);
-    else backUp(world);
+    else if (actor === 'backup') backUp(world);
+    else await pruneServer(world);
     await clock.advance(random.int(0, random.pick([0, SECOND, 3 * SECOND, 5 * SECOND, 30 * SECOND])));
     await reactivateUsers(world);
     for (const each of handsets) {
       checkPrivacy(world, each);
+      checkStalls(world, each);
       checkWorkStaysInView(world, each);
     }
   }
+  return async (steps) => {
+    for (let left = steps; left > 0 && journal.breaches.length === 0; left--) await step();
+  };
 }
 
 /** What has built up offline goes out while the line is still bad. */
@@ -82,10 +101,34 @@ async function driveBackToTown({ handsets, clock }: World): Promise<void> {
   await clock.advance(8 * SECOND);
 }
 
+/** Chance alone seldom lines up a backup, reviews, an export and a restore, so some days are built around them. */
+async function liveThroughADay(world: World): Promise<void> {
+  const { random, handsets } = world;
+  const happen = drawMix(world);
+  if (random.chance(0.55)) return happen(random.int(15, 50));
+  await happen(random.int(0, 15));
+  backUp(world);
+  await happen(random.int(3, 15));
+  for (const handset of handsets) if (random.chance(0.5)) await finishAJob(world, handset);
+  await driveBackToTown(world);
+  await reviewAll(world, random.int(0, 2));
+  if (random.chance(0.4)) await managerActs(world, 'correct');
+  if (random.chance(0.7)) await managerActs(world, 'invoice');
+  for (const handset of handsets) if (random.chance(0.4)) await addSomething(world, handset);
+  await happen(random.int(1, 8));
+  await reviewAll(world, random.int(0, 1));
+  if (random.chance(0.3)) await managerActs(world, 'invoice');
+  const restore = random.pick(['server restored', 'server restored to a new disk']);
+  if (random.chance(0.8)) await faultStrikes(world, restore, handsets[0] as Handset);
+  await happen(random.int(0, 12));
+  if (random.chance(0.3)) await liftRecovered(world);
+}
+
 /** One whole run. The same seed always writes the same journal. */
 export async function runSeed(stage: Stage, seed: number): Promise<Journal> {
   const world = new World(stage, seed);
   await stage.server.load(stage.snapshots[world.random.weighted({ small: 12, large: 1 })]);
+  await stage.elsewhere.server.load(stage.elsewhere.snapshot);
   const crash = (error: unknown): void =>
     world.journal.breach('crash', error instanceof Error ? (error.stack ?? error.message) : String(error));
   process.on('unhandledRejection', crash);

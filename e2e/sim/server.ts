@@ -1,3 +1,4 @@
+import type { Timestamp } from '@jobcard/domain';
 import Sqlite from 'better-sqlite3';
 import type { FastifyInstance } from 'fastify';
 import { CHEAPEST_PASSWORD_COST } from '../../server/src/accounts/passwords';
@@ -52,10 +53,14 @@ export class SimServer {
     media.forEach((bytes, key) => this.#media.set(key, bytes));
   }
 
-  /** What `jobcard restore` does, without its files. */
-  async restore(backup: Snapshot): Promise<void> {
-    await this.load(backup);
-    await afterRestore(this.app.context.db, this.app.context.newId);
+  /** What `jobcard restore` does, in memory. Unless the disk is lost, the old database and images are still there. */
+  async restore(backup: Snapshot, takenAt: Timestamp, diskLost: boolean): Promise<void> {
+    const old = diskLost ? undefined : this.snapshot();
+    await this.load({ ...backup, media: new Map([...(old?.media ?? []), ...backup.media]) });
+    const replaced = old && (await openDatabase({ sqlite: new Sqlite(old.database) }));
+    const { db, newId, now } = this.app.context;
+    await afterRestore(db, { newId, now: now(), takenAt, replaced });
+    await replaced?.destroy();
   }
 
   async #boot(database: Database): Promise<void> {

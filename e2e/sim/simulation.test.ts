@@ -1,8 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
-import { FAULT_WEIGHTS } from './actions/faults';
+import { FAULT_WEIGHTS } from './faults';
 import { setStage } from './company';
 import { addTally } from './journal';
-import { MISHAPS } from './line';
+import { MISHAPS } from './faults/mishaps';
 import { describeFailure } from './report';
 import { runSeed } from './runSeed';
 

@@ -1,4 +1,4 @@
-import { jobIdOf, type Change, type ContactField, type Timestamp } from '@jobcard/domain';
+import { jobIdOf, type Change, type ContactField, type SignedSummary, type Timestamp } from '@jobcard/domain';
 
 /** A value that the last write wins. */
 export type Field =
@@ -21,9 +21,28 @@ export type Row =
   | {
       kind: 'jobProduct';
       id: string;
-      values: { productId: string; storeId: string; quantity: number; unitPriceCents?: number };
+      values: ({ productId: string; storeId: string } | { description: string }) & {
+        quantity: number;
+        unitPriceCents?: number | null;
+      };
     }
   | { kind: 'photo'; id: string; values: Record<string, never> };
+
+export interface Stop {
+  kind: 'stop';
+  id: string;
+  /** How long the timer should be, in milliseconds of true time. */
+  worked: { least: number; most: number };
+}
+
+export interface Completion {
+  kind: 'completion';
+  signatureId: string;
+  /** What was on the screen as the client signed. */
+  shown: SignedSummary;
+  /** Read from the outbox screen, unless the app died first. */
+  opId?: string;
+}
 
 /** One thing that a person did to a job, in the simulation's own terms. */
 export type Work =
@@ -31,16 +50,24 @@ export type Work =
   | Row
   | { kind: 'start' }
   | { kind: 'stamp'; moment: 'start' | 'complete'; lat: number }
-  | { kind: 'stop'; id: string }
+  | Stop
+  | Completion
+  | { kind: 'callOut'; description: string }
+  | { kind: 'price'; id: string; unitPriceCents: number }
   | { kind: 'void'; id: string }
   | { kind: 'signature'; id: string; signerName: string }
-  | { kind: 'file'; id: string; bytes: Buffer }
-  /** Its op's id is read from the outbox screen, unless the app died first. */
-  | { kind: 'completion'; opId?: string };
+  | { kind: 'file'; id: string; bytes: Buffer };
 
 export const isRow = (work: Work): work is Row => 'values' in work;
 
 export const fieldKey = (field: Field): string => Object.values(field).join('/');
+
+export const completes = (change: Change): boolean =>
+  change.entity === 'job' && change.payload.status === 'completed';
+
+/** A note that is added to a finished card follows the notes before it. */
+export const isValueOf = ({ field, value }: Edit, stored: unknown): boolean =>
+  field.of === 'notes' ? String(stored).endsWith(String(value)) : stored === value;
 
 function valueSentFor(field: Field, change: Change): unknown {
   if (change.op === 'delete') return undefined;
@@ -56,7 +83,7 @@ export function carries(change: Change, jobId: string, work: Work): boolean {
   const job = change.entity === 'job' ? change.payload : undefined;
   switch (work.kind) {
     case 'edit':
-      return valueSentFor(work.field, change) === work.value;
+      return isValueOf(work, valueSentFor(work.field, change));
     case 'start':
       return job?.status === 'in_progress';
     case 'completion':
@@ -73,6 +100,9 @@ export function carries(change: Change, jobId: string, work: Work): boolean {
         'end' in change.payload &&
         change.payload.end === (work.values.end ?? null)
       );
+    case 'callOut':
+      return change.entity === 'callOut' && !change.payload.recovered;
+    case 'price':
     case 'file':
       return false;
     default:
@@ -82,5 +112,5 @@ export function carries(change: Change, jobId: string, work: Work): boolean {
 
 export function describeWork(work: Work): string {
   if (work.kind === 'edit') return `${work.field.of} "${work.value}"`;
-  return 'id' in work ? `${work.kind} ${work.id.slice(0, 6)}` : work.kind;
+  return 'id' in work ? `${work.kind} ${work.id.slice(-6)}` : work.kind;
 }

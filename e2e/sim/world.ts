@@ -1,10 +1,18 @@
+import type { JobDetail } from '@jobcard/domain';
+import type { Backup } from './actions/operator';
 import { Caller } from './caller';
 import type { Stage } from './company';
 import type { Handset } from './handset';
 import { Journal } from './journal';
+import { Ledger } from './ledger';
 import { createRandom, VirtualClock, type Random } from './ports';
 import { RunRecord } from './record';
-import type { Snapshot } from './server';
+import type { SimServer } from './server';
+
+/** Where another installation of the product is, at which the same people have accounts. */
+export const OTHER_ADDRESS = 'https://other.example.com';
+
+export type Listed = 'jobs' | 'clients' | 'products' | 'stores' | 'templates';
 
 /** All that one seed's run consists of. */
 export class World {
@@ -14,10 +22,14 @@ export class World {
   readonly journal = new Journal(this.clock.now);
   readonly office: Caller;
   readonly handsets: Handset[] = [];
-  /** The jobs that the server has. */
-  jobIds: string[] = [];
-  backup:
-    { snapshot: Snapshot; at: number; order: number; jobIds: string[]; deactivated: string[] } | undefined;
+  readonly ledger = new Ledger(() => this.record.next());
+  /** The ids that the office has to choose from. It is replaced, never changed, so that a backup can keep it. */
+  listed: Record<Listed, string[]>;
+  /** The page of each job that a manager last opened. */
+  readonly openPages = new Map<string, JobDetail>();
+  backup: Backup | undefined;
+  /** Where the server is now. */
+  address = 'https://jobs.example.com';
   serverDown = false;
   /** When the faults were lifted for good. */
   liftedAt = Infinity;
@@ -34,8 +46,26 @@ export class World {
     seed: number,
   ) {
     this.random = createRandom(seed);
-    stage.server.sources = { now: this.clock.now, newId: this.random.fork().uuid };
+    for (const server of [stage.server, stage.elsewhere.server])
+      server.sources = { now: this.clock.now, newId: this.random.fork().uuid };
     this.office = new Caller(stage.server, stage.admin.user.email, stage.admin.accessToken);
+    const { clientIds: clients, productIds: products, storeIds: stores, templateId } = stage;
+    this.listed = { jobs: [], clients, products, stores, templates: [templateId] };
+  }
+
+  learnOf(kind: Listed, id: string): void {
+    if (!this.listed[kind].includes(id)) this.listed = { ...this.listed, [kind]: [...this.listed[kind], id] };
+  }
+
+  /** Often the newest, which a backup is likeliest to lack. */
+  some(kind: Listed): string {
+    const ids = this.listed[kind];
+    return (this.random.chance(0.3) ? ids.at(-1) : this.random.pick(ids)) ?? '';
+  }
+
+  serverAt(origin: string): SimServer | undefined {
+    if (origin === this.address) return this.stage.server;
+    return origin === OTHER_ADDRESS ? this.stage.elsewhere.server : undefined;
   }
 
   /** Never the same twice in a run. */
@@ -43,9 +73,19 @@ export class World {
     return (this.#serial += 1);
   }
 
+  /** Never the same twice in a run, so that a line can be followed into a follow-up job and a CSV file. */
+  newQuantity(): number {
+    return (this.random.int(0, 8) * 1_000 + this.serial()) / 1_000;
+  }
+
   jobName(jobId: string): string {
     if (!this.#jobNames.has(jobId)) this.#jobNames.set(jobId, `job${this.#jobNames.size + 1}`);
     return this.#jobNames.get(jobId) ?? jobId;
+  }
+
+  /** Time passes with every phone asleep, at times so deeply that they cannot count it. */
+  sleep(milliseconds: number): void {
+    this.clock.skip(milliseconds, { counted: this.random.chance(0.5) });
   }
 
   /** Lifts a fault after a while, or at the end of the run if that is sooner. */
@@ -58,6 +98,10 @@ export class World {
     };
     this.#lifts.set(name, once);
     this.clock.after(milliseconds, once);
+  }
+
+  isInForce(name: string): boolean {
+    return this.#lifts.has(name);
   }
 
   liftAll(): void {

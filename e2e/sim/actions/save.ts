@@ -1,21 +1,23 @@
-import { isCompletion } from '@jobcard/domain';
 import type { JobView, OutboxItem } from '../../../mobile/types/phone';
 import type { Answer, Handset } from '../handset';
 import { sameAuthor, type Entry } from '../record';
-import { carries, describeWork, fieldKey, type Work } from '../work';
+import { carries, completes, describeWork, fieldKey, type Work } from '../work';
 import type { World } from '../world';
 
 /** A technician looking at one job. */
-export interface Visit {
+export interface Visit<Job = JobView> {
   world: World;
   handset: Handset;
-  job: JobView;
+  job: Job;
 }
+
+/** A call-out has only an id until it is saved. */
+type AnyVisit = Visit<{ id: string }>;
 
 export const itemCarries = (item: OutboxItem, { jobId, work }: Entry): boolean =>
   item.kind === 'op' ? carries(item.op, jobId, work) : work.kind === 'file' && work.id === item.id;
 
-const ownEntries = ({ world, handset }: Visit): Entry[] =>
+const ownEntries = ({ world, handset }: AnyVisit): Entry[] =>
   world.record.entries.filter((entry) => sameAuthor(entry, handset.author));
 
 /** Releases the promise on work that the technician has knowingly let go. */
@@ -29,7 +31,7 @@ export function withdrawCompletion(visit: Visit, before = Infinity): void {
   const unsent = visit.job.outbox.filter(({ state }) => state !== 'held');
   if (!unsent.some(({ lastError }) => lastError !== null)) return;
   const withdrawn = unsent.filter(
-    (item) => item.kind === 'op' && (isCompletion(item.op) || 'completeLat' in item.op.payload),
+    (item) => item.kind === 'op' && (completes(item.op) || 'completeLat' in item.op.payload),
   );
   // Its location goes with it, even if the server had that already.
   const isItsStamp = ({ work }: Entry): boolean =>
@@ -42,14 +44,14 @@ export function withdrawCompletion(visit: Visit, before = Infinity): void {
 }
 
 /** An edit is never dated before the one that it replaces, so a wild date is passed on. */
-const followsWildEdit = (visit: Visit, work: Work): boolean =>
+const followsWildEdit = (visit: AnyVisit, work: Work): boolean =>
   work.kind === 'edit' &&
   ownEntries(visit).some(
     ({ work: earlier, clockError }) =>
       clockError === Infinity && earlier.kind === 'edit' && fieldKey(earlier.field) === fieldKey(work.field),
   );
 
-export function enter(visit: Visit, work: Work, state: Entry['state'], clockError = Infinity): void {
+export function enter(visit: AnyVisit, work: Work, state: Entry['state'], clockError = Infinity): void {
   const { world, handset, job } = visit;
   const error = followsWildEdit(visit, work) ? Infinity : clockError;
   world.record.add({
@@ -64,7 +66,7 @@ export function enter(visit: Visit, work: Work, state: Entry['state'], clockErro
 
 /** Makes a capture call, sometimes with a double tap, and records `works` unless it is refused. */
 export async function save(
-  visit: Visit,
+  visit: AnyVisit,
   name: string,
   works: Work[],
   call: () => Promise<void>,
@@ -84,7 +86,7 @@ export async function save(
   return answer;
 }
 
-/** A change to the card itself. */
+/** A change to the card itself, or an addition to a finished one. */
 export async function edit(
   visit: Visit,
   name: string,
@@ -93,7 +95,7 @@ export async function edit(
 ): Promise<Answer> {
   const earlier = visit.world.record.next();
   const answer = await save(visit, name, works, call);
-  if (answer !== 'refused') withdrawCompletion(visit, earlier);
+  if (answer !== 'refused' && visit.job.editable) withdrawCompletion(visit, earlier);
   return answer;
 }
 

@@ -1,12 +1,17 @@
 import type { OutboxItem } from '../../../mobile/types/phone';
 import type { Handset } from '../handset';
+import { createJob } from '../office/planning';
 import type { World } from '../world';
-import * as capture from './capture';
-import { createJob } from './manager';
+import * as fields from './fields';
+import { openCallOut, signOff, start } from './progress';
+import * as rows from './rows';
 import { enter, giveUp, itemCarries, save, withdrawCompletion, type Visit } from './save';
+import * as time from './time';
+
+const ACTS = { ...fields, ...rows, ...time, signOff };
 
 const ON_A_CARD = {
-  writeNotes: 4,
+  writeNotes: 3,
   editContact: 2,
   answerForm: 2,
   addTime: 1,
@@ -16,8 +21,11 @@ const ON_A_CARD = {
   addPhoto: 1.5,
   captionPhoto: 1,
   removeRow: 1,
-  signOff: 4,
+  typePart: 1,
+  signOff: 5,
 };
+
+const ON_A_FINISHED_CARD = { addNote: 1, addTime: 1, addProduct: 2, typePart: 1, addPhoto: 1 };
 
 async function discard(visit: Visit, item: OutboxItem): Promise<void> {
   const { handset, job } = visit;
@@ -31,7 +39,10 @@ async function discard(visit: Visit, item: OutboxItem): Promise<void> {
     visit,
     (entry) => itemCarries(item, entry) || (entry.work.kind === 'file' && isItsImage(entry.work.id)),
   );
-  if (item.kind === 'op') withdrawCompletion(visit);
+  if (item.kind === 'file') return;
+  visit.world.record.discarded.push({ ...handset.author, op: item.op });
+  // The client did not sign for their contact details.
+  if (item.op.entity !== 'client') withdrawCompletion(visit);
   // The server may have a stalled row, so discarding one voids it.
   if (rowId && item.state === 'stalled') enter(visit, { kind: 'void', id: rowId }, 'unsure');
 }
@@ -44,10 +55,21 @@ async function putRight(visit: Visit, item: OutboxItem): Promise<void> {
   world.journal.note(`${handset.label} will ${way} "${item.summary}" (${item.state})`, [job.id]);
   if (way === 'discard') return discard(visit, item);
   if (way === 'correct' && job.editable && row?.entity === 'jobProduct')
-    return capture.addProduct(visit, row.entityId);
+    return rows.addProduct(visit, row.entityId);
   if (way === 'correct' && job.editable && row?.entity === 'timeEntry')
-    return capture.addTime(visit, row.entityId);
+    return time.addTime(visit, row.entityId);
   await save(visit, 'retry', [], () => handset.app.capture.retry(job.id, item.id));
+}
+
+export async function addSomething(world: World, handset: Handset): Promise<void> {
+  const job = handset.signedIn && world.random.pick(handset.app.view().jobs.filter(({ canAdd }) => canAdd));
+  if (job) await ACTS[world.random.weighted(ON_A_FINISHED_CARD)]({ world, handset, job });
+}
+
+export async function finishAJob(world: World, handset: Handset): Promise<void> {
+  const job =
+    (await handset.pickUp()) && handset.app.view().jobs.find(({ group }) => group === 'in_progress');
+  if (job) await signOff({ world, handset, job });
 }
 
 /** One thing that a technician does with the phone in their hand. */
@@ -62,9 +84,14 @@ export async function technicianActs(world: World, handset: Handset): Promise<vo
   if (failure && failedJob && random.chance(0.3))
     return putRight({ world, handset, job: failedJob }, failure);
 
-  // Mostly the first job, so that cards get finished and two phones meet on one.
+  if (jobs.some(({ canAdd }) => canAdd) && random.chance(0.1)) return addSomething(world, handset);
+
+  // Mostly the first job under way, so that cards get finished and two phones meet on one.
   const open = jobs.filter(({ editable }) => editable);
-  const job = random.chance(0.7) ? open[0] : random.pick(open);
+  const job = random.chance(0.75)
+    ? (open.find(({ card }) => card.status !== 'scheduled') ?? open[0])
+    : random.pick(open);
+  if (random.chance(job ? 0.03 : 0.3)) return openCallOut(world, handset);
   if (!job && !world.serverDown && random.chance(0.4)) await createJob(world, handset.user.id);
   if (!job || random.chance(0.04)) {
     world.journal.count('action', 'sync now');
@@ -73,6 +100,10 @@ export async function technicianActs(world: World, handset: Handset): Promise<vo
     return;
   }
   const visit = { world, handset, job };
-  if (job.card.status === 'scheduled' && random.chance(0.85)) return capture.start(visit);
-  await capture[random.weighted(ON_A_CARD)](visit);
+  if (job.card.status === 'scheduled' && random.chance(0.85)) return start(visit);
+  if (job.removed && random.chance(0.1))
+    return void (await save(visit, 'leave a job', [], () => handset.app.capture.leaveJob(job.id)));
+  if (job.card.timeEntries.some(({ end }) => end === null) && random.chance(0.25))
+    return time.workAWhile(visit);
+  await ACTS[random.weighted(ON_A_CARD)](visit);
 }

@@ -1,9 +1,13 @@
-import { isCompletion, jobIdOf } from '@jobcard/domain';
+import { jobIdOf } from '@jobcard/domain';
 import type { OutboxItem } from '../../../mobile/types/phone';
-import { sameAuthor, type Arrival } from '../record';
+import type { Handset } from '../handset';
+import { OFFICE, sameAuthor, type Arrival, type Entry } from '../record';
+import { completes } from '../work';
+import type { World } from '../world';
 import {
   describeEntry,
   isShownAsFailed,
+  lostItsOpening,
   waitsBehindFailure,
   wasEvictedThenUndone,
   type Evidence,
@@ -16,24 +20,40 @@ export const undrained = (items: OutboxItem[]): OutboxItem[] =>
     (item) => item.state !== 'failed' && item.state !== 'held' && !waitsBehindFailure(item, items),
   );
 
+/** Only an answer with an error status may stall a change. A link that drops or stays silent never does. */
+export function checkStalls({ journal }: World, { signedIn, app, line }: Handset): void {
+  for (const item of signedIn ? app.view().jobs.flatMap(({ outbox }) => outbox) : []) {
+    if (item.state === 'stalled' && !line.refused.has(item.kind === 'op' ? item.id : item.jobId))
+      journal.breach('drains', `"${item.summary}" stalled, though nothing had refused it.`, item.jobId);
+  }
+}
+
 /** Failing everything would also empty an outbox, so each failure must have a cause. */
 function hadCauseToFail({ world: { record } }: Evidence, item: OutboxItem): boolean {
-  if (item.kind === 'file') return record.lostFiles.has(item.id) || record.restores > 0;
+  if (item.kind === 'file') return record.lostFiles.has(item.id);
   return record.arrivals.some(({ op, status }) => op.id === item.id && status === 'rejected');
 }
 
 /** The phone refuses at capture whatever the server would, unless the card has since changed under it. */
-function hadCauseToBeRejected({ world: { record } }: Evidence, arrival: Arrival): boolean {
-  if (arrival.damaged || record.restores > 0) return true;
+function hadCauseToBeRejected(evidence: Evidence, arrival: Arrival): boolean {
+  const { record } = evidence.world;
+  if (arrival.damaged) return true;
   const jobId = jobIdOf(arrival.op);
+  // Work that follows a refused or discarded call-out has no job to go to.
+  if (lostItsOpening(record, { ...arrival, jobId })) return true;
+  const plans = record.officeActs.flatMap((act) =>
+    act.kind === 'plan' && act.jobId === jobId ? act.fields : [],
+  );
+  // What the office adds can never be why a card is incomplete, even once a restore has taken it away.
+  const isDisturbance = (entry: Entry): boolean =>
+    sameAuthor(entry, arrival)
+      ? entry.state === 'given up' || wasEvictedThenUndone(evidence, entry)
+      : entry.phone !== OFFICE || entry.work.kind === 'void';
   const disturbed =
-    record.entries.some(
-      (entry) => entry.jobId === jobId && (!sameAuthor(entry, arrival) || entry.state === 'given up'),
-    ) ||
-    record.officeActs.some((act) => 'jobId' in act && act.jobId === jobId && act.kind === 'reassign') ||
-    record.officeActs.filter((act) => act.kind === 'plan' && act.jobId === jobId && act.fields.templateIds)
-      .length > 1;
-  return isCompletion(arrival.op) && disturbed;
+    record.entries.some((entry) => entry.jobId === jobId && isDisturbance(entry)) ||
+    record.wasReassigned(jobId) ||
+    plans.some(({ templateIds, description }) => templateIds && !description);
+  return completes(arrival.op) && disturbed;
 }
 
 export function checkOutboxes(evidence: Evidence): void {
@@ -41,14 +61,26 @@ export function checkOutboxes(evidence: Evidence): void {
   for (const { phone, items } of evidence.outboxes) {
     for (const { summary, state, jobId } of undrained(items))
       journal.breach('drains', `"${summary}" is still ${state} on ${phone}.`, jobId);
+    for (const { id, summary, jobId } of items.filter(({ state }) => state === 'held')) {
+      if (!evidence.jobs.get(jobId)?.heldOps.some((op) => op.id === id))
+        journal.breach(
+          'drains',
+          `"${summary}" shows as sent for review, and the office has no such work.`,
+          jobId,
+        );
+    }
     for (const item of items.filter(({ state }) => state === 'failed')) {
       if (!item.lastError || !hadCauseToFail(evidence, item))
         journal.breach('drains', `"${item.summary}" failed without cause: ${item.lastError}`, item.jobId);
     }
   }
-  for (const arrival of record.arrivals.filter(({ status }) => status === 'rejected')) {
+  for (const arrival of record.arrivals.filter(({ status, undone }) => status === 'rejected' && !undone)) {
     if (!hadCauseToBeRejected(evidence, arrival))
-      journal.breach('drains', `A sound ${arrival.op.entity} op was rejected.`, jobIdOf(arrival.op));
+      journal.breach(
+        'drains',
+        `A sound ${arrival.op.entity} op was rejected: ${arrival.reason}`,
+        jobIdOf(arrival.op),
+      );
   }
 }
 

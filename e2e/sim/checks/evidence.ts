@@ -1,8 +1,9 @@
-import { isCompletion, type JobDetail, type OutboxOp } from '@jobcard/domain';
+import { type Client, type HistoryEntry, type Page, type JobDetail, type OutboxOp } from '@jobcard/domain';
 import type { OutboxItem } from '../../../mobile/types/phone';
 import { itemCarries } from '../actions/save';
+import { listJobIds, openPage } from '../office/desk';
 import { sameAuthor, type Arrival, type Author, type Entry, type RunRecord } from '../record';
-import { carries, describeWork } from '../work';
+import { carries, completes, describeWork } from '../work';
 import type { World } from '../world';
 
 export interface Outbox extends Author {
@@ -13,19 +14,44 @@ export interface Outbox extends Author {
 export interface Evidence {
   world: World;
   jobs: Map<string, JobDetail>;
+  /** Those whose contact details anyone edited. */
+  clients: Map<string, Client>;
   outboxes: Outbox[];
+}
+
+async function withWholeHistory(world: World, jobId: string): Promise<JobDetail> {
+  const job = await openPage(world, jobId);
+  for (let after = job.earlierHistory; after;) {
+    const page = await world.office.must<Page<HistoryEntry>>('GET', `/jobs/${jobId}/history?after=${after}`);
+    job.history.unshift(...page.items);
+    after = page.next;
+  }
+  return job;
+}
+
+export async function gatherEvidence(world: World, outboxes: Outbox[]): Promise<Evidence> {
+  const [jobs, clients] = [new Map<string, JobDetail>(), new Map<string, Client>()];
+  for (const id of await listJobIds(world)) jobs.set(id, await withWholeHistory(world, id));
+  for (const { work } of world.record.entries) {
+    if (work.kind !== 'edit' || work.field.of !== 'contact' || clients.has(work.field.clientId)) continue;
+    const response = await world.office.send('GET', `/clients/${work.field.clientId}`);
+    if (response.statusCode === 200) clients.set(work.field.clientId, response.json<Client>());
+  }
+  return { world, jobs, clients, outboxes };
 }
 
 export const describeEntry = ({ world }: Evidence, entry: Entry): string =>
   `${describeWork(entry.work)} from ${entry.phone} on ${world.jobName(entry.jobId)}`;
 
-/** A completion may wait, in view, behind a failure on its job, and so may what was saved after it. */
+/** A completion may wait, in view, behind a failure on its job, and so may what was saved after it. A file waits for its op. */
 export const waitsBehindFailure = (item: OutboxItem, items: OutboxItem[]): boolean => {
   const ops = items.filter((other) => other.kind === 'op').filter(({ jobId }) => jobId === item.jobId);
+  if (item.kind === 'file')
+    return ops.some(
+      (own) => own.op.entityId === item.id && (own.state === 'failed' || waitsBehindFailure(own, items)),
+    );
   const failure = ops.findIndex(({ state }) => state === 'failed');
-  const completion = ops.findIndex(
-    ({ op, state }, at) => at > failure && state !== 'held' && isCompletion(op),
-  );
+  const completion = ops.findIndex(({ op, state }, at) => at > failure && state !== 'held' && completes(op));
   return failure >= 0 && completion >= 0 && ops.findIndex(({ id }) => id === item.id) >= completion;
 };
 
@@ -35,6 +61,12 @@ export function isShownAsFailed({ outboxes }: Evidence, entry: Entry): boolean {
     (item) => itemCarries(item, entry) && (item.state === 'failed' || waitsBehindFailure(item, items)),
   );
 }
+
+/** The op that would have made this job on the server was damaged on the way, or discarded. */
+export const lostItsOpening = ({ arrivals, discarded }: RunRecord, of: Author & { jobId: string }): boolean =>
+  [...arrivals.filter(({ damaged }) => damaged), ...discarded].some(
+    (lost) => sameAuthor(lost, of) && lost.op.entity === 'callOut' && lost.op.entityId === of.jobId,
+  );
 
 type Review = { op: OutboxOp; userId: string; state: 'held' | 'accepted' | 'dismissed' };
 

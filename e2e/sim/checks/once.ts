@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isFinished, type JobDetail } from '@jobcard/domain';
 import { OFFICE, sameAuthor, type Entry } from '../record';
-import { carries, isRow, type Row } from '../work';
+import { carries, isRow, isValueOf, type Row } from '../work';
 import { fateOfEdit, isReplaced } from './edits';
 import {
   describeEntry,
@@ -16,10 +16,15 @@ import {
 
 const rowsOn = (job: JobDetail): { id: string }[] => [...job.timeEntries, ...job.jobProducts, ...job.photos];
 
-function fateOfRow(job: JobDetail, entry: Entry, row: Row): string | undefined {
+function fateOfRow({ world }: Evidence, job: JobDetail, entry: Entry, row: Row): string | undefined {
   const stored: Record<string, unknown> | undefined = rowsOn(job).find(({ id }) => id === row.id);
   if (!stored) return job.voidedIds.includes(row.id) ? 'voided' : undefined;
-  const expected = { ...row.values, ...(row.kind === 'timeEntry' && { userId: entry.userId }) };
+  const priced = world.record.entryOf('price', row.id)?.work;
+  const expected = {
+    ...row.values,
+    ...(priced?.kind === 'price' && { unitPriceCents: priced.unitPriceCents }),
+    ...(row.kind === 'timeEntry' && entry.phone !== OFFICE && { userId: entry.userId }),
+  };
   return isDeepStrictEqual({ ...stored, ...expected }, stored) ? 'applied' : undefined;
 }
 
@@ -29,12 +34,20 @@ function fateOnServer(evidence: Evidence, entry: Entry): string | undefined {
   const job = evidence.jobs.get(entry.jobId);
   if (work.kind === 'edit') return fateOfEdit(evidence, entry, work);
   if (!job) return undefined;
-  if (isRow(work)) return fateOfRow(job, entry, work);
+  if (isRow(work)) return fateOfRow(evidence, job, entry, work);
   const applied = (condition: boolean | undefined): string | undefined => (condition ? 'applied' : undefined);
   switch (work.kind) {
     case 'start':
       // A second Start changes nothing, and neither does one that reaches a finished card.
-      return applied(job.startedAt !== null || isFinished(job.status));
+      return applied(job.startedAt !== null || job.completedAt !== null);
+    case 'callOut':
+      return applied(job.description === work.description);
+    case 'price':
+      return applied(
+        job.jobProducts.every(
+          ({ id, unitPriceCents }) => id !== work.id || unitPriceCents === work.unitPriceCents,
+        ),
+      );
     case 'stamp':
       return applied(job[`${work.moment}Lat`] !== null);
     case 'stop':
@@ -48,7 +61,7 @@ function fateOnServer(evidence: Evidence, entry: Entry): string | undefined {
         return 'in history';
       return applied(job.signature?.id === work.id && job.signature.signerName === work.signerName);
     default:
-      return applied(isFinished(job.status));
+      return applied(job.completedAt !== null);
   }
 }
 
@@ -57,9 +70,9 @@ function hadCauseToBeHeld({ world: { record } }: Evidence, entry: Entry): boolea
   const closes = (other: Entry): boolean =>
     other.work.kind === 'completion' && (!sameAuthor(other, entry) || other.order < entry.order);
   return (
-    record.officeActs.some(
-      (act) => (act.kind === 'cancel' || act.kind === 'reassign') && act.jobId === entry.jobId,
-    ) || record.entries.some((other) => other.jobId === entry.jobId && closes(other))
+    record.wasReassigned(entry.jobId) ||
+    record.officeActs.some((act) => act.kind === 'cancel' && act.jobId === entry.jobId) ||
+    record.entries.some((other) => other.jobId === entry.jobId && closes(other))
   );
 }
 
@@ -91,7 +104,7 @@ function checkNothingOvertaken(evidence: Evidence, completion: Entry, opId: stri
   );
   // After a restore, all that names a job which the backup lacks is rejected together.
   const judged = standing.find(
-    ({ op, status }) => op.id === opId && (status !== 'rejected' || record.restores === 0),
+    ({ op, status }) => op.id === opId && (status !== 'rejected' || record.restores.length === 0),
   );
   if (!judged) return;
   const before = standing.filter(({ order, status }) => order < judged.order && status !== 'rejected');
@@ -118,7 +131,7 @@ function checkNothingDoubled({ world }: Evidence, job: JobDetail): void {
     'held op': repeatedIn(reviewsOn(job).map(({ op }) => op.id)),
     'history entry': repeatedIn(
       job.history
-        .filter(({ kind, op }) => op && !['accepted', 'dismissed', 'corrected'].includes(kind))
+        .filter(({ kind, op }) => op && !['accepted', 'dismissed', 'corrected', 'edited'].includes(kind))
         .map(({ kind, op, summary }) => `${kind} ${op?.id} ${summary}`),
     ),
   };
@@ -140,7 +153,7 @@ function checkNothingInvented({ world: { record, journal } }: Evidence, job: Job
     'a row': strangers.some((row) => !('billable' in row)) || strangers.length > unseenTimers,
     'a void': job.voidedIds.some((id) => !idsOf('void').includes(id)),
     'a completion': isFinished(job.status) && !works.some(({ kind }) => kind === 'completion'),
-    'a note': job.notes !== '' && !works.some((work) => work.kind === 'edit' && work.value === job.notes),
+    'a note': job.notes !== '' && !works.some((work) => work.kind === 'edit' && isValueOf(work, job.notes)),
   };
   for (const [what, isInvented] of Object.entries(invented))
     if (isInvented) journal.breach('once', `A job has ${what} that nobody saved.`, job.id);
@@ -154,8 +167,20 @@ function checkPlanStands({ world: { record, journal } }: Evidence, job: JobDetai
     {},
   );
   const cancelled = acts.some(({ kind }) => kind === 'cancel');
-  const cancelStands = job.status === 'cancelled' || acts.some(({ kind }) => kind === 'accept');
-  if (!isDeepStrictEqual({ ...job, ...plan }, job) || (cancelled && !cancelStands))
+  const accepted = acts.some(({ kind }) => kind === 'accept');
+  const cancelStands = job.status === 'cancelled' || accepted;
+  // An accepted card names whoever had it signed.
+  const signedBy =
+    accepted &&
+    isFinished(job.status) &&
+    record.entries.some(
+      ({ jobId, userId, work }) =>
+        jobId === job.id && userId === job.assigneeId && work.kind === 'completion',
+    );
+  if (
+    !isDeepStrictEqual({ ...job, ...plan, ...(signedBy && { assigneeId: job.assigneeId }) }, job) ||
+    (cancelled && !cancelStands)
+  )
     journal.breach('once', "An edit of the office's was undone.", job.id);
 }
 
@@ -169,7 +194,7 @@ export function checkSavedOnce(evidence: Evidence): void {
   }
   for (const job of evidence.jobs.values()) {
     checkNothingDoubled(evidence, job);
-    checkNothingInvented(evidence, job);
+    if (!evidence.world.ledger.followUps.has(job.id)) checkNothingInvented(evidence, job);
     checkPlanStands(evidence, job);
   }
 }

@@ -1,6 +1,10 @@
-import type { Page, StockLevel } from '@jobcard/domain';
+import type { JobProduct, Page, StockLevel } from '@jobcard/domain';
 import { OPENING_THOUSANDTHS } from '../company';
 import type { Evidence } from './evidence';
+
+type Place = Pick<JobProduct, 'storeId' | 'productId'>;
+
+const placeOf = ({ storeId, productId }: Place): string => `${storeId}/${productId}`;
 
 /** Check 3: each stock level is what the completed cards and the adjustments imply. */
 export async function checkStock({ world, jobs }: Evidence): Promise<void> {
@@ -17,17 +21,16 @@ export async function checkStock({ world, jobs }: Evidence): Promise<void> {
     ...record.officeActs.filter((act) => act.kind === 'adjustment'),
     ...completed
       .flatMap(({ jobProducts }) => jobProducts)
+      // A typed part comes from no store.
+      .filter(({ description }) => description === undefined)
       .map((line) => ({ ...line, thousandths: -Math.round(line.quantity * 1_000) })),
   ];
-  const { items: levels } = await office.must<Page<StockLevel>>('GET', '/stock');
-  for (const storeId of stage.storeIds) {
-    for (const productId of stage.productIds) {
-      const isHere = (row: { storeId: string; productId: string }): boolean =>
-        row.storeId === storeId && row.productId === productId;
-      const implied = movements.filter(isHere).reduce((sum, { thousandths }) => sum + thousandths, 0) / 1_000;
-      const level = levels.find(isHere)?.quantity ?? 0;
-      if (level !== implied) journal.breach('stock', `A level is ${level}, and should be ${implied}.`);
-    }
+  const { items: levels } = await office.must<Page<StockLevel>>('GET', '/stock?limit=200');
+  for (const place of new Set([...levels, ...movements].map(placeOf))) {
+    const isHere = (row: Place): boolean => placeOf(row) === place;
+    const implied = movements.filter(isHere).reduce((sum, { thousandths }) => sum + thousandths, 0) / 1_000;
+    const level = levels.find(isHere)?.quantity ?? 0;
+    if (level !== implied) journal.breach('stock', `A level is ${level}, and should be ${implied}.`);
   }
   for (const { status } of jobs.values()) journal.count('outcome', `job ends ${status}`);
 }

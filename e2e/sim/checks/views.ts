@@ -7,8 +7,8 @@ import { Caller } from '../caller';
 import type { Handset } from '../handset';
 import { sameAuthor } from '../record';
 import { describeWork, isRow, type Work } from '../work';
-import type { World } from '../world';
-import { arrivalsOf, wasEvictedThenUndone } from './evidence';
+import { OTHER_ADDRESS, type World } from '../world';
+import { arrivalsOf, lostItsOpening, wasEvictedThenUndone } from './evidence';
 
 // Check 4: every phone's view equals a fresh pull, and holds nothing of another user's.
 
@@ -25,6 +25,8 @@ export function checkPrivacy({ record, journal }: World, handset: Handset): void
   const breach = (what: string, jobId?: string): void =>
     journal.breach('views', `${handset.label} is shown ${what}.`, jobId);
   if (session.phase !== 'signed_in') return jobs.length > 0 ? breach('jobs while signed out') : undefined;
+  if (handset.address === OTHER_ADDRESS)
+    return jobs.length > 0 ? breach("another installation's jobs") : undefined;
   if (session.account.user.id !== handset.user.id) return breach("another user's account");
   for (const { id, outbox } of jobs) {
     if (!record.given.has(`${handset.user.id}/${id}`)) breach('a job that was never theirs', id);
@@ -60,7 +62,7 @@ export function checkWorkStaysInView(world: World, handset: Handset): void {
       handset.app.view().sync.cacheDamaged
     )
       continue;
-    const { timeEntries, jobProducts, photos, voidedIds, notes } = job.card;
+    const { timeEntries, jobProducts, photos, voidedIds, notes } = job.cardWithAdditions;
     const hidden = isRow(work)
       ? !voidedIds.includes(work.id) &&
         ![...timeEntries, ...jobProducts, ...photos].some(({ id }) => id === work.id)
@@ -110,7 +112,14 @@ export async function checkView(world: World, handset: Handset): Promise<void> {
   compare('forms', byVersion(catalogue.templates), byVersion(pull.templates));
   compare('stock', Object.fromEntries(catalogue.onHand), Object.fromEntries(levels));
 
-  const current = jobs.filter((job) => !(job.outbox.length > 0 && isGone(job)));
+  const hasOwnWork = ({ id }: JobView): boolean =>
+    world.record.entries.some((entry) => entry.jobId === id && sameAuthor(entry, handset.author));
+  const isStillOfUse = (job: JobView): boolean => job.editable || job.outbox.length + job.decided.length > 0;
+  const neverOpened = ({ id: jobId }: JobView): boolean =>
+    !byId(pull.jobs)[jobId] && lostItsOpening(world.record, { ...handset.author, jobId });
+  const current = jobs.filter(
+    (job) => !((isGone(job) || neverOpened(job)) && hasOwnWork(job) && isStillOfUse(job)),
+  );
   compare('its list of jobs', Object.keys(byId(current)).sort(), Object.keys(byId(pull.jobs)).sort());
   // A failed change stays in view on its card or its client.
   const unsent = jobs

@@ -18,6 +18,8 @@ export class VirtualClock {
   #timers: Timer[] = [];
   #working = new Set<Promise<unknown>>();
   #time: number;
+  /** How long phones have slept so deeply that their count of elapsed time stood still. */
+  uncounted = 0;
 
   constructor(start = SAMPLE_MORNING) {
     this.#time = start;
@@ -83,17 +85,19 @@ export class VirtualClock {
   }
 
   /** Moves on as a sleeping phone does: each overdue timer fires once, late, at the next `advance`. */
-  skip(milliseconds: number): void {
+  skip(milliseconds: number, { counted = true } = {}): void {
     this.#time += milliseconds;
+    if (!counted) this.uncounted += milliseconds;
   }
 }
 
 /** One launch's view of true time. */
 export function phoneClock(clock: VirtualClock, skew: () => number, alive: () => boolean): Clock {
-  const launchedAt = clock.now();
+  const awake = (): number => clock.now() - clock.uncounted;
+  const launchedAt = awake();
   return {
     now: () => clock.now() + skew(),
-    elapsed: () => clock.now() - launchedAt,
+    elapsed: () => awake() - launchedAt,
     after: (milliseconds, run) =>
       clock.after(milliseconds, () => {
         if (alive()) run();
