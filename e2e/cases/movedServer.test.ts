@@ -3,7 +3,7 @@ import { injectInto, offline, online } from '../sim/ports';
 import released from './fixtures/phone-format-1.json';
 import { opsIn, SERVER_URL } from './support/handset';
 import { setScene } from './support/scene';
-import { putOnPhone } from './support/storedPhone';
+import { addRecordsOf, putOnPhone } from './support/storedPhone';
 
 const NEW_URL = 'https://moved.example.com';
 
@@ -101,16 +101,8 @@ describe('work that release 0.1.0 stored', () => {
   /** The released phone, and a server that has its user and jobs. `edit` changes the phone's stored text. */
   async function releasedPhone(edit) {
     const scene = await setScene();
-    const { office, api, addJob, handset } = scene;
-    const user = await office.addUser({ id: ids.user });
-    await api.post('/stores', { id: ids.store, name: 'Van' });
-    await office.addClient({ id: ids.client });
-    await office.addProduct({ id: ids.product });
-    await office.addTemplate({ id: ids.template });
-    for (const id of [ids.synced, ids.signed, ids.running]) {
-      const templateIds = id === ids.signed ? [ids.template] : [];
-      await addJob({ id, clientId: ids.client, assigneeId: ids.user, templateIds });
-    }
+    const { api, handset } = scene;
+    const user = await addRecordsOf(scene, ids);
     const { company } = await api.get('/me');
     putOnPhone(
       handset.device,

@@ -1,20 +1,21 @@
 import { expect, test } from 'vitest';
 import { offline, online } from '../sim/ports';
-import stored from './fixtures/phone-format-1.json';
+import format1 from './fixtures/phone-format-1.json';
+import format2 from './fixtures/phone-format-2.json';
 import { setScene } from './support/scene';
-import { putOnPhone } from './support/storedPhone';
+import { addRecordsOf, putOnPhone } from './support/storedPhone';
 
-// The fixture is a phone as version 0.1.0 left it: one card synced, one signed offline, one with its timer running.
+// Each fixture is a phone as a release left it: one card synced, one signed offline, one with its timer running.
 
-test('an updated app opens what the released one stored, and sends it', async () => {
-  const { handset, office, api, addJob, drains } = await setScene();
+async function opensAndSends(scene, stored, waiting) {
+  const { handset, office, drains } = scene;
   const { ids } = stored;
   const { device } = handset;
   putOnPhone(device, stored);
   device.route = offline;
   await handset.launch();
 
-  expect(handset.sync).toMatchObject({ waiting: 19, failed: 0, cacheDamaged: false });
+  expect(handset.sync).toMatchObject({ waiting, failed: 0, cacheDamaged: false });
   expect([ids.synced, ids.signed, ids.running].map((id) => handset.job(id).group)).toEqual([
     'done',
     'pending_sync',
@@ -23,19 +24,7 @@ test('an updated app opens what the released one stored, and sends it', async ()
   expect(handset.phone.view().catalogue.products.get(ids.product).name).toBe('Ball valve');
   expect(handset.phone.drafts.get('sample')).toBe('12/0');
 
-  const technician = await office.addUser({ id: ids.user });
-  await api.post('/stores', { id: ids.store, name: 'Van' });
-  await office.addClient({ id: ids.client });
-  await office.addProduct({ id: ids.product });
-  await office.addTemplate({ id: ids.template });
-  for (const id of [ids.synced, ids.signed, ids.running]) {
-    await addJob({
-      id,
-      clientId: ids.client,
-      assigneeId: ids.user,
-      templateIds: id === ids.signed ? [ids.template] : [],
-    });
-  }
+  const technician = await addRecordsOf(scene, ids);
   device.route = online;
   await handset.signIn(technician);
   await drains();
@@ -52,4 +41,28 @@ test('an updated app opens what the released one stored, and sends it', async ()
   });
   expect((await office.job(ids.running)).timeEntries).toMatchObject([{ end: null }]);
   expect((await office.job(ids.synced)).status).toBe('completed');
+}
+
+test('the app opens format 1, and sends its work', async () => {
+  await opensAndSends(await setScene(), format1, 19);
+});
+
+const withoutMirroredValues = (values) =>
+  Object.fromEntries(Object.entries(values).filter(([key]) => !/\/(account|owner|outbox)\b/.test(key)));
+
+test.each([
+  ['whole', format2],
+  ['from its second copies', { ...format2, storage: withoutMirroredValues(format2.storage) }],
+])('the app opens format 2 %s, and sends its work', async (_how, stored) => {
+  const scene = await setScene();
+  const { installationId } = await scene.api.get('/me');
+  const recordedAt = JSON.parse(format2.storage['jobcard/account']).value.account.installationId;
+  await opensAndSends(scene, JSON.parse(JSON.stringify(stored).replaceAll(recordedAt, installationId)), 24);
+
+  expect(await scene.office.job(stored.ids.callOut)).toMatchObject({
+    status: 'completed',
+    client: { name: 'Sample Neighbour' },
+    jobProducts: [{ description: 'Coupling', quantity: 2, unitPriceCents: 4_500 }],
+  });
+  expect(scene.handset.phone.faults.report()).toContain('A sample fault.');
 });

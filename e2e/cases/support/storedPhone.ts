@@ -1,4 +1,6 @@
 import type { Device } from '../../sim/ports';
+import type { Person } from '../../support/company';
+import type { Scene } from './scene';
 
 /** All that a phone holds between launches, as a fixture records it. */
 export interface StoredPhone {
@@ -33,3 +35,22 @@ export function putOnPhone(device: Device, stored: StoredPhone): void {
 
 export const keyWith = ({ storage }: Device, part: string): string | undefined =>
   [...storage.values.keys()].find((key) => key.includes(part));
+
+type FixtureIds = Record<
+  'user' | 'store' | 'client' | 'product' | 'template' | 'synced' | 'signed' | 'running',
+  string
+>;
+
+/** Gives a scene's server the records that a fixture's work names. Resolves with its technician. */
+export async function addRecordsOf({ office, api, addJob }: Scene, ids: FixtureIds): Promise<Person> {
+  const technician = await office.addUser({ id: ids.user });
+  await api.post('/stores', { id: ids.store, name: 'Van' });
+  await office.addClient({ id: ids.client });
+  await office.addProduct({ id: ids.product });
+  await office.addTemplate({ id: ids.template });
+  for (const id of [ids.synced, ids.signed, ids.running]) {
+    const templateIds = id === ids.signed ? [ids.template] : [];
+    await addJob({ id, clientId: ids.client, assigneeId: ids.user, templateIds });
+  }
+  return technician;
+}
