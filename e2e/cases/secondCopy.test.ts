@@ -189,6 +189,18 @@ describe('the cache is pulled again', () => {
     expect(handset.phone.view().catalogue.products.size).toBe(1);
   });
 
+  test('after a wipe, and until then the phone says why its jobs are missing', async () => {
+    const { handset, drains } = await setScene();
+    handset.device.route = offline;
+    handset.device.storage.wipe();
+    await handset.launch();
+    await handset.launch();
+    expect(handset.sync.cacheDamaged).toBe(true);
+    await drains();
+    expect(handset.sync.cacheDamaged).toBe(false);
+    expect(handset.phone.view().jobs).toHaveLength(1);
+  });
+
   test('after iOS has lost a value, and then forgotten its key', async () => {
     const { handset, jobId, drains } = await setScene();
     handset.device.route = offline;

@@ -2,7 +2,7 @@ import type { FaultLog } from '../faults/faultLog';
 import type { KeyValueStorage } from '../ports';
 
 /** Stands where a value was lost. It is not JSON, so it reads as damaged. */
-const LOST = 'lost';
+export const LOST = 'lost';
 
 /**
  * Logs failed reads, and keeps a lost value's key. iOS forgets a key once it has failed to find its file,

@@ -1,7 +1,7 @@
 import { FaultLog } from '../faults/faultLog';
 import type { KeyValueStorage, Ports } from '../ports';
 import { CopyFolder } from './copyFolder';
-import { guardedStorage } from './guardedStorage';
+import { guardedStorage, LOST } from './guardedStorage';
 import { Mirror } from './mirror';
 import { MirroredStore } from './mirroredStore';
 import { NamespacedStore } from './namespacedStore';
@@ -28,11 +28,19 @@ export class PhoneStorage {
       this.root.mirror.listCopiedKeys(),
     ]);
     const keys = new Set(stored);
-    // If storage was wiped while the app ran, a cursor stored afterwards stands for rows that have gone.
-    for (const owner of copied.filter((key) => key.endsWith('/owner') && !keys.has(key))) {
-      const cursor = owner.replace(/owner$/, 'cache/cursor');
-      if (keys.delete(cursor)) await this.storage.removeItem(cursor);
-    }
+    for (const owner of copied.filter((key) => key.endsWith('/owner') && !keys.has(key)))
+      keys.add(await this.markCacheLost(owner));
     return [...new Set([...keys, ...copied])];
+  }
+
+  /**
+   * An owner that only its copy remembers means a wipe. A damaged cursor makes the app say so and pull everything,
+   * even if the wipe came while it ran and a cursor was stored afterwards. Resolves with the cursor's key.
+   */
+  private async markCacheLost(ownerKey: string): Promise<string> {
+    const key = ownerKey.replace(/owner$/, 'cache/cursor');
+    if (!(await this.faults.attempt('Mark a lost value', this.storage.setItem(key, LOST))))
+      await this.storage.removeItem(key);
+    return key;
   }
 }
