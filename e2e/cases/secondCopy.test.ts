@@ -21,6 +21,11 @@ const COPY_FAULTS = {
 };
 const FAULTS = Object.entries({ ...STORAGE_FAULTS, ...COPY_FAULTS });
 
+// Long enough for iOS to give the value that holds it a file.
+const REJECTION = { status: 'rejected', error: { code: 'invalid', message: 'Refused. '.repeat(120) } };
+const rejectAll = async (request) =>
+  jsonReply(200, { results: opsIn(request).map(({ id }) => ({ id, ...REJECTION })) });
+
 async function withSignedCard() {
   const scene = await setScene();
   scene.handset.device.route = offline;
@@ -58,8 +63,6 @@ test('each launch mends one side from the other, also for a user who is signed o
 
 test.each(FAULTS)('a discarded change does not come back after %s', async (_name, fault) => {
   const { handset, jobId, clock } = await setScene();
-  const rejected = (op) => ({ id: op.id, status: 'rejected', error: { code: 'invalid', message: 'No.' } });
-  const rejectAll = async (request) => jsonReply(200, { results: opsIn(request).map(rejected) });
   handset.device.route = when('/sync/outbox', rejectAll);
   await handset.capture.startJob(jobId);
   await handset.addProduct(jobId);
@@ -114,6 +117,24 @@ test.each(FAULTS)(
     expect(kills).toBeGreaterThan(8);
   },
 );
+
+test("a kill inside the removal of a job's last change leaves it whole or gone, and never damaged", async () => {
+  const { handset, jobId, clock } = await setScene();
+  const { device } = handset;
+  device.storage.platform = 'ios';
+  device.route = when('/sync/outbox', rejectAll);
+  await handset.capture.startJob(jobId);
+  await handset.syncNow();
+  let tries = 0;
+  while (handset.sync.waiting > 0) {
+    device.writes.killAt(++tries, 'during');
+    await clock.finish(device.unlessKilled(handset.capture.discard(jobId, handset.failures(jobId)[0].id)));
+    device.writes.spare();
+    await handset.launch();
+    expect(handset.job(jobId).unreadable).toBeNull();
+  }
+  expect(tries).toBeGreaterThan(1);
+});
 
 test('Sign-in tells of unsent work after storage and the tokens have both gone', async () => {
   const { handset, device, office, drains, stockUsed } = await withSignedCard();

@@ -60,14 +60,16 @@ export class Mirror {
     });
   }
 
-  /** It takes no room, so it works on a full phone. */
+  /** It writes no file, so that it works on a full phone. If it rejects, the value is still there. */
   remove(key: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      const before = this.texts.get(key);
+      await this.store(key, TOMBSTONE);
       try {
         await this.copies.removeAll(key);
-        await this.store(key, TOMBSTONE);
       } catch (error) {
-        await this.faults.attempt('Mend a second copy', this.mendCopy(key));
+        // A wipe would bring the value back from its copy, so it must not be reported as gone.
+        if (before) await this.faults.attempt('Undo a failed removal', this.store(key, before));
         throw error;
       }
     });
