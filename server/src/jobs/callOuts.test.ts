@@ -241,6 +241,15 @@ describe('after a restore', () => {
     });
   });
 
+  test('a card signed for a client that the job was given after the backup reaches a manager', async () => {
+    await restore(field.job);
+    const recovered = { number: 'JC-00001', products: [], stores: [], templates: [] };
+    const { open, client } = callOut({}, { id: field.job.id, recovered });
+    const edit = opOf('client', client.id, { jobId: field.job.id, updatedAt: hour(-2), contactName: 'Sam' });
+    expect(await field.send(open, edit, ...field.job.wholeCard())).toEqual([...APPLIED, 'applied']);
+    expect(await field.detail()).toMatchObject({ needsReview: true, client: { contactName: null } });
+  });
+
   test('work on a job that its sender was given after the backup is held', async () => {
     const second = await field.server.addUser(field.admin);
     await restore(field.job);

@@ -12,9 +12,9 @@ import { loadClients } from '../clients/clients';
 import { inChunks, insertAll } from '../db/chunks';
 import { lastRestoreAt } from '../db/epoch';
 import { clientRow } from '../db/schema/clients';
+import type { Bit } from '../db/schema/parts';
 import type { CompanyWrite } from '../db/write';
 import { addPastAssignee, clientsSeenBy } from './assignees';
-import type { ClientChange } from './clientChanges';
 import { raiseFlags } from './flags';
 import { addJobs } from './newJobs';
 import { predatesRestore, RECOVERED } from './recovered';
@@ -32,7 +32,7 @@ async function placeClients(
   user: User,
   jobs: OpenedJob[],
 ): Promise<Map<string, string>> {
-  const { db, companyId, changedAt, at } = write;
+  const { db, companyId, at } = write;
   const sentIds = jobs.map(({ client }) => client.id);
   const stored = new Map((await loadClients(db, companyId, sentIds)).map((client) => [client.id, client]));
   const seen = await clientsSeenBy(db, user, [...stored.keys()]);
@@ -54,24 +54,33 @@ async function placeClients(
     'clients',
     added.map((client) => clientRow(write, client)),
   );
-  const renamed = jobs.flatMap(({ card, client }): ClientChange | [] =>
-    placed.get(client.id) === client.id
-      ? []
-      : {
-          companyId,
-          jobId: card.id,
-          changedAt,
-          previousId: client.id,
-          sameClient: 1,
-          pulledAt: card.scheduledAt,
-        },
-  );
-  await insertAll(db, 'clientChanges', renamed);
   return placed;
 }
 
-async function addOpenedJobs(write: CompanyWrite, user: User, jobs: OpenedJob[]): Promise<void> {
-  const clientIds = await placeClients(write, user, jobs);
+/** Records the client that the phone has for each job as an earlier one, so that its edits and signature find them. */
+function addEarlierClients(
+  { db, companyId, changedAt }: CompanyWrite,
+  jobs: OpenedJob[],
+  sameClient: Bit,
+): Promise<void> {
+  const changes = jobs.map(({ card, client }) => {
+    return {
+      companyId,
+      jobId: card.id,
+      changedAt,
+      previousId: client.id,
+      sameClient,
+      pulledAt: card.scheduledAt,
+    };
+  });
+  return insertAll(db, 'clientChanges', changes);
+}
+
+async function addOpenedJobs(
+  write: CompanyWrite,
+  jobs: OpenedJob[],
+  clientIds: Map<string, string>,
+): Promise<void> {
   const forms = await inChunks(new Set(jobs.flatMap(({ card }) => card.templateIds)), (ids) =>
     write.db
       .selectFrom('templates')
@@ -128,21 +137,31 @@ export async function openCallOuts(
   const rows = await inChunks(new Set(opened.map(({ card }) => card.id)), (ids) =>
     db
       .selectFrom('jobs')
-      .select(['id', 'assigneeId', 'restoredAt'])
+      .select(['id', 'assigneeId', 'clientId', 'restoredAt'])
       .where('companyId', '=', companyId)
       .where('id', 'in', ids)
       .execute(),
   );
   const existing = new Map(rows.map((row) => [row.id, row]));
   const added = new Map<string, (typeof opened)[number]>();
+  const withOtherClient = new Map<string, OpenedJob>();
   for (const job of opened) {
     const row = existing.get(job.card.id);
     if (!row && !added.has(job.card.id)) added.set(job.card.id, job);
-    // It may have been given to the sender after the backup. As a past assignee, their work is held.
-    if (job.recovered && row?.restoredAt && row.assigneeId !== user.id)
-      await addPastAssignee(write, row.id, user.id);
+    if (!job.recovered || !row?.restoredAt) continue;
+    // The office may have changed the job after the backup. As a past assignee, the sender's work is held.
+    if (row.assigneeId !== user.id) await addPastAssignee(write, row.id, user.id);
+    if (row.clientId !== job.client.id) withOtherClient.set(row.id, job);
   }
-  await addOpenedJobs(write, user, [...added.values()]);
+  const clientIds = await placeClients(write, user, [...added.values(), ...withOtherClient.values()]);
+  const keepsClientId = ({ client }: OpenedJob): boolean => clientIds.get(client.id) === client.id;
+  await addOpenedJobs(write, [...added.values()], clientIds);
+  await addEarlierClients(
+    write,
+    [...added.values()].filter((job) => !keepsClientId(job)),
+    1,
+  );
+  await addEarlierClients(write, [...withOtherClient.values()].filter(keepsClientId), 0);
 
   return ({ jobs }) => {
     for (const one of opened) {
