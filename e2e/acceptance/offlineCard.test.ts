@@ -17,7 +17,7 @@ describe('a card captured offline', () => {
     await phone.setOffline(true);
     await phone.openJob(job.number);
     await phone.start();
-    await phone.sees('-33.92490, 18.42410');
+    await phone.sees('-33.9249, 18.4241 (within 12 m)');
     await phone.addTime('8:00', '9:30');
     await phone.addProduct('Ball valve', '2');
     await phone.writeNotes('Replaced the valve');
@@ -51,7 +51,7 @@ describe('a card captured offline', () => {
     expect(await office.textOf('Time')).toContain('1 h 30 min');
     expect(await office.textOf('Products')).toContain('Ball valve');
     expect(await office.textOf('Notes')).toContain('Replaced the valve');
-    expect(await office.textOf('Work')).toContain('-33.92490, 18.42410');
+    expect(await office.textOf('Work')).toContain('-33.9249, 18.4241 (within 12 m)');
     expect(await office.imageWidth('New valve')).toBe(1200);
     expect(await office.imageWidth('Signature of Sample Signer')).toBeGreaterThan(300);
     await office.visit('/products');

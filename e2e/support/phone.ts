@@ -91,9 +91,11 @@ export class PhoneApp {
     await this.button('Complete').waitFor();
   }
 
+  /** Yesterday, so that it is never in the future. */
   async addTime(start: string, end: string): Promise<void> {
     await this.tab('Time');
     await this.tap('Add time');
+    await this.tap('Day: a day earlier');
     await this.fill({ Start: start, End: end });
     await this.tap('Save');
     await this.button('Add time').waitFor();
@@ -105,6 +107,17 @@ export class PhoneApp {
     await this.fill({ 'Search products': name });
     await this.page.getByRole('button', { name }).first().click();
     await this.fill({ Quantity: quantity });
+    await this.tap('Add');
+    await this.button('Add product').waitFor();
+  }
+
+  /** A part that is not in the catalogue. */
+  async addPart(description: string, quantity: string, price: string): Promise<void> {
+    await this.tab('Products');
+    await this.tap('Add product');
+    await this.fill({ 'Search products': description });
+    await this.tap('Add an unlisted part');
+    await this.fill({ Quantity: quantity, 'Price each': price });
     await this.tap('Add');
     await this.button('Add product').waitFor();
   }
@@ -164,8 +177,12 @@ export class PhoneApp {
   }
 
   /** From the job card, through sign-off, to My jobs. */
-  async complete(signerName = 'Sample Signer'): Promise<void> {
+  async complete(signerName?: string): Promise<void> {
     await this.tap('Complete');
+    await this.sign(signerName);
+  }
+
+  async sign(signerName = 'Sample Signer'): Promise<void> {
     await this.fill({ "Signer's name": signerName });
     await this.scribble();
     await this.tap('Confirm');
@@ -191,7 +208,7 @@ export async function openPhone(
     // Far from South Africa on purpose.
     timezoneId: 'Pacific/Auckland',
     permissions: ['geolocation', 'camera'],
-    geolocation: { latitude: -33.9249, longitude: 18.4241 },
+    geolocation: { latitude: -33.9249, longitude: 18.4241, accuracy: 12 },
     ...options,
   });
   const phone = new PhoneApp(await context.newPage());

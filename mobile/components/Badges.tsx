@@ -32,8 +32,8 @@ const SYNC_BADGES: Record<SyncBadge, BadgeLook> = {
 };
 
 export const DECISION_BADGES: Record<Decision, BadgeLook> = {
-  accepted: { tone: 'success', icon: 'account-check-outline', label: 'Accepted by the office' },
-  dismissed: { tone: 'warning', icon: 'account-cancel-outline', label: 'Dismissed by the office' },
+  accepted: { tone: 'success', icon: 'account-check-outline', label: 'Late work accepted' },
+  dismissed: { tone: 'warning', icon: 'account-cancel-outline', label: 'Late work dismissed' },
   follow_up: { tone: 'success', icon: 'account-check-outline', label: 'Billed as a follow-up' },
 };
 

@@ -1,7 +1,8 @@
 import { PALETTE } from '@jobcard/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Checkbox, List, RadioButton, type ListItemProps } from 'react-native-paper';
+import { Checkbox, List, RadioButton, Text, type ListItemProps } from 'react-native-paper';
+import { shared } from '../constants/sharedStyles';
 
 type Props = Pick<ListItemProps, 'disabled' | 'style'> & {
   role: 'checkbox' | 'radio';
@@ -30,7 +31,12 @@ export function ChoiceItem({
   } as const;
   return (
     <List.Item
-      title={required ? `${label} *` : label}
+      title={
+        <>
+          {label}
+          {required && <Text style={shared.danger}> *</Text>}
+        </>
+      }
       titleNumberOfLines={0}
       description={detail}
       aria-label={[label, detail, required && 'required'].filter(Boolean).join(', ')}

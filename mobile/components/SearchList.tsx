@@ -42,6 +42,7 @@ export function SearchList<Item extends { id: string; name: string }>(props: Pro
           autoCapitalize="none"
           value={query}
           onChangeText={search}
+          inputStyle={{ color: PALETTE.text }}
           style={[styles.box, { borderColor: primary }]}
         />
         {note && (

@@ -5,7 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { Text } from 'react-native-paper';
 import { DIGITS } from '../constants/keypads';
 import { useAttempt } from '../hooks/useAttempt';
-import { floorToMinute } from '../services/engine/capture/timers';
+import { floorToMinute } from '../services/engine';
 import { useAppDispatch } from '../store/hooks';
 import { capture } from '../store/jobsSlice';
 import { readNow } from '../store/syncSlice';

@@ -13,7 +13,7 @@ export function WaitingPhotosNotice(): ReactElement | null {
   return (
     <Notice
       tone="neutral"
-      message={`${countOf(waiting, 'photo')} on this phone ${waiting === 1 ? 'is' : 'are'} waiting for Wi-Fi.`}
+      message={`${countOf(waiting, 'photo')} ${waiting === 1 ? 'is' : 'are'} waiting for Wi-Fi.`}
     >
       <ActionButton label="Send photos now" mode="outlined" busy={syncing} onPress={sync} />
     </Notice>

@@ -14,6 +14,7 @@ import { capture } from '../store/jobsSlice';
 import type { JobView } from '../types/phone';
 import type { ScreenProps } from '../types/routes';
 import { DRAFT_KEYS } from '../utils/draftKeys';
+import { hasNote } from '../utils/jobRows';
 
 const schema = object({ note: trimmedText(LIMITS.notesLength).required('Type the note.') });
 
@@ -24,7 +25,7 @@ function NoteForm({ job }: { job: JobView }): ReactElement {
     draftKey: DRAFT_KEYS.addedNote(job.id),
     schema,
     initial: () => ({ note: '' }),
-    isObsolete: ({ note = '' }) => job.cardWithAdditions.notes.endsWith(note.trim()),
+    isObsolete: ({ note }) => hasNote(job, note),
   });
   const save = (): Promise<void> =>
     submit(

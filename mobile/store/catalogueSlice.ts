@@ -1,7 +1,7 @@
 import { templateFinder, type FormTemplate, type Product } from '@jobcard/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '.';
-import { namingFrom } from '../services/engine/views/naming';
+import { namingFrom } from '../services/engine';
 import { indexProducts, recentProducts } from '../utils/productSearch';
 import { selectJobs } from './jobsSlice';
 import { mirrorOf } from './mirror';

@@ -15,8 +15,6 @@ export interface Stroke {
 
 export interface Drawing {
   strokes: Stroke[];
-  /** A `data:` URI. */
-  png: string;
 }
 
 /** To clear the pad, give it a new `key`. */

@@ -8,6 +8,9 @@ const isOnCard = ({ timeEntries, jobProducts, photos }: JobCard, id: string): bo
 export const hasRow = ({ cardWithAdditions: card }: JobView, id = ''): boolean =>
   card.voidedIds.includes(id) || isOnCard(card, id);
 
+export const hasNote = (job: JobView, note = ''): boolean =>
+  job.cardWithAdditions.notes.endsWith(note.trim());
+
 /** Whether a row was added after the client signed. */
 export const isAddition = (job: JobView, rowId: string): boolean =>
   job.card !== job.cardWithAdditions && !isOnCard(job.card, rowId);

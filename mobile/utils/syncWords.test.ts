@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { syncStatus } from './syncWords';
+import { formatData, syncStatus } from './syncWords';
 
 const idle = {
   running: false,
@@ -32,4 +32,14 @@ describe('the strip', () => {
       'Sync failed – 3 changes waiting',
     );
   });
+});
+
+it('gives data use in the units that data is sold in', () => {
+  expect([0, 1, 999_000, 999_001, 12_340_000].map(formatData)).toEqual([
+    'None',
+    'About 1 kB',
+    'About 999 kB',
+    'About 1.0 MB',
+    'About 12.3 MB',
+  ]);
 });

@@ -6,11 +6,14 @@ import { DECISION_BADGES } from '../../components/Badges';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { UnreadableNotice } from '../../components/UnreadableNotice';
-import { useAppDispatch } from '../../store/hooks';
+import { UnsavedEntryNotice } from '../../components/UnsavedEntryNotice';
+import { selectNaming } from '../../store/catalogueSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { capture } from '../../store/jobsSlice';
 import type { JobView } from '../../types/phone';
 import type { Navigation } from '../../types/routes';
 import { isFailure } from '../../utils/jobRows';
+import { unsavedEntries } from '../../utils/unsavedEntries';
 
 const DECISIONS: Record<Decision, string> = {
   accepted: 'The office accepted',
@@ -58,6 +61,13 @@ function RemovedNotice({ jobId }: { jobId: string }): ReactElement {
   );
 }
 
+/** No sign-off follows an addition, so the card itself says when one was left half typed. */
+function UnsavedAdditions({ job }: { job: JobView }): ReactElement[] {
+  const drafts = useAppSelector((state) => state.drafts);
+  const entries = unsavedEntries(job, drafts, useAppSelector(selectNaming));
+  return entries.map((entry) => <UnsavedEntryNotice key={entry.draftKey} {...entry} />);
+}
+
 /** Whatever is unusual about where a card's work stands. */
 export function CardNotices({ job }: { job: JobView }): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -83,6 +93,7 @@ export function CardNotices({ job }: { job: JobView }): ReactElement {
         tone="warning"
         message={job.outbox.find((item) => item.kind === 'op' && item.waitsFor)?.waitsFor}
       />
+      {job.canAdd && <UnsavedAdditions job={job} />}
       {job.removed && job.editable && <RemovedNotice jobId={job.id} />}
       {job.removed && !job.editable && job.outbox.length > 0 && (
         <Notice

@@ -22,7 +22,7 @@ interface Props {
   onShow(tab: CardTab): void;
 }
 
-export function CardTabs({ job: { card }, shown, onShow }: Props): ReactElement {
+export function CardTabs({ job: { cardWithAdditions: card }, shown, onShow }: Props): ReactElement {
   const { brand, onBrand } = useBrand();
   const counts: Partial<Record<CardTab, number>> = {
     time: card.timeEntries.length,

@@ -16,7 +16,7 @@ import { formProgress } from '../../utils/answerText';
 function lookOf(form: CardForm): Pick<BadgeLook, 'icon' | 'tone'> {
   if (form.missing.length > 0) return { icon: 'progress-pencil', tone: 'warning' };
   return isBlankForm(form)
-    ? { icon: 'circle-outline', tone: 'neutral' }
+    ? { icon: 'file-outline', tone: 'neutral' }
     : { icon: 'check-circle-outline', tone: 'success' };
 }
 

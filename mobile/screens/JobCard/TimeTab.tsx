@@ -17,7 +17,7 @@ import { StopTimeDialog } from '../../components/StopTimeDialog';
 import { shared } from '../../constants/sharedStyles';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useNow } from '../../hooks/useNow';
-import { needsStopTime, runningTimer, withTimersStopped } from '../../services/engine/capture/timers';
+import { needsStopTime, runningTimer, withTimersStopped } from '../../services/engine';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { capture, selectTimesheet } from '../../store/jobsSlice';
 import { readNow } from '../../store/syncSlice';

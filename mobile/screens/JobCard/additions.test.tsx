@@ -53,6 +53,17 @@ describe('a finished card', () => {
     });
   });
 
+  it('says when an addition was left half typed', async () => {
+    await openSignedCard();
+    await add('A note');
+    type('Note', 'Also fitted');
+    await tap('Back');
+    await tap('Finish and save the note');
+    await tap('Save');
+    expect(job().cardWithAdditions.notes).toBe('Also fitted');
+    expect(screen.queryByText(/not saved yet/)).toBeNull();
+  });
+
   it('lets an addition be removed, but not what was signed', async () => {
     await openSignedCard();
     await addHalfAnHour();

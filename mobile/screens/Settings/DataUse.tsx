@@ -14,7 +14,7 @@ const WIFI_ONLY = 'Send photos only on Wi-Fi';
 
 export function DataUse(): ReactElement {
   const dispatch = useAppDispatch();
-  const { dataUsed = 0, photosOnWifiOnly } = useAppSelector((state) => state.sync);
+  const { dataUsed, photosOnWifiOnly } = useAppSelector((state) => state.sync);
   const { error, run } = useAttempt();
   const toggle = (): void => void run(() => dispatch(setPhotosOnWifiOnly(!photosOnWifiOnly)));
   return (

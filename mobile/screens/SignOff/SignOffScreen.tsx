@@ -8,21 +8,20 @@ import { LinkRow } from '../../components/LinkRow';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { StopTimeDialog } from '../../components/StopTimeDialog';
+import { UnsavedEntryNotice } from '../../components/UnsavedEntryNotice';
 import { WithJob } from '../../components/WithJob';
 import { shared } from '../../constants/sharedStyles';
 import { useNow } from '../../hooks/useNow';
-import { previewSignOff } from '../../services/engine/capture/signOff';
-import { needsStopTime, runningTimer } from '../../services/engine/capture/timers';
+import { needsStopTime, previewSignOff, runningTimer } from '../../services/engine';
 import { selectNaming } from '../../store/catalogueSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectTimesheet } from '../../store/jobsSlice';
 import type { JobView } from '../../types/phone';
 import type { Navigation, ScreenProps } from '../../types/routes';
+import { unsavedEntries } from '../../utils/unsavedEntries';
 import { obstaclesTo } from './obstacles';
 import { SignatureForm } from './SignatureForm';
 import { Summary } from './Summary';
-import { unsavedEntries } from './unsavedEntries';
-import { UnsavedEntryNotice } from './UnsavedEntryNotice';
 
 function SignOff({ job }: { job: JobView }): ReactElement {
   const navigation = useNavigation<Navigation>();

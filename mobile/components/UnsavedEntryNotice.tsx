@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
-import { shared } from '../../constants/sharedStyles';
-import { offerDraft } from '../../store/draftThunks';
-import { useAppDispatch } from '../../store/hooks';
-import type { Navigation } from '../../types/routes';
-import type { UnsavedEntry } from './unsavedEntries';
+import { ActionButton } from './ActionButton';
+import { Notice } from './Notice';
+import { shared } from '../constants/sharedStyles';
+import { offerDraft } from '../store/draftThunks';
+import { useAppDispatch } from '../store/hooks';
+import type { Navigation } from '../types/routes';
+import type { UnsavedEntry } from '../utils/unsavedEntries';
 
 const BUTTON = { mode: 'outlined', compact: true, style: shared.grow } as const;
 

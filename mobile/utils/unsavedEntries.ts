@@ -1,11 +1,11 @@
-import { CONTACT_FIELDS, type ContactField, type Naming } from '@jobcard/domain';
-import type { JobView, PhoneView } from '../../types/phone';
-import type { Navigation } from '../../types/routes';
-import { DRAFT_KEYS } from '../../utils/draftKeys';
-import { parseDraft } from '../../utils/drafts';
-import { hasRow, isOtherClient } from '../../utils/jobRows';
-import type { LineFields } from '../../utils/lineForm';
-import type { TimeFields } from '../../utils/timeForm';
+import { CONTACT_FIELDS, excerpt, type ContactField, type Naming } from '@jobcard/domain';
+import type { JobView, PhoneView } from '../types/phone';
+import type { Navigation } from '../types/routes';
+import { DRAFT_KEYS } from './draftKeys';
+import { parseDraft } from './drafts';
+import { hasNote, hasRow, isOtherClient } from './jobRows';
+import type { LineFields } from './lineForm';
+import type { TimeFields } from './timeForm';
 
 /** A form with a Save button that was left half typed. */
 export interface UnsavedEntry {
@@ -48,11 +48,18 @@ export function unsavedEntries(job: JobView, drafts: PhoneView['drafts'], naming
 
   const draftKey = DRAFT_KEYS.contact(jobId);
   const contact = parseDraft<Record<ContactField, string>>(drafts[draftKey]);
-  if (contact && !isOtherClient(job, contact.id)) {
+  if (contact && job.editable && !isOtherClient(job, contact.id)) {
     const detail = CONTACT_FIELDS.map((field) => contact[field])
       .filter(Boolean)
       .join(', ');
     found.push({ draftKey, title: 'Contact', detail, open: (to) => to.navigate('Contact', { jobId }) });
+  }
+
+  const noteKey = DRAFT_KEYS.addedNote(jobId);
+  const note = parseDraft<{ note: string }>(drafts[noteKey])?.note ?? '';
+  if (!hasNote(job, note)) {
+    const open: UnsavedEntry['open'] = (to) => to.navigate('AddNote', { jobId });
+    found.push({ draftKey: noteKey, title: 'Note', detail: excerpt(note), open });
   }
   return found;
 }
