@@ -164,6 +164,7 @@ export class PhoneApp {
 
   async scribble(): Promise<void> {
     const { mouse } = this.page;
+    await this.pad.evaluate((pad) => pad.scrollIntoView({ block: 'center' }));
     await this.pad.hover();
     const box = await this.pad.boundingBox();
     if (!box) throw new Error('The signature pad is not on screen.');

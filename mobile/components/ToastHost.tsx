@@ -30,17 +30,21 @@ const LOOKS = {
 
 export function ToastHost(): ReactElement {
   return (
-    <ToastManager
-      config={LOOKS}
-      position="bottom"
-      bottomOffset={BOTTOM_OFFSET}
-      useModal={false}
-      showProgressBar={false}
-    />
+    <View style={styles.layer}>
+      <ToastManager
+        config={LOOKS}
+        position="bottom"
+        bottomOffset={BOTTOM_OFFSET}
+        useModal={false}
+        showProgressBar={false}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A toast must not swallow a tap or a signature's stroke.
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   toast: { alignSelf: 'stretch', marginHorizontal: SIDE_MARGIN, padding: 14, borderRadius: RADII.card },
   words: { flex: 1, color: PALETTE.surface },
 });

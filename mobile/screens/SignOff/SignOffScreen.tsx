@@ -42,7 +42,13 @@ function SignOff({ job }: { job: JobView }): ReactElement {
   const longTimer = timer && needsStopTime(timer, now) ? timer : undefined;
   const obstacles = obstaclesTo(job, preview.card, naming.findTemplate, drafts);
   const unsaved = unsavedEntries(job, drafts, naming);
-  const heading = <Heading title="Sign-off" detail={job.card.number} />;
+  const heading = (
+    <Heading title="Sign-off">
+      <Text variant="bodyMedium" style={shared.muted}>
+        {job.card.number}
+      </Text>
+    </Heading>
+  );
   const summary = <Summary preview={preview} timing={timer !== undefined} />;
 
   if (!job.editable) {

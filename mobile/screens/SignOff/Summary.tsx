@@ -18,7 +18,6 @@ export function Summary({ preview, timing }: { preview: SignOffPreview; timing: 
   return (
     <View style={shared.card}>
       <View style={styles.section}>
-        <SectionTitle>Client</SectionTitle>
         <Text variant="titleSmall">{client.name}</Text>
         <Text variant="bodyMedium" style={shared.muted}>
           {client.address}
@@ -29,10 +28,12 @@ export function Summary({ preview, timing }: { preview: SignOffPreview; timing: 
         {[...timeEntries].sort(byStart).map((entry) => (
           <Fact key={entry.id} label={formatSpan(entry.start, entry.end)} value={describeTime(entry)} />
         ))}
-        <Fact
-          label={timing ? 'Worked, timer included' : 'Worked'}
-          value={formatDuration(workedMilliseconds(preview.card.timeEntries))}
-        />
+        {(timing || timeEntries.length !== 1) && (
+          <Fact
+            label={timing ? 'Worked, timer included' : 'Worked'}
+            value={formatDuration(workedMilliseconds(preview.card.timeEntries))}
+          />
+        )}
         <Fact label="Billable" value={`${billableHours} h`} />
       </View>
       <View style={[styles.section, shared.ruled]}>
