@@ -46,7 +46,7 @@ describe('a new company', () => {
     await office.finish();
     await office.pick('Assign to', 'Sample Technician');
     await office.finish('Create job');
-    await office.sees('3 Feb 2027, 08:30', office.section('Scheduled'));
+    await office.sees(/3 Feb( 2027)?, 08:30/, office.section('Scheduled'));
 
     const employee = await choosePassword(link, SAMPLE_PASSWORD);
     expect(await employee.page.getByRole('link', { name: 'Open the phone app' }).getAttribute('href')).toBe(

@@ -66,18 +66,7 @@ async function restoreCompany(
  * Readies a restored database. What must not be undone is carried over from the replaced one, jobs that may
  * have been decided since are marked for review, and a new epoch makes phones send their recent work again.
  */
-export async function afterRestore(
-  db: Database,
-  options: RestoreOptions | (() => string),
-): Promise<RestoreOutcome> {
-  if (typeof options === 'function') {
-    await startNewEpoch(db, options);
-    await db
-      .updateTable('companies')
-      .set((row) => ({ lastJobNumber: row('lastJobNumber', '+', 1_000) }))
-      .execute();
-    return { accountedFor: false, carriedJobs: 0 };
-  }
+export async function afterRestore(db: Database, options: RestoreOptions): Promise<RestoreOutcome> {
   const { newId, now, takenAt } = options;
   const replaced = await relate(db, options);
   const backedUp = await countersIn(db);

@@ -1,5 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
+import { CONTACT_FIELDS } from '@jobcard/domain';
 import { loadCompany } from '../accounts/company';
+import { loadClients } from '../clients/clients';
 import { productOf, productRow } from '../db/schema/catalogue';
+import { clientRow } from '../db/schema/clients';
 import type { Database } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
 import { addMissingRows, eachSlice, isAnyOf, tablesOf, type Table } from './tables';
@@ -56,6 +60,26 @@ async function carryProduct(write: CompanyWrite, replaced: Database, id: string)
     .execute();
 }
 
+/** A carried job's contact edits count as repeats when they are sent again, so their results come with it. */
+async function carryContacts(write: CompanyWrite, replaced: Database, ids: string[]): Promise<void> {
+  const { db, companyId } = write;
+  const later = new Map((await loadClients(replaced, companyId, ids)).map((client) => [client.id, client]));
+  for (const client of await loadClients(db, companyId, ids)) {
+    const theirs = later.get(client.id) ?? client;
+    if (isDeepStrictEqual(theirs, client)) continue;
+    for (const field of CONTACT_FIELDS) {
+      if ((theirs.contactEditedAt[field] ?? '') < (client.contactEditedAt[field] ?? '')) continue;
+      client[field] = theirs[field];
+      client.contactEditedAt[field] = theirs.contactEditedAt[field];
+    }
+    await db
+      .updateTable('clients')
+      .set(clientRow(write, client))
+      .where((row) => row.and({ companyId, id: client.id }))
+      .execute();
+  }
+}
+
 /** Adds the clients, stores, products and form versions among `namedIds` that the backup lacks. */
 export async function carryNamedRecords(
   write: CompanyWrite,
@@ -63,6 +87,7 @@ export async function carryNamedRecords(
   namedIds: Set<string>,
 ): Promise<void> {
   const named = (ids: string[]): string[] => ids.filter((id) => namedIds.has(id));
+  await carryContacts(write, replaced, named(await idsIn(write.db, 'clients', write.companyId)));
   for (const table of ['clients', 'stores'] as const) {
     await addRows(write, replaced, table, named(await missingIds(write, replaced, table)));
   }

@@ -1,7 +1,7 @@
 import { sampleTemplate } from '@jobcard/domain/samples';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { ok } from '../testing/caller';
-import { sampleImage, uploadFile } from '../testing/field';
+import { hour, opOf, sampleImage, uploadFile } from '../testing/field';
 import { addClient, addProduct } from '../testing/office';
 import { startRestorableField } from '../testing/restores';
 import { TEST_PASSWORD } from '../testing/server';
@@ -32,7 +32,12 @@ describe('with the replaced database', () => {
     'keeps a job that was %s in the backup as it was invoiced',
     async (status) => {
       const photo = job.photo('New valve');
-      const card = [photo, ...job.wholeCard()];
+      const contact = opOf('client', field.clientId, {
+        jobId: job.id,
+        updatedAt: hour(0),
+        contactName: 'Sample Contact',
+      });
+      const card = [photo, contact, ...job.wholeCard()];
       if (status === 'completed') await field.send(...card);
       const backup = field.copy();
       await field.send(...card);
@@ -45,6 +50,7 @@ describe('with the replaced database', () => {
       expect(new Set(await resend(...card))).toEqual(new Set(['applied']));
 
       expect(await field.detail()).toEqual(detail);
+      expect(detail.client.contactName).toBe('Sample Contact');
       expect([await field.stock(), await field.movements()]).toEqual([5, ['job_edit -3', 'job_use -2']]);
       expect((await admin.get(`/media/${photo.entityId}`)).bytes).toEqual(sampleImage());
       expect((await admin.get(`/jobs/${job.id}/pdf?as=signed`)).status).toBe(200);
