@@ -29,7 +29,7 @@ export function Page({ title, lead, badges, actions, back, children }: Props): R
         </Link>
       )}
       <Stack direction="row" spacing={2} sx={{ flexWrap: 'wrap', alignItems: 'start' }}>
-        <Box sx={{ flex: '1 1 240px', minWidth: 0 }}>
+        <Box sx={{ flex: lead ? '1 1 240px' : '1 1 auto', minWidth: 0 }}>
           <Stack direction="row" spacing={1.5} sx={{ flexWrap: 'wrap', alignItems: 'center' }}>
             <Typography variant="h1" sx={{ minWidth: 0 }}>
               {title}

@@ -27,7 +27,7 @@ const PLACES = [
   { to: '/billing', label: 'Billing', Icon: CreditCardOutlined },
 ];
 
-/** A column on a wide screen and a row on a narrow one, in the company's second colour. */
+/** A column on a wide screen and rows on a narrow one, in the company's second colour. */
 export function Navigation(): ReactElement {
   const { user, company } = useMe();
   const unacknowledged = useAlertsQuery({ limit: 1 }, LIVE).data?.unacknowledged ?? 0;
@@ -52,9 +52,9 @@ export function Navigation(): ReactElement {
           top: 0,
           display: 'flex',
           flexDirection: { md: 'column' },
-          gap: 0.5,
+          gap: { md: 0.5 },
           p: { xs: 0.75, md: 1.5 },
-          overflowX: 'auto',
+          flexWrap: 'wrap',
         }}
       >
         {PLACES.filter(({ adminOnly }) => !adminOnly || user.role === 'admin').map(({ to, label, Icon }) => (

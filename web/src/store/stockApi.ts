@@ -55,7 +55,12 @@ export const {
       providesTags: ['Store'],
     }),
     allStores: build.query<Store[], void>({
-      queryFn: (_none, _api, _options, send) => allPages<Store>('/stores', send),
+      async queryFn(_none, _api, _options, send) {
+        const all = await allPages<Store>('/stores', send);
+        // Bakkie 2 comes before Bakkie 10.
+        if ('data' in all) all.data.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+        return all;
+      },
       providesTags: ['Store'],
     }),
     createStore: build.mutation<Store, StoreInput>({

@@ -53,7 +53,7 @@ const COLUMNS: Column<StockAlert>[] = [
     ),
   },
   { heading: 'Low since', tight: true, cell: (alert) => formatMoment(alert.openedAt) },
-  { heading: 'Status', align: 'right', cell: (alert) => <Acknowledge alert={alert} /> },
+  { heading: 'Actions', align: 'right', cell: (alert) => <Acknowledge alert={alert} /> },
 ];
 
 export function AlertsPage(): ReactElement {

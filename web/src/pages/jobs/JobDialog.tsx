@@ -1,5 +1,6 @@
 import { Alert, Button, Stack } from '@mui/material';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   formatDayNumeric,
   HOUR,
@@ -26,6 +27,7 @@ import { useCreateJobMutation, useUpdateJobMutation } from '../../store/jobsApi'
 import { useAllTemplatesQuery } from '../../store/templatesApi';
 import { useAllUsersQuery } from '../../store/usersApi';
 import { ClientDialog } from '../clients/ClientDialog';
+import { CapturedWork, useCapturedWorkCheck } from '../job/CapturedWork';
 
 interface TypedJob {
   clientId: Option | null;
@@ -60,6 +62,7 @@ export function JobDialog({ job, onClose }: { job?: JobDetail; onClose: () => vo
   const { hourlyRateCents } = useMe().company;
   const now = useNow();
   const toast = useToast();
+  const checkCapturedWork = useCapturedWorkCheck();
   const form = useOfficeForm({
     initial: typedJob(job, now),
     schema: jobSchema,
@@ -71,12 +74,16 @@ export function JobDialog({ job, onClose }: { job?: JobDetail; onClose: () => vo
       scheduledAt: momentOf(day, time),
       templateIds: (templateIds as Option[]).map(chosenId),
     }),
-    save: saveRecord(job, create, update),
+    async save(submission) {
+      if (job && submission.changed.assigneeId) await checkCapturedWork(job);
+      return saveRecord(job, create, update)(submission);
+    },
     onSaved({ number, assigneeName }: JobDetail) {
       toast.show(job ? `${number} saved` : `${number} is assigned to ${assigneeName}`);
       onClose();
     },
   });
+  const assigneeId = chosenId(useWatch({ control: form.methods.control, name: 'assigneeId' }));
   const assignees = users.data
     ?.filter((user) => user.active)
     .map(({ id, fullName, email }) => ({ id, label: fullName, detail: email }));
@@ -106,6 +113,7 @@ export function JobDialog({ job, onClose }: { job?: JobDetail; onClose: () => vo
         options={assignees}
         error={users.error}
       />
+      {job && assigneeId !== job.assigneeId && <CapturedWork jobId={job.id} before="reassign" />}
       <Picker
         multiple
         name="templateIds"

@@ -12,6 +12,7 @@ import { useAddressParam } from '../../hooks/useAddressParam';
 import { LIVE } from '../../store/api';
 import { useJobsQuery, type JobFilter } from '../../store/jobsApi';
 import { useAllUsersQuery } from '../../store/usersApi';
+import { RecoveredJobs } from '../job/review/RecoveredJobs';
 import { FirstSteps } from './FirstSteps';
 import { BOARD_SPANS, JobBoard, type BoardSpan } from './JobBoard';
 import { JobDialog } from './JobDialog';
@@ -117,6 +118,7 @@ export function JobsPage(): ReactElement {
   const [creating, setCreating] = useState(false);
   return (
     <Page title="Jobs" actions={<AddButton onClick={() => setCreating(true)}>New job</AddButton>}>
+      <RecoveredJobs />
       {/* Once there are jobs, the board reports its own failures. */}
       <Loaded query={anyJob.data?.items.length ? { ...anyJob, error: undefined } : anyJob}>
         {({ items }) => (items.length > 0 ? <JobViews /> : <FirstSteps onNewJob={() => setCreating(true)} />)}
