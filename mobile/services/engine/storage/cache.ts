@@ -1,21 +1,12 @@
-import type {
-  Client,
-  FormTemplate,
-  JobCard,
-  Product,
-  PullReply,
-  StockOnHand,
-  Store,
-  Timestamp,
-} from '@jobcard/domain';
+import type { Client, FormTemplate, JobCard, Product, PullReply, Store, Timestamp } from '@jobcard/domain';
 import type { ClockMark } from '../editClock';
 import type { DataUse } from '../network/dataUse';
-import { stockKey } from './cacheStock';
+import { StockCollection } from './cacheStock';
 import { Collection } from './collection';
 import type { KnownServer } from './entries';
 import type { NamespacedStore } from './namespacedStore';
 
-export { stockKey };
+export { stockKey } from './cacheStock';
 
 export interface CachedJob {
   card: JobCard;
@@ -38,7 +29,7 @@ export interface Cursor extends KnownServer {
   dataUse?: DataUse;
 }
 
-const ROWS_PER_BUCKET = { clients: 50, stores: 200, products: 200, stock: 500 };
+const ROWS_PER_BUCKET = { clients: 50, stores: 200, products: 200 };
 const byId = (row: { id: string }): string => row.id;
 
 /** The server's last copy of what this user may see. All of it can be pulled again. */
@@ -48,7 +39,7 @@ export class Cache {
   readonly templates: Collection<FormTemplate>;
   readonly stores: Collection<Store>;
   readonly products: Collection<Product>;
-  readonly stock: Collection<StockOnHand>;
+  readonly stock: StockCollection;
   cursor: Cursor = { epoch: null, protocol: 1, since: null, more: false, lastSyncAt: null, clock: null };
   catalogueLoaded = false;
   damaged = false;
@@ -61,11 +52,7 @@ export class Cache {
     this.templates = new Collection(store.within('templates'), ({ id, version }) => `${id}/${version}`);
     this.stores = new Collection<Store>(store.within('stores'), byId, ROWS_PER_BUCKET.stores);
     this.products = new Collection<Product>(store.within('products'), byId, ROWS_PER_BUCKET.products);
-    this.stock = new Collection(
-      store.within('stock'),
-      (row) => stockKey(row.storeId, row.productId),
-      ROWS_PER_BUCKET.stock,
-    );
+    this.stock = new StockCollection(store);
   }
 
   async loadJobs(keys: readonly string[]): Promise<void> {
@@ -84,7 +71,7 @@ export class Cache {
   }
 
   /** Makes the next pull a full one. */
-  restart(server?: KnownServer & Pick<Cursor, 'restored'>): void {
+  restart(server?: KnownServer & Pick<Cursor, 'restored' | 'clock'>): void {
     this.cursor = { ...this.cursor, ...server, since: null, more: false };
   }
 
@@ -101,7 +88,7 @@ export class Cache {
     page.templates.forEach((template) => this.templates.put(template));
     page.stores.forEach((store) => this.stores.put(store));
     this.products.putPage(page.products);
-    this.stock.putPage(page.stockLevels);
+    this.stock.putLevels(page.stockLevels);
     if (!page.more) this.dropStale();
     const { epoch, protocol = 1, since, more } = page;
     const ended = !more && { lastSyncAt: page.serverTime, restored: undefined };

@@ -58,6 +58,10 @@ export class Collection<T> {
     return this.bucketOfRow.get(key)?.rows.get(key);
   }
 
+  getUnlessStale(key: string): T | undefined {
+    return this.staleKeys.has(key) ? undefined : this.get(key);
+  }
+
   values(): T[] {
     return [...this.buckets.values()].flatMap(({ rows }) => [...rows.values()]);
   }
