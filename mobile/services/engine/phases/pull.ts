@@ -1,10 +1,10 @@
+import type { ClockMark } from '../editClock';
 import { SyncFailure } from '../network/failure';
-import type { KnownServer } from '../storage/entries';
 import type { Workspace } from '../workspace';
 import type { SyncContext } from './context';
 import { pageRequest, type Page } from './leanPages';
 import { keepDecisions, settle, unsettledReceipts, voidReceipts } from './receipts';
-import { prepareRecovery } from './restore';
+import { mayBeRestored, prepareRecovery } from './restore';
 
 const notStored = (workspace: Workspace): SyncFailure => new SyncFailure('phone', workspace.cacheProblem);
 
@@ -28,18 +28,15 @@ async function nextPage(context: SyncContext): Promise<Page> {
   }
 }
 
-/** No release opens a later one's data, so an older protocol means older data, even from a copy that kept its epoch. */
-const wasRestored = (known: KnownServer, { epoch, protocol }: Page): boolean =>
-  known.epoch !== null && (epoch !== known.epoch || protocol < known.protocol);
-
 /** Recent work goes again before any of its older cards are taken. */
 async function startAgain(
   { workspace, phoneReporter }: SyncContext,
   { epoch, protocol }: Page,
+  clock: ClockMark,
 ): Promise<void> {
   phoneReporter.forget();
   if (epoch === workspace.cache.cursor.epoch) await voidReceipts(workspace);
-  workspace.cache.restart({ epoch, protocol, restored: true });
+  workspace.cache.restart({ epoch, protocol, clock, restored: true });
   workspace.changed();
   if (!(await workspace.storeCache())) throw notStored(workspace);
 }
@@ -60,11 +57,11 @@ export async function pull(context: SyncContext): Promise<boolean> {
     do {
       page = await nextPage(context);
       report.reached(0);
-      if (wasRestored(cache.cursor, page)) {
-        await startAgain(context, page);
+      const mark = clock.setBy(page.serverTime, outbox.lastSeq, page.askedAt);
+      if (mayBeRestored(workspace, page)) {
+        await startAgain(context, page, mark);
         return true;
       }
-      const mark = clock.setBy(page.serverTime, outbox.lastSeq, page.askedAt);
       await keepDecisions(workspace, page);
       if (!page.more) await prepareRecovery(workspace);
       cache.take(page, mark);
