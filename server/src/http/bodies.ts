@@ -2,13 +2,16 @@ import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@jobcard/domain';
 import type { FastifyInstance, preParsingAsyncHookHandler } from 'fastify';
+import { tooManyContainers } from './jsonParts';
 
 function acceptJson(app: FastifyInstance): void {
   // A `__proto__` key stays plain data, which the schemas drop or refuse: it must not fail a whole batch.
   const parse = app.getDefaultJsonParser('ignore', 'ignore');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
     // Many clients name the type even on a request that has no body.
-    if (body === '') done(null, undefined);
+    if (body === '') return done(null, undefined);
+    const refusal = tooManyContainers(body);
+    if (refusal) done(refusal);
     else void parse(request, body, done);
   });
 }
