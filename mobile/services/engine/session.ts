@@ -1,4 +1,4 @@
-import { LIMITS, PAGE_KB, type Company } from '@jobcard/domain';
+import { LIMITS, type Company } from '@jobcard/domain';
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 import { lruMemoize } from 'reselect';
@@ -12,6 +12,7 @@ import { PhoneReporter } from './network/phoneReport';
 import { sessionClient } from './network/sessionClient';
 import { BATCH_SIZES } from './phases/batches';
 import type { SyncContext } from './phases/context';
+import { PAGE_SIZES } from './phases/leanPages';
 import { Scheduler, type SyncKind } from './scheduler';
 import type { AccountStore, StoredAccount } from './storage/accountStore';
 import { isConfirmed } from './storage/entries';
@@ -48,10 +49,13 @@ export class Session {
     const newClient = (): AxiosInstance =>
       sessionClient(workspace, accounts, stored.account, this.closed.signal);
     this.api = new Api(newClient, ports.transportZips);
-    const [batchPace, pagePace] = [new Pace(ports.clock, BATCH_SIZES), new Pace(ports.clock, PAGE_KB)];
+    const [batchPace, pagePace] = [new Pace(ports.clock, BATCH_SIZES), new Pace(ports.clock, PAGE_SIZES)];
     this.scheduler = new Scheduler(ports, {
       attempt: (kind) => this.attempt(kind),
-      reconnected: () => [batchPace, pagePace].forEach((pace) => pace.reconnected()),
+      reconnected: () => {
+        for (const pace of [batchPace, pagePace]) pace.reconnected();
+        this.context.resumingUpload = false;
+      },
     });
     this.recorder = new Recorder(workspace, () => this.scheduler.afterSave());
     this.context = {

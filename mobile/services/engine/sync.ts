@@ -1,3 +1,4 @@
+import { MINUTE } from '@jobcard/domain';
 import { needsClockCheck } from './capture/clockCheck';
 import { asFailure, SessionEnded, type SyncFailure } from './network/failure';
 import type { SyncContext } from './phases/context';
@@ -37,28 +38,48 @@ async function runPhases({ workspace }: SyncContext, phases: Phase[]): Promise<S
 }
 
 const pullPhase =
-  (context: SyncContext): Phase =>
+  (context: SyncContext, isWanted: (result: SyncResult) => boolean = () => true): Phase =>
   async (result) => {
+    if (!isWanted(result)) return;
     result.again = await pull(context);
     result.pulled = true;
   };
 
+/** The retry of a broken upload spends its few seconds of signal on the file, with a pull only once a minute. */
+function isPullDue({ resumingUpload, workspace: { cache, clock } }: SyncContext): boolean {
+  const { lastSyncAt } = cache.cursor;
+  return !resumingUpload || lastSyncAt === null || clock.now() - Date.parse(lastSyncAt) >= MINUTE;
+}
+
+const uploadPhase =
+  (context: SyncContext, isSaveWaiting: () => boolean): Phase =>
+  async ({ again, failure }) => {
+    context.resumingUpload = false;
+    try {
+      if (!again) await upload(context, isSaveWaiting);
+    } catch (error) {
+      context.resumingUpload = !failure && asFailure(error).unanswered && !isSaveWaiting();
+      throw error;
+    }
+  };
+
 /** The protocol. Rejects only with `SessionEnded`. */
 export function sync(context: SyncContext, isSaveWaiting: () => boolean): Promise<SyncResult> {
-  const { outbox, catalogueReady } = context.workspace;
+  const { workspace, phoneReporter } = context;
+  const { outbox, catalogueReady } = workspace;
   return runPhases(context, [
     // At a start, the jobs are drawn before a backlog is zipped.
     () => catalogueReady,
     () => outbox.mutex.runExclusive(() => outbox.reread()),
-    async (result) => (needsClockCheck(context.workspace) ? pullPhase(context)(result) : undefined),
+    pullPhase(context, () => needsClockCheck(workspace)),
     () => push(context),
-    pullPhase(context),
-    async ({ again }) => (again ? undefined : upload(context, isSaveWaiting)),
+    pullPhase(context, () => isPullDue(context)),
+    uploadPhase(context, isSaveWaiting),
     // The office must hear that nothing waits any more, before the phone is pocketed.
-    async (result) => {
-      const isLastWord = result.pulled && !result.again && !isSaveWaiting();
-      if (isLastWord && context.phoneReporter.hasNews) await pullPhase(context)(result);
-    },
+    pullPhase(
+      context,
+      ({ failure, again }) => !failure && !again && !isSaveWaiting() && phoneReporter.hasNews,
+    ),
   ]);
 }
 

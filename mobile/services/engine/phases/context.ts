@@ -16,6 +16,8 @@ export interface SyncContext {
   opsPerBatch: number;
   /** The pull's first page, when the last batch brought it. */
   pageFromPush?: Page;
+  /** The last sync ended with an upload breaking off, and nothing has since been pushed or asked for. */
+  resumingUpload?: boolean;
   company(): Company;
   /** The unsettled entries that had a receipt when the pull under way began. */
   awaitingPull: Set<string>;

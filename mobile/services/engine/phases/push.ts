@@ -43,6 +43,7 @@ async function sendBatch(
   const pull = withPull ? pageRequest(context, entries) : undefined;
   // An earlier page would not show this batch's work.
   context.pageFromPush = undefined;
+  context.resumingUpload = false;
   const reply = await batchPace.run(
     characters,
     () => phoneReporter.sendWith((report) => api.push(ops, target, pull?.query, report), ops.length),
