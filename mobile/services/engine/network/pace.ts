@@ -3,7 +3,7 @@ import type { Clock } from '../ports';
 import { SyncFailure } from './failure';
 
 /** How long a request should take. A longer one spares round trips, but wastes more if the link drops. */
-const AIM = { steady: 6 * SECOND, afterDrop: 2.5 * SECOND };
+const AIM = { strongSignal: 8 * SECOND, weakSignal: 2.5 * SECOND };
 const DROP_REMEMBERED = 10 * MINUTE;
 /** A request that fails sooner than this probably found no signal at all, which says nothing of its size. */
 const AT_ONCE = SECOND;
@@ -13,6 +13,8 @@ interface Sizes {
   smallest: number;
   first: number;
   largest: number;
+  /** Carrying this much in a second takes about 150 kbit/s, which counts as a strong signal. */
+  strong: number;
 }
 
 /** Sizes batches or pages to the link: halves them when a request gets no answer, and grows them while they pass. */
@@ -64,7 +66,9 @@ export class Pace {
 
   private fitting(carried: number | undefined, took: number): number {
     if (carried === undefined) return this.sizes.first;
-    const aim = this.clock.elapsed() - this.droppedAt < DROP_REMEMBERED ? AIM.afterDrop : AIM.steady;
+    const isFast = (carried * SECOND) / took >= this.sizes.strong;
+    const hasHeld = this.clock.elapsed() - this.droppedAt >= DROP_REMEMBERED;
+    const aim = isFast && hasHeld ? AIM.strongSignal : AIM.weakSignal;
     const inAim = (carried * aim) / took;
     // A short request is mostly its round trip, so it is no reason to shrink.
     return took < aim ? Math.max(this.size, inAim) : inAim;

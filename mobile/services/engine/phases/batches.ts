@@ -2,13 +2,14 @@ import { LIMITS } from '@jobcard/domain';
 import { sendableOps, type OpEntry } from '../storage/entries';
 import type { Workspace } from '../workspace';
 
-/** In characters of JSON, which zip to about a tenth. */
+/** In characters of JSON, which zip to about an eighth. */
 export const BATCH_SIZES = {
   smallest: 8_000,
   /** A few days' work, and a few seconds of the weakest signal. */
   first: 200_000,
   /** A character is at most three bytes, so this stays under the server's limit. */
   largest: LIMITS.batchBytes / 4,
+  strong: 125_000,
 };
 
 export interface Batch {

@@ -1,6 +1,7 @@
 import {
   CHECKSUMS_PER_PULL,
   headingChecksum,
+  PAGE_KB,
   recordChecksum,
   type Client,
   type JobCard,
@@ -12,6 +13,9 @@ import { strangeAnswer } from '../network/failure';
 import type { OpEntry } from '../storage/entries';
 import type { SyncContext } from './context';
 import { expectedRecords } from './expected';
+
+/** In kB of JSON, which zips to about a quarter. */
+export const PAGE_SIZES = { ...PAGE_KB, strong: 60 };
 
 /** A request for the next page, and the way to make its lean reply whole. */
 export interface PageRequest {
