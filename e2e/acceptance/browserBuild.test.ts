@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import config from '../../mobile/app.json';
 import { setUpCompany } from '../support/company';
 import { openPhone } from '../support/phone';
 import { useProduct } from '../support/product';
@@ -36,6 +37,12 @@ describe('the browser build', () => {
       ),
     );
     expect(await Promise.all(widths)).toEqual([192, 512, 512]);
+  });
+
+  it('tells the office its version', async () => {
+    const { admin, technician } = await setUpCompany(product.url);
+    await openPhone(product, technician);
+    expect((await admin.api.get('/phones')).items).toMatchObject([{ version: config.expo.version }]);
   });
 
   it("names HEIC when it cannot read such a photo, even under a JPEG's name", async () => {

@@ -1,4 +1,4 @@
-import config from '../../app.json';
+import Constants from 'expo-constants';
 
-/** The same value that a native build gives the store, and a browser has no other. */
-export const appVersion: string = config.expo.version;
+/** From app.json, which a browser build has too. */
+export const appVersion: string | undefined = Constants.expoConfig?.version;

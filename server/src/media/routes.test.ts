@@ -108,9 +108,8 @@ describe('an upload', () => {
     'of half a %s is refused, and the whole one then takes its id',
     async (format) => {
       const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
-      const whole = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'grey', noise } })
-        [format]()
-        .toBuffer();
+      const picture = sharp({ create: { width: 64, height: 64, channels: 3, background: 'grey', noise } });
+      const whole = await picture[format]().toBuffer();
       const id = randomUUID();
       expect(await upload(id, whole.subarray(0, whole.length / 2))).toMatchObject({
         status: 400,
