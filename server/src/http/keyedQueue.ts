@@ -18,4 +18,14 @@ export class KeyedQueue {
     }
     return queue.add(task);
   }
+
+  /** Resolves once there is a place, which is then held until `held` ends. */
+  acquire(key: string, held: () => Promise<void>): Promise<void> {
+    return new Promise((acquired) => {
+      void this.add(key, () => {
+        acquired();
+        return held();
+      });
+    });
+  }
 }

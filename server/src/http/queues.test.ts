@@ -57,6 +57,19 @@ test("another company's push passes a hundred that were sent before it, none of 
   expect((await Promise.all(pushes)).flat()).toEqual(times(100, () => 'applied'));
 });
 
+test("another company's new connection passes two hundred that were opened before it", async () => {
+  const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  let done = 0;
+  async function pull({ technician }) {
+    const headers = { authorization: `Bearer ${technician.accessToken}` };
+    const [reply] = await once(request(`${url}/sync`, { headers, agent: false }).end(), 'response');
+    reply.resume();
+    return done++;
+  }
+  const places = await Promise.all([...times(200, () => pull(busy)), pull(other)]);
+  expect(places.at(-1)).toBeLessThan(20);
+});
+
 test("a script's two thousand requests at once are all answered", async () => {
   const replies = await Promise.all(times(2_000, () => busy.admin.get('/stores')));
   expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200]));

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTick } from 'node:timers/promises';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { errors } from './errors';
 import { KeyedQueue } from './keyedQueue';
+import { pauseForOthers } from './pauseForOthers';
 import { WaitingBodies } from './waitingBodies';
 
 declare module 'fastify' {
@@ -48,6 +48,7 @@ export function queueRequests(api: FastifyInstance): void {
     Object.entries(QUEUES).map(([name, { atOnce }]) => [name, new KeyedQueue(atOnce)]),
   ) as Record<QueueName, KeyedQueue>;
   const starts = new KeyedQueue(1);
+  const letOthersIn = pauseForOthers(api.server);
   const bodies = new WaitingBodies();
   const releases = new WeakMap<FastifyRequest, () => void>();
   const handled = new WeakSet<FastifyRequest>();
@@ -57,14 +58,8 @@ export function queueRequests(api: FastifyInstance): void {
     const { mostWaiting, of } = QUEUES[name];
     if (queues[name].waiting(caller) >= mostWaiting) throw errors.busy(`${mostWaiting} ${of}`);
     const released = new Promise<void>((resolve) => releases.set(request, resolve));
-    await new Promise<void>((start) => {
-      void queues[name].add(caller, () => {
-        start();
-        return released;
-      });
-    });
-    // A caller starts one request in each pass of the event loop, so other callers' are read in between.
-    await starts.add(caller, () => nextTick());
+    await queues[name].acquire(caller, () => released);
+    await starts.acquire(caller, letOthersIn);
   }
 
   api.addHook('preParsing', async (request, reply, body) => {
