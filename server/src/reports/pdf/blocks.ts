@@ -1,6 +1,7 @@
 import { PALETTE, readableInk, textOn, type Company } from '@jobcard/domain';
 import type { Picture } from './pictures';
-import { CONTENT_WIDTH, MARGIN, type Cell, type Sheet, type TextStyle } from './sheet';
+import { CONTENT_WIDTH, lineOf, MARGIN, type Cell, type Sheet } from './sheet';
+import type { TextStyle } from './text';
 
 /** A sheet, and the company whose colours it wears. */
 export interface Pen {
@@ -69,13 +70,15 @@ export async function frame(
   picture: Picture,
   { left = MARGIN, width, height }: { left?: number; width: number; height: number },
 ): Promise<void> {
-  const { doc, y } = sheet;
+  const { y } = sheet;
   if (typeof picture === 'string') {
-    doc.rect(left, y, width, height).fill(PALETTE.ground);
+    sheet.paint((doc) => doc.rect(left, y, width, height).fill(PALETTE.ground));
     const text = `${noun} ${ABSENCES[picture]}`;
-    sheet.drawLine(await sheet.measure([{ ...MUTED, text, width }], { left, inset: 10 }), 0, y + 8);
+    sheet.paint(lineOf(await sheet.measure([{ ...MUTED, text, width }], { left, inset: 10 }), 0, y + 8));
   } else {
-    doc.image(picture, left, y, { fit: [width, height], align: 'center', valign: 'center' });
+    sheet.paint((doc) =>
+      doc.image(picture, left, y, { fit: [width, height], align: 'center', valign: 'center' }),
+    );
   }
-  doc.rect(left, y, width, height).lineWidth(0.5).stroke(PALETTE.hairline);
+  sheet.paint((doc) => doc.rect(left, y, width, height).lineWidth(0.5).stroke(PALETTE.hairline));
 }

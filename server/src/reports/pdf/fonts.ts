@@ -23,17 +23,25 @@ function unshapedRun(glyphs: Glyph[]): Pick<GlyphRun, 'glyphs' | 'positions' | '
   };
 }
 
-function openInter(weight: string): Font {
+interface Typeface {
+  font: Font;
+  /** At a size of 1. */
+  widthOf(text: string): number;
+}
+
+function openInter(weight: string): Typeface {
   const file = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
   const font = create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font;
   const glyphs = new Map<string, Glyph>();
   const glyphOf = (character: string): Glyph => {
-    const glyph = glyphs.get(character) ?? font.glyphForCodePoint(character.codePointAt(0) ?? 0);
-    glyphs.set(character, glyph);
+    let glyph = glyphs.get(character);
+    if (!glyph) glyphs.set(character, (glyph = font.glyphForCodePoint(character.codePointAt(0) ?? 0)));
     return glyph;
   };
   font.layout = (text: string) => unshapedRun([...text].map(glyphOf)) as GlyphRun;
-  return font;
+  const widthOf = (text: string): number =>
+    [...text].reduce((width, character) => width + glyphOf(character).advanceWidth, 0) / font.unitsPerEm;
+  return { font, widthOf };
 }
 
 export const FONTS = { regular: openInter('400Regular'), bold: openInter('600SemiBold') };
@@ -41,7 +49,7 @@ export const FONTS = { regular: openInter('400Regular'), bold: openInter('600Sem
 const NO_GLYPH = '□';
 
 const canDraw = (text: string): boolean =>
-  [...text].every((character) => FONTS.regular.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+  [...text].every((character) => FONTS.regular.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
 
 function drawable(character: string): string {
   if (canDraw(character)) return character;

@@ -146,7 +146,7 @@ describe('the job card PDF', () => {
     const answers = Object.fromEntries(fields.map(({ key }) => [key, 'x\n'.repeat(LIMITS.answerLength / 2)]));
     await expect(
       pdfOf({ templates: [template], formResponses: [{ templateId: template.id, answers }] }),
-    ).rejects.toMatchObject({ statusCode: 413, message: expect.stringContaining('at most 200 pages') });
+    ).rejects.toMatchObject({ statusCode: 413, message: expect.stringContaining('at most 500 pages') });
   });
 
   it('does not keep a small PDF waiting for all the photos of a large one', async () => {

@@ -34,11 +34,7 @@ export async function jobCardPdf({
   const shown = job.photos.map((photo) => ({ ...photo, picture: pictureOf(photo.remoteKey, 'jpeg') }));
 
   const draw = async (): Promise<Buffer> => {
-    const sheet = new Sheet({
-      Title: `Job card ${title}`,
-      Author: company.name,
-      CreationDate: new Date(now),
-    });
+    const sheet = new Sheet();
     const pen = { sheet, company };
     await letterhead(pen, title, await logo);
     await particulars(pen, job);
@@ -48,7 +44,8 @@ export async function jobCardPdf({
     await forms(pen, job);
     await signOff(pen, job, await signature);
     await photos(pen, shown);
-    return sheet.finish((page, pages) => [
+    const info = { Title: `Job card ${title}`, Author: company.name, CreationDate: new Date(now) };
+    return sheet.finish(info, (page, pages) => [
       { ...MUTED, size: 8, width: CONTENT_WIDTH - 100, text: `Job card ${title}. Not a tax invoice.` },
       { ...MUTED, size: 8, width: 100, align: 'right', text: `Page ${page} of ${pages}` },
     ]);

@@ -15,8 +15,8 @@ const TITLE_WIDTH = 150;
 const HALF = CONTENT_WIDTH / 2;
 
 export async function letterhead({ sheet, company }: Pen, jobTitle: string, logo: Picture): Promise<void> {
-  const { doc, y: top } = sheet;
-  doc.rect(0, 0, doc.page.width, 10).fill(company.primaryColor);
+  const top = sheet.y;
+  sheet.paint((doc) => doc.rect(0, 0, doc.page.width, 10).fill(company.primaryColor));
 
   const title = { width: TITLE_WIDTH, align: 'right' } as const;
   const right = { left: MARGIN + CONTENT_WIDTH - TITLE_WIDTH };
@@ -28,7 +28,7 @@ export async function letterhead({ sheet, company }: Pen, jobTitle: string, logo
 
   sheet.y = top;
   if (typeof logo !== 'string') {
-    doc.image(logo, MARGIN, top, { fit: [LOGO.width, LOGO.height], valign: 'bottom' });
+    sheet.paint((doc) => doc.image(logo, MARGIN, top, { fit: [LOGO.width, LOGO.height], valign: 'bottom' }));
     sheet.y += LOGO.height + 6;
   }
   const width = CONTENT_WIDTH - TITLE_WIDTH;
