@@ -131,6 +131,9 @@ const formFieldSchema = object({
   required: boolean().strict().required(),
 });
 
+/** Every phone with a job that names a form stores all of it. */
+const FORM_LENGTH = 100_000;
+
 export const templateSchema = object({
   id: uuidText(),
   name: nameText("Enter the form's name."),
@@ -140,6 +143,11 @@ export const templateSchema = object({
     .max(LIMITS.fieldsPerForm, 'Use at most ${max} fields.')
     .test('distinct', 'Each field needs a key of its own.', (fields) =>
       allDiffer(fields?.map((field) => field?.key)),
+    )
+    .test(
+      'size',
+      `A form holds at most ${FORM_LENGTH} characters in all. Split it into two.`,
+      (fields = []) => JSON.stringify(fields).length <= FORM_LENGTH,
     ),
 });
 

@@ -22,6 +22,9 @@ export interface ProductQuery extends PageQuery {
   stockedOnly: boolean;
 }
 
+const LEVELS_PER_PAGE = 10_000;
+
+/** With very many stores, a page ends early. */
 export async function listProducts(
   db: Database,
   companyId: string,
@@ -40,7 +43,13 @@ export async function listProducts(
     .$if(stockedOnly, (query) => query.where('id', 'in', held))
     .$if(lowOnly, (query) => query.where('id', 'in', held.where(LOW_OR_NEGATIVE)))
     .where(hasWords('searchText', q));
-  const page = await pageByName(matches, SORT_NAME, asked, (row): ProductListItem => ({
+  const { stores } = await db
+    .selectFrom('stores')
+    .select(db.fn.countAll<number>().as('stores'))
+    .where('companyId', '=', companyId)
+    .executeTakeFirstOrThrow();
+  const limit = Math.min(asked.limit, Math.ceil(LEVELS_PER_PAGE / stores));
+  const page = await pageByName(matches, SORT_NAME, { ...asked, limit }, (row): ProductListItem => ({
     ...productOf(row),
     levels: [],
   }));

@@ -38,15 +38,22 @@ async function smallPng(upload: Buffer): Promise<Buffer> {
 
 const logoPath = (companyId: string, file: string): string => `/logos/${companyId}/${file}`;
 
-function storeLogo(
+async function storeLogo(
   context: Context,
   companyId: string,
   logo: { logoUrl: string | null; logoKey: string | null },
 ): Promise<Company> {
-  return writeCompany(context, companyId, async ({ db, now }) => {
+  const { company, oldKey } = await writeCompany(context, companyId, async ({ db, now }) => {
+    const old = await db
+      .selectFrom('companies')
+      .select('logoKey')
+      .where('id', '=', companyId)
+      .executeTakeFirstOrThrow();
     await db.updateTable('companies').set(logo).where('id', '=', companyId).execute();
-    return loadCompany(db, companyId, now);
+    return { company: await loadCompany(db, companyId, now), oldKey: old.logoKey };
   });
+  if (oldKey) await context.media.remove(oldKey);
+  return company;
 }
 
 export async function replaceLogo(context: Context, companyId: string, upload: Buffer): Promise<Company> {

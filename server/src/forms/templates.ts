@@ -9,15 +9,16 @@ import { errors } from '../http/errors';
 import type { PageQuery } from '../http/listQuery';
 import { refuseChangedRepeat } from '../repeatedCreates';
 
-/** The newest version of each. */
-export function listTemplates(
+const BYTES_PER_PAGE = 1_000_000;
+
+/** The newest version of each. A page of large forms ends early. */
+export async function listTemplates(
   db: Database,
   companyId: string,
   { withArchived, ...page }: PageQuery & { withArchived: boolean },
 ): Promise<Page<FormTemplate>> {
   const newest = db
     .selectFrom('templates')
-    .selectAll()
     .where('companyId', '=', companyId)
     .where('version', '=', ({ selectFrom }) =>
       selectFrom('templates as versions')
@@ -26,7 +27,16 @@ export function listTemplates(
         .whereRef('versions.id', '=', 'templates.id'),
     )
     .$if(!withArchived, (query) => query.where('archived', '=', 0));
-  return pageByName(newest, caseless('name'), page, templateOf);
+  const sized = newest.select(({ fn }) => ['id', fn<number>('octet_length', ['fields']).as('bytes')]);
+  let total = 0;
+  const { items: before } = await pageByName(
+    sized,
+    caseless('name'),
+    page,
+    ({ bytes }) => (total += bytes) - bytes,
+  );
+  const limit = Math.max(1, before.filter((bytes) => bytes < BYTES_PER_PAGE).length);
+  return pageByName(newest.selectAll(), caseless('name'), { ...page, limit }, templateOf);
 }
 
 async function findNewest(db: Database, companyId: string, id: string): Promise<FormTemplate | undefined> {

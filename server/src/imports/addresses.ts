@@ -51,11 +51,15 @@ function addressColumn({ key, column }: Heading): AddressColumn[] {
 export function addressColumns(headings: Heading[]): AddressColumn[][] {
   const all = headings.flatMap(addressColumn);
   const streets = all.filter(({ part }) => part === 0);
-  // A bare City or Postal code belongs to the street before it.
-  const kindOf = ({ kind, part, column }: AddressColumn): number | undefined =>
-    kind === UNMARKED && part > 0
-      ? (streets.findLast((street) => street.column < column) ?? streets[0])?.kind
-      : kind;
+  /** A bare City or Postal code belongs to the nearest street before it that has none of its own. */
+  function kindOf({ kind, part, column }: AddressColumn): number | undefined {
+    if (kind !== UNMARKED || part === 0) return kind;
+    const served = new Set(
+      all.filter((other) => other.part === part && other.kind !== UNMARKED).map((other) => other.kind),
+    );
+    const lacking = streets.filter((street) => !served.has(street.kind));
+    return (lacking.findLast((street) => street.column < column) ?? lacking[0])?.kind;
+  }
   return KINDS.map((_prefix, kind) =>
     all.filter((column) => kindOf(column) === kind).sort((a, b) => a.part - b.part || a.line - b.line),
   ).filter((columns) => columns.length > 0);

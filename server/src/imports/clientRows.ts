@@ -20,7 +20,10 @@ export type ClientValues = Pick<Client, 'name'> &
 
 const NAME = `clientname client customername customer customerfullname customerdisplayname displayname displaynameas
   accountname customerdescription`;
-const COMPANY = 'companyname company businessname organisation organization';
+/** A plain sheet's Name is the contact at its Company, but QuickBooks' Name outranks its Company name. */
+const COMPANY_OR_PERSON = 'company businessname organisation organization name companyname';
+/** Xero calls the client a contact, and Pastel gives it a description. */
+const OTHER_NAME = 'description contactname fullname';
 const PERSON = 'contactname contactperson contact maincontactname maincontact primarycontact fullname';
 const CODE = `accountcode accountnumber accountno accountreference accountref acccode accno account ac customercode
   clientcode customernumber customerno clientnumber clientno customeraccount pastelcode code reference`;
@@ -33,10 +36,8 @@ function columnsOf(
   headings: Heading[],
 ): Record<'name' | 'firstName' | 'lastName' | 'accountCode' | ContactField, number[]> {
   const named = (keys: string): number[] => columnsNamed(headings, keys);
-  // Of Name and Company, the first is the client: QuickBooks leads with Name, and a plain sheet with Company.
-  const either = named(`name ${COMPANY}`).sort((a, b) => a - b);
-  // Xero calls the client a contact.
-  const name = [...named(NAME), ...either, ...named('description contactname fullname contact')].slice(0, 1);
+  const choices = [named(NAME).slice(0, 1), named(COMPANY_OR_PERSON), named(OTHER_NAME).slice(0, 1)];
+  const name = choices.find(({ length }) => length > 0) ?? [];
   return {
     name,
     contactName: named(`${PERSON} name`).filter((column) => column !== name[0]),

@@ -6,14 +6,20 @@ import { columnsNamed, type Heading } from './table';
 
 const COST = /cost|purchas|buy|supplier|vendor/;
 const PRICE =
-  /price|rate|sell|retail|rrp|^(sales?|list|nett?|trade|wholesale|amount|(in|ex)(c|cl|clusive)?(vat)?)$/;
+  /price|^(unit|sales?)?rate|sell|retail|rrp|^(sales?|list|nett?|trade|wholesale|amount|(in|ex)(c|cl|clusive)?(vat)?)$/;
 const NOT_AN_AMOUNT =
-  /(tax|vat|discount|exchange|commission)rate|date|code|account|description|category|seller|pricelist$|level$|sellingunit$|markup|margin/;
+  /(tax|vat)rate|date|code|account|description|category|seller|pricelist$|level$|sellingunit$|markup|margin/;
 /** QuickBooks says of each price, in a column beside it, whether it includes VAT. */
 const INCLUDES_VAT_FLAG = /^(sales|selling)?price(rate)?includes(tax|vat)$/;
 
-const VAT_WORDS =
-  /(in|ex)(clusive|cluding|cludes|cluded|cl|c)?(of)?(vat|tax)|(vat|tax)?(in|ex)(clusive|cluded|cl)|(inc|exc?)$|(with(out)?|before|after|plus)(vat|tax)/;
+const VAT_WORDS = new RegExp(
+  [
+    '(not)?(in|ex)(clusive|cluding|cludes|cl|c)?(of)?\\d*(vat|tax)',
+    '(vat|tax)?(not)?(in|ex)(clusive|cluded|cl)',
+    '(inc|exc?)$',
+    '(with|without|before|after|plus)(vat|tax)',
+  ].join('|'),
+);
 const includesVat = (key: string): boolean =>
   /^((vat|tax)?in|with(?!out)|after)/.test(VAT_WORDS.exec(key)?.[0] ?? '');
 

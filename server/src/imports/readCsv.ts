@@ -1,13 +1,15 @@
 import { Readable } from 'node:stream';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
+import { errors } from '../http/errors';
 import { pacer } from '../reports/pace';
 import { badFile, IMPORT_LIMITS, tooManyRows, type Cell, type Row, type Sheet } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 8 * 1024;
-/** A spreadsheet saves rows that are only formatted, so there is room for many empty ones. */
-const MOST_LINES = 4 * IMPORT_LIMITS.rows;
+/** Leaves room for addresses of several lines, and for the empty rows that a spreadsheet saves. */
+const MOST_LINES = 6 * IMPORT_LIMITS.rows;
+const LONGEST_LINE = 100_000;
 
 const OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -15,7 +17,7 @@ const OPTIONS: Options = {
   // An inch mark, as in 1/2" valve.
   relax_quotes: true,
   ltrim: true,
-  max_record_size: 100_000,
+  max_record_size: LONGEST_LINE,
 };
 
 function decode(bytes: Buffer): string {
@@ -24,6 +26,17 @@ function decode(bytes: Buffer): string {
   throw badFile(
     'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as an Excel workbook (.xlsx).',
   );
+}
+
+/** Takes milliseconds, where parsing such a file would take seconds. */
+function refuseIfHuge(text: string): void {
+  let [lines, lineStart] = [0, 0];
+  for (const { index } of text.matchAll(/\r\n?|\n|$/g)) {
+    if (++lines > MOST_LINES) throw tooManyRows();
+    if (index - lineStart > LONGEST_LINE)
+      throw errors.tooLarge(`Line ${lines} has over ${LONGEST_LINE} characters.`);
+    lineStart = index;
+  }
 }
 
 /** Decimal commas defeat counting, so the delimiter is the one that gives the most known headings. */
@@ -51,6 +64,7 @@ async function* pacedChunks(bytes: Buffer): AsyncGenerator<Buffer> {
 
 export async function readCsv(bytes: Buffer, countHeadings: (cells: Cell[]) => number): Promise<Sheet> {
   const text = decode(bytes);
+  refuseIfHuge(text);
   const parser = parse({ ...OPTIONS, delimiter: delimiterOf(text, countHeadings) });
   const records: AsyncIterable<string[]> = Readable.from(pacedChunks(Buffer.from(text))).pipe(parser);
   const rows: Row[] = [];
@@ -60,8 +74,7 @@ export async function readCsv(bytes: Buffer, countHeadings: (cells: Cell[]) => n
       const cells = record.slice(0, IMPORT_LIMITS.columns);
       number += 1;
       if (cells.some((cell) => cell.trim())) rows.push({ number, cells });
-      if (number > MOST_LINES || rows.length > IMPORT_LIMITS.rows + IMPORT_LIMITS.titleRows)
-        throw tooManyRows();
+      if (rows.length > IMPORT_LIMITS.rows + IMPORT_LIMITS.titleRows) throw tooManyRows();
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

@@ -42,10 +42,10 @@ export const linesOf = (cell: Cell | undefined): string[] =>
   String(cell ?? '')
     .slice(0, LONGEST_CELL)
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?!\p{Join_Control})\p{Cf}/gu, '')
     .replace(/^\s*="(.*)"\s*$/, '$1')
     .split(/[\r\n]+/)
-    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .map((line) => line.replace(/[\s\p{Cc}]+/gu, ' ').trim())
     .filter(Boolean);
 
 export const textOf = (cell: Cell | undefined): string => (cell === '' ? '' : linesOf(cell).join(' '));

@@ -26,6 +26,10 @@ import { pacer } from './pace';
 
 /** Few enough cards to read and price in a few milliseconds. */
 const JOBS_PER_QUERY = 100;
+/** A larger card is read by a query of its own. */
+const CARD_UNLESS_LARGE = sql<string | null>`case when octet_length(card) < 20000 then card end`;
+/** An export holds every line in memory. */
+const LINES_PER_EXPORT = 10 * JOBS_PER_EXPORT;
 
 export interface BilledJob extends Pick<JobCard, 'id' | 'number' | 'assigneeId'> {
   client: Client;
@@ -66,6 +70,11 @@ export async function countJobs(jobs: JobQuery): Promise<number> {
 export const billText = ({ rates, lines }: Bill): string =>
   `${rates.vatRate};${lines.map((line) => `${line.product?.productId ?? line.product?.description} ${line.quantity} ${line.unitPriceCents}`).join()}`;
 
+async function loadCardText(db: Database, companyId: string, jobId: string): Promise<string> {
+  const cards = db.selectFrom('jobCards').select('card');
+  return (await cards.where((row) => row.and({ companyId, jobId })).executeTakeFirstOrThrow()).card;
+}
+
 /** Oldest first. It holds no lock, and lets other requests through between its queries. */
 async function* readyJobs(
   db: Database,
@@ -79,7 +88,7 @@ async function* readyJobs(
   let last = { completedAt: start, sequence: 0 };
   for (;;) {
     const rows = await withCards(jobsWith(db, companyId, 'completed'))
-      .select(['clientId', 'completedAt', 'sequence', 'changedAt', 'card'])
+      .select(['id', 'clientId', 'completedAt', 'sequence', 'changedAt', CARD_UNLESS_LARGE.as('card')])
       .$narrowType<{ completedAt: Timestamp }>()
       .where(sql<boolean>`("completedAt", "sequence") > (${last.completedAt}, ${last.sequence})`)
       .where('completedAt', '<', before)
@@ -92,7 +101,7 @@ async function* readyJobs(
     const unknownIds = rows.map((row) => row.clientId).filter((id) => !clients.has(id));
     for (const client of await loadClients(db, companyId, unknownIds)) clients.set(client.id, client);
     for (const row of rows) {
-      const card = JSON.parse(row.card) as JobCard;
+      const card = JSON.parse(row.card ?? (await loadCardText(db, companyId, row.id))) as JobCard;
       const { id, number, assigneeId } = card;
       const { completedAt, changedAt } = row;
       const client = clients.get(row.clientId) as Client;
@@ -121,8 +130,15 @@ export async function selectJobs(
   const uncoded = new Set<Client>();
   const unticked = new Set(range.exceptJobIds);
   const hash = createHash('sha256');
+  let lineCount = 0;
   for await (const job of readyJobs(db, companyId, range, company)) {
     const { client, bill } = job;
+    lineCount += bill.lines.length;
+    if (lineCount > LINES_PER_EXPORT) {
+      throw errors.tooLarge(
+        `An export takes ${LINES_PER_EXPORT} lines, and this range has more. Choose fewer days.`,
+      );
+    }
     if (bill.lines.length > mostItems(range.format)) {
       tooLong.push(job);
       continue;
