@@ -130,7 +130,10 @@ export async function loadSignedDetail(
   const { unit, job } = await openJob({ db, companyId }, jobId);
   const signed = await loadSignedCard(unit.scope, jobId);
   if (!signed || signed.summary.client.id === '') return undefined;
-  const card = cardAsSigned(signed);
+  // A GPS fix arrives some seconds after the step that it marks.
+  const { startLat, startLng, startAccuracy, completeLat, completeLng, completeAccuracy } = job.card;
+  const stamps = { startLat, startLng, startAccuracy, completeLat, completeLng, completeAccuracy };
+  const card = { ...cardAsSigned(signed), ...stamps };
   // Only the job's own client lends its contact details, since a summary can name any id.
   const { client } = stateOf(unit, job);
   const contact = card.clientId !== client.id && {

@@ -252,6 +252,11 @@ test('dismissed work leaves no GPS stamp to shut out the real one', async () => 
   expect(await field.detail()).toMatchObject({ startLat: -33.9, startAccuracy: 12 });
 });
 
+test('the signed copy has the GPS stamp that followed its completion', async () => {
+  await field.send(...withSummary(), field.job.edit({ completeLat: -33.9, completeLng: 18.4 }));
+  expect((await asSigned()).completeLat).toBe(-33.9);
+});
+
 test('notes saved from a stale page do not replace what it never showed', async () => {
   await field.send(field.job.notes('From the site', -1));
   expect((await field.admin.patch(path(), { notes: 'From the office', seenNotes: '' })).status).toBe(409);
