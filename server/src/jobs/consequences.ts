@@ -47,7 +47,7 @@ async function checkCompletions(unit: UnitOfWork): Promise<void> {
     const summary = await summaryOfCompletion(unit, job, rowEvents.get(job.row.id));
     if (!summary) continue;
     job.signed = { summary, card: withKeptRecords(state, unit.rates, unit.references) };
-    raiseFlags(job, flagsAgainst(summary, state, unit), userId);
+    raiseFlags(job, flagsAgainst(summary, stateOf(unit, job), unit), userId);
   }
 }
 

@@ -257,6 +257,12 @@ test('the signed copy has the GPS stamp that followed its completion', async () 
   expect((await asSigned()).completeLat).toBe(-33.9);
 });
 
+test('a bare Accept leaves under review a line that was held behind the completion', async () => {
+  await ok(field.admin.post(path('/cancel')));
+  await field.send(...withSummary(), field.job.line(1));
+  expect((await ok(review('accept'))).flags).toMatchObject([{ kind: 'unsigned_lines' }]);
+});
+
 test('notes saved from a stale page do not replace what it never showed', async () => {
   await field.send(field.job.notes('From the site', -1));
   expect((await field.admin.patch(path(), { notes: 'From the office', seenNotes: '' })).status).toBe(409);
