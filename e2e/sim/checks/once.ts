@@ -22,7 +22,8 @@ function fateOfRow({ world }: Evidence, job: JobDetail, entry: Entry, row: Row):
   const priced = world.record.entryOf('price', row.id)?.work;
   const expected = {
     ...row.values,
-    ...(priced?.kind === 'price' && { unitPriceCents: priced.unitPriceCents }),
+    ...(priced?.kind === 'price' &&
+      stored.unitPriceCents !== null && { unitPriceCents: priced.unitPriceCents }),
     ...(row.kind === 'timeEntry' && entry.phone !== OFFICE && { userId: entry.userId }),
   };
   return isDeepStrictEqual({ ...stored, ...expected }, stored) ? 'applied' : undefined;

@@ -33,7 +33,8 @@ export function checkPrivacy({ record, journal }: World, handset: Handset): void
     const others = record.entries.filter(
       (entry) => entry.jobId === id && UNIQUE.includes(entry.work.kind) && !sameAuthor(entry, handset.author),
     );
-    for (const item of outbox)
+    // After a restore a phone also sends the rows that it was shown on the card.
+    for (const item of outbox.filter((item) => !(item.kind === 'op' && item.op.recovered)))
       if (others.some((entry) => itemCarries(item, entry))) breach(`another user's "${item.summary}"`, id);
   }
 }

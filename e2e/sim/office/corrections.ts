@@ -63,10 +63,11 @@ export async function addOrReplace(world: World, jobId: string): Promise<void> {
       row,
     }));
 
-  const { voidedIds } = await office.must<JobDetail>('GET', `/jobs/${jobId}`);
+  const { voidedIds, timeEntries, jobProducts } = await office.must<JobDetail>('GET', `/jobs/${jobId}`);
   const changes: Change[] = [{ entity, entityId: old.id, op: 'delete', payload: { jobId } }, addition];
   const works: Work[] = [{ kind: 'void', id: old.id }, work];
-  const done = await correct(world, jobId, { name: 'replace a row', changes, works, old, row });
+  const present = [...timeEntries, ...jobProducts].find((one) => one.id === old.id);
+  const done = await correct(world, jobId, { name: 'replace a row', changes, works, old: present, row });
   if (!voidedIds.includes(old.id)) return;
   if (done) world.journal.breach('billing', 'A row was replaced twice, and both replacements stand.', jobId);
   else world.journal.count('outcome', 'second replacement refused');
