@@ -9,6 +9,9 @@ import type { SeedRequest, SeedResult } from './worker';
 const TRACES_SHOWN = 3;
 const PROGRESS_EVERY = 1_000;
 
+// A run makes little but short-lived garbage, which a larger young generation collects far less often.
+const WORKER_FLAGS = ['--import', 'tsx', '--max-semi-space-size=64'];
+
 const print = (lines: string[]): void => console.log(lines.join('\n'));
 
 function wholeNumber(typed: string): number {
@@ -22,7 +25,7 @@ async function runWorker(
   next: () => SeedRequest | undefined,
   take: (result: SeedResult) => void,
 ): Promise<void> {
-  const worker = fork(new URL('./worker.ts', import.meta.url), { execArgv: ['--import', 'tsx'] });
+  const worker = fork(new URL('./worker.ts', import.meta.url), { execArgv: WORKER_FLAGS });
   let request: SeedRequest | undefined;
   worker.on('message', (result: SeedResult | null) => {
     if (result) take(result);

@@ -40,7 +40,6 @@ async function handOutPhones(world: World): Promise<void> {
     handset.device.skew = random.pick([0, 0, -HOUR, 3 * DAY]);
     await createJob(world, user.id);
   }
-  await createJob(world);
   for (const handset of handsets) {
     await handset.open();
     await handset.pickUp();
@@ -128,7 +127,6 @@ async function liveThroughADay(world: World): Promise<void> {
 export async function runSeed(stage: Stage, seed: number): Promise<Journal> {
   const world = new World(stage, seed);
   await stage.server.load(stage.snapshots[world.random.weighted({ small: 12, large: 1 })]);
-  await stage.elsewhere.server.load(stage.elsewhere.snapshot);
   const crash = (error: unknown): void =>
     world.journal.breach('crash', error instanceof Error ? (error.stack ?? error.message) : String(error));
   process.on('unhandledRejection', crash);

@@ -30,6 +30,8 @@ export class World {
   backup: Backup | undefined;
   /** Where the server is now. */
   address = 'https://jobs.example.com';
+  /** Set up only once somebody goes there. */
+  otherServer: SimServer | undefined;
   serverDown = false;
   /** When the faults were lifted for good. */
   liftedAt = Infinity;
@@ -65,7 +67,7 @@ export class World {
 
   serverAt(origin: string): SimServer | undefined {
     if (origin === this.address) return this.stage.server;
-    return origin === OTHER_ADDRESS ? this.stage.elsewhere.server : undefined;
+    return origin === OTHER_ADDRESS ? this.otherServer : undefined;
   }
 
   /** Never the same twice in a run. */

@@ -32,10 +32,13 @@ export const SESSION_FAULTS: Record<string, Fault> = {
   },
   'sign-in at another installation': {
     weight: 0.5,
-    async strike({ clock }, handset) {
+    async strike(world, handset) {
+      const { server, snapshot } = world.stage.elsewhere;
       if (!handset.signedIn || (await handset.signOut()) !== 'done') return;
+      if (!world.otherServer) await server.load(snapshot);
+      world.otherServer = server;
       await handset.signIn(handset.user, OTHER_ADDRESS);
-      await clock.advance(5 * SECOND);
+      await world.clock.advance(5 * SECOND);
     },
   },
   'user deactivated for a while': {
