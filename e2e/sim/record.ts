@@ -31,6 +31,8 @@ export type OfficeAct = { order: number } & (
   | { kind: 'cancel' | 'accept' | 'dismiss'; jobId: string }
   /** It settled something about a bill: a correction, a review, or an export. */
   | { kind: 'decision'; jobId: string }
+  /** It picked a listed client in place of the one that was typed for a call-out. */
+  | { kind: 'match'; jobId: string; typedId: string; clientId: string }
   /** It made a client, product, store, form version or rate that a card can depend on. */
   | { kind: 'record' }
   | { kind: 'adjustment'; storeId: string; productId: string; thousandths: number }

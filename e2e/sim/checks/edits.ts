@@ -1,16 +1,13 @@
 import { OFFICE, sameAuthor, type Entry } from '../record';
 import { fieldKey, isValueOf, type Edit, type Field } from '../work';
-import { arrivalsOf, isShownAsFailed, type Evidence } from './evidence';
+import { arrivalsOf, fieldReached, isShownAsFailed, type Evidence } from './evidence';
 
 // Last write wins, judged by true time and by what each author saw, not by the ops' own dates.
 
 type EditEntry = Entry & { work: Edit };
 
-const editsOf = ({ world }: Evidence, field: Field): EditEntry[] =>
-  world.record.entries.filter(
-    (entry): entry is EditEntry =>
-      entry.work.kind === 'edit' && fieldKey(entry.work.field) === fieldKey(field),
-  );
+const editsIn = ({ world }: Evidence): EditEntry[] =>
+  world.record.entries.filter((entry): entry is EditEntry => entry.work.kind === 'edit');
 
 function standingValue({ jobs, clients }: Evidence, field: Field): unknown {
   if (field.of === 'contact') return clients.get(field.clientId)?.[field.name];
@@ -27,8 +24,13 @@ export function isReplaced(evidence: Evidence, entry: Entry): boolean {
     later.state !== 'unsure' ||
     arrivalsOf(evidence.world.record, later).length > 0 ||
     isShownAsFailed(evidence, later);
-  return editsOf(evidence, entry.work.field).some(
-    (later) => later.order > entry.order && sameAuthor(later, entry) && landed(later),
+  const key = fieldKey(entry.work.field);
+  return editsIn(evidence).some(
+    (later) =>
+      later.order > entry.order &&
+      fieldKey(later.work.field) === key &&
+      sameAuthor(later, entry) &&
+      landed(later),
   );
 }
 
@@ -53,7 +55,8 @@ function mayBeat(evidence: Evidence, winner: EditEntry, loser: EditEntry): boole
 }
 
 export function fateOfEdit(evidence: Evidence, entry: Entry, work: Edit): string | undefined {
-  const { field, value } = work;
+  const { value } = work;
+  const field = fieldReached(evidence.world.record, entry, work.field);
   const job = evidence.jobs.get(entry.jobId);
   const standing = standingValue(evidence, field);
   if (standing === value || (field.of === 'notes' && String(standing).includes(String(value))))
@@ -63,7 +66,7 @@ export function fateOfEdit(evidence: Evidence, entry: Entry, work: Edit): string
   const arrived =
     entry.phone === OFFICE || arrivalsOf(evidence.world.record, entry).some(({ undone }) => !undone);
   if (!arrived) return isReplaced(evidence, entry) ? 'replaced by a newer edit' : undefined;
-  const winner = editsOf(evidence, field).find((other) => isValueOf(other.work, standing));
+  const winner = editsIn(evidence).find((other) => isValueOf(other.work, standing));
   if (!winner || !mayBeat(evidence, winner, { ...entry, work })) return undefined;
   if (field.of !== 'notes') return 'overwritten';
   const kept = job?.history.some(({ kind, summary }) => kind === 'lost' && summary.includes(String(value)));

@@ -3,7 +3,7 @@ import type { OutboxItem } from '../../../mobile/types/phone';
 import { itemCarries } from '../actions/save';
 import { listJobIds, openPage } from '../office/desk';
 import { sameAuthor, type Arrival, type Author, type Entry, type RunRecord } from '../record';
-import { carries, completes, describeWork } from '../work';
+import { carries, completes, describeWork, type Field } from '../work';
 import type { World } from '../world';
 
 export interface Outbox extends Author {
@@ -29,13 +29,26 @@ async function withWholeHistory(world: World, jobId: string): Promise<JobDetail>
   return job;
 }
 
+/** A contact edit that arrives after its call-out's client was matched goes to the client that was picked. */
+export function fieldReached(record: RunRecord, entry: Entry, field: Field): Field {
+  if (field.of !== 'contact') return field;
+  const arrivedAt = arrivalsOf(record, entry).find(({ undone }) => !undone)?.order ?? 0;
+  const match = record.officeActs
+    .filter((act) => act.kind === 'match')
+    .find(
+      ({ jobId, typedId, order }) => jobId === entry.jobId && typedId === field.clientId && order < arrivedAt,
+    );
+  return match ? { ...field, clientId: match.clientId } : field;
+}
+
 export async function gatherEvidence(world: World, outboxes: Outbox[]): Promise<Evidence> {
   const [jobs, clients] = [new Map<string, JobDetail>(), new Map<string, Client>()];
   for (const id of await listJobIds(world)) jobs.set(id, await withWholeHistory(world, id));
-  for (const { work } of world.record.entries) {
-    if (work.kind !== 'edit' || work.field.of !== 'contact' || clients.has(work.field.clientId)) continue;
-    const response = await world.office.send('GET', `/clients/${work.field.clientId}`);
-    if (response.statusCode === 200) clients.set(work.field.clientId, response.json<Client>());
+  for (const entry of world.record.entries) {
+    const field = entry.work.kind === 'edit' && fieldReached(world.record, entry, entry.work.field);
+    if (!field || field.of !== 'contact' || clients.has(field.clientId)) continue;
+    const response = await world.office.send('GET', `/clients/${field.clientId}`);
+    if (response.statusCode === 200) clients.set(field.clientId, response.json<Client>());
   }
   return { world, jobs, clients, outboxes };
 }

@@ -53,6 +53,8 @@ function noteDecision(world: World, page: JobDetail, input: ReviewInput, after: 
     setsAside && heldOps.some(({ entity }) => entity === 'timeEntry' || entity === 'jobProduct');
   if (isFinished(page) || isFinished(after) || dismissesBill) record.officeDid({ kind: 'decision', jobId });
   if (clientId) record.officeDid({ kind: 'plan', jobId, fields: { clientId } });
+  if (clientId && hasFlag(page, 'call_out') && page.client.deleted)
+    record.officeDid({ kind: 'match', jobId, typedId: page.clientId, clientId });
   if (!keep || !review || setsAside) return;
   for (const id of rowIdsOn(review)) if (!keep.includes(id)) enter(world, jobId, { kind: 'void', id });
 }
