@@ -58,6 +58,8 @@ export interface Restore {
   keptJobIds: string[];
   /** Those of them that were invoiced, and so came over from the replaced database as they were. */
   carriedJobIds: string[];
+  /** The jobs that needed review just before. */
+  jobIdsInReview: string[];
 }
 
 /** What the office had done since the backup. */

@@ -27,6 +27,7 @@ export function backUp(world: World): void {
 
 export async function restore(world: World, backup: Backup, diskLost: boolean): Promise<void> {
   const before = diskLost ? undefined : await whatMustStand(world);
+  const jobIdsInReview = await listJobIds(world, 'needsReview=true');
   await world.stage.server.restore(backup.snapshot, toTimestamp(backup.at), diskLost);
   await (before ? checkCarriedOver(world, before) : checkOldSessionOnlySyncs(world));
 
@@ -34,6 +35,7 @@ export async function restore(world: World, backup: Backup, diskLost: boolean): 
   world.record.restoreTo(backup.order, {
     diskLost,
     keptJobIds,
+    jobIdsInReview,
     carriedJobIds: Object.keys(before?.invoiced ?? {}),
   });
   world.listed = { ...backup.listed, jobs: keptJobIds };

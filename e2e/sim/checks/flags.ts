@@ -74,8 +74,11 @@ const CAUSES: Record<ReviewFlag['kind'], Cause> = {
   call_out: isCallOut,
   recovered: (world, job) =>
     world.record.restores.some(
-      ({ diskLost, lostRecords, touchedJobIds, keptJobIds }) =>
-        diskLost || lostRecords || touchedJobIds.includes(job.id) || !keptJobIds.includes(job.id),
+      ({ diskLost, lostRecords, touchedJobIds, jobIdsInReview, keptJobIds }) =>
+        diskLost ||
+        lostRecords ||
+        [...touchedJobIds, ...jobIdsInReview].includes(job.id) ||
+        !keptJobIds.includes(job.id),
     ),
 };
 
