@@ -3,7 +3,7 @@ import type { Clock } from '../ports';
 import { SyncFailure } from './failure';
 
 /** How long a request should take. A longer one spares round trips, but wastes more if the link drops. */
-const AIM = { strongSignal: 8 * SECOND, weakSignal: 2.5 * SECOND };
+const AIM = { strongSignal: 8 * SECOND, weakSignal: 2 * SECOND };
 const DROP_REMEMBERED = 10 * MINUTE;
 /** A request that fails sooner than this probably found no signal at all, which says nothing of its size. */
 const AT_ONCE = SECOND;
