@@ -55,7 +55,7 @@ export async function particulars(pen: Pen, job: JobDetail): Promise<void> {
       ['Completed', job.completedAt && formatMoment(job.completedAt)],
       ['GPS at end', formatLocation(job.completeLat, job.completeLng, job.completeAccuracy)],
     ],
-    { left: MARGIN + HALF + 40, width: HALF - 40 },
+    { left: MARGIN + HALF + 10, width: HALF - 10 },
   );
   await sheet.beside(top, () =>
     facts(
@@ -67,7 +67,7 @@ export async function particulars(pen: Pen, job: JobDetail): Promise<void> {
         ['Phone', localPhone(client.phone)],
         ['E-mail', client.email],
       ],
-      { left: MARGIN, width: HALF + 20 },
+      { left: MARGIN, width: HALF - 10 },
     ),
   );
 }
