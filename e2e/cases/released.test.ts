@@ -47,12 +47,12 @@ test('the app opens format 1, and sends its work', async () => {
   await opensAndSends(await setScene(), format1, 19);
 });
 
-const withoutMirroredValues = (values) =>
-  Object.fromEntries(Object.entries(values).filter(([key]) => !/\/(account|owner|outbox)\b/.test(key)));
+const withoutAccountAndOutbox = (values) =>
+  Object.fromEntries(Object.entries(values).filter(([key]) => !/\/(account|outbox)\b/.test(key)));
 
 test.each([
   ['whole', format2],
-  ['from its second copies', { ...format2, storage: withoutMirroredValues(format2.storage) }],
+  ['from its second copies', { ...format2, storage: withoutAccountAndOutbox(format2.storage) }],
 ])('the app opens format 2 %s, and sends its work', async (_how, stored) => {
   const scene = await setScene();
   const { installationId } = await scene.api.get('/me');

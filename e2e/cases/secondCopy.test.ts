@@ -45,6 +45,23 @@ test.each(FAULTS)('a signed card and its images arrive by themselves after %s', 
   expect(await stockUsed()).toBe(2);
 });
 
+test('work is sent from its copies when a full disk has wiped storage, and nothing can be written', async () => {
+  const { handset, device, jobId, clock, office, stockUsed } = await withSignedCard();
+  device.storage.wipe();
+  device.storage.capacity = 0;
+  device.documents.full = true;
+  device.route = online;
+  await handset.launch();
+  await clock.advance(5 * MINUTE);
+
+  expect(handset.sync).toMatchObject({
+    waiting: 0,
+    problem: { message: expect.stringContaining('is full') },
+  });
+  expect((await office.job(jobId)).photos[0].remoteKey).not.toBeNull();
+  expect(await stockUsed()).toBe(2);
+});
+
 test('each launch mends one side from the other, also for a user who is signed out', async () => {
   const { handset, device, office, drains, stockUsed } = await withSignedCard();
   await handset.phone.signOut();

@@ -28,19 +28,14 @@ export class PhoneStorage {
       this.root.mirror.listCopiedKeys(),
     ]);
     const keys = new Set(stored);
-    for (const owner of copied.filter((key) => key.endsWith('/owner') && !keys.has(key)))
-      keys.add(await this.markCacheLost(owner));
+    // An owner that only its copy remembers means a wipe. A damaged cursor makes the app say so and pull everything.
+    for (const owner of copied.filter((key) => key.endsWith('/owner') && !keys.has(key))) {
+      const cursor = owner.replace(/owner$/, 'cache/cursor');
+      // A cursor that was stored after the wipe stands for rows that have gone.
+      if (keys.has(cursor)) await this.storage.removeItem(cursor);
+      await this.faults.attempt('Mark a lost value', this.storage.setItem(cursor, LOST));
+      keys.add(cursor);
+    }
     return [...new Set([...keys, ...copied])];
-  }
-
-  /**
-   * An owner that only its copy remembers means a wipe. A damaged cursor makes the app say so and pull everything,
-   * even if the wipe came while it ran and a cursor was stored afterwards. Resolves with the cursor's key.
-   */
-  private async markCacheLost(ownerKey: string): Promise<string> {
-    const key = ownerKey.replace(/owner$/, 'cache/cursor');
-    if (!(await this.faults.attempt('Mark a lost value', this.storage.setItem(key, LOST))))
-      await this.storage.removeItem(key);
-    return key;
   }
 }
