@@ -150,6 +150,16 @@ describe('a busy server', () => {
     expect(handset.sync).toMatchObject({ waiting: 0, problem: null });
   });
 
+  test('that keeps asking for a short wait is still backed away from', async () => {
+    const { handset, jobId, clock } = await setScene();
+    let pushes = 0;
+    handset.device.route = when('/sync/outbox', () => (pushes++, busy({ 'retry-after': '1' })()));
+    await handset.capture.startJob(jobId);
+    await clock.advance(20 * MINUTE);
+    expect(pushes).toBeGreaterThan(8);
+    expect(pushes).toBeLessThan(20);
+  });
+
   test('cannot stop a phone for over 5 minutes', async () => {
     const { handset, jobId, clock } = await setScene();
     handset.device.route = when('/sync/outbox', busy({ 'retry-after': '86400' }), { times: 1 });

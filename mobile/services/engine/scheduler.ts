@@ -31,7 +31,7 @@ export class Scheduler {
   private running: Promise<void> | undefined;
   private failures = 0;
   private progressedAt = -Infinity;
-  private lastPulled = true;
+  private wasReached = true;
   private stopped = false;
   private readonly timers = new Map<Timer, () => void>();
 
@@ -89,14 +89,15 @@ export class Scheduler {
     if (kind === 'pull' && !this.wanted && this.mayRun) {
       const { failure, pulled, again } = await this.syncer.attempt('pull');
       if (failure) this.waitAsAsked(failure);
-      if (again || (pulled && !this.lastPulled)) [this.failures, this.wanted] = [0, true];
+      if (again || (pulled && !this.wasReached)) [this.failures, this.wanted] = [0, true];
     }
     while (this.wanted && this.mayRun) {
       this.wanted = false;
       this.clearTimers('retry', 'pause', 'sinceSave');
       const { failure, pulled, again } = await this.syncer.attempt('full');
       this.wanted ||= again;
-      this.lastPulled = pulled;
+      // A busy server was within reach, so a poll that passes is no reason to push sooner.
+      this.wasReached = pulled || failure?.details.retryAfter !== undefined;
       if (pulled) this.startPeriod();
       if (failure) this.backOff(failure);
       else this.failures = 0;
@@ -112,7 +113,9 @@ export class Scheduler {
   private waitAsAsked({ details: { retryAfter } }: SyncFailure): void {
     if (retryAfter === undefined) return;
     const delay = Math.min(LONGEST_RETRY, Math.round(retryAfter * (1 + this.ports.random() / 2)));
-    this.setTimer('retryAfter', delay, () => void this.run('full'));
+    this.setTimer('retryAfter', delay, () => {
+      if (this.wanted) void this.run('full');
+    });
   }
 
   private backOff(failure: SyncFailure): void {
