@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '@jobcard/domain';
 import { describe, expect, test } from 'vitest';
 import {
+  blackHole,
   dropMidBody,
   loseReply,
   MULTIPART_TYPE,
@@ -74,6 +75,19 @@ describe('on a link that drops', () => {
     await handset.launch();
     await drains();
     expect([await arrivedWhole(ids[0]), bytesDelivered()]).toEqual([true, photoOf(ids[0]).length]);
+  });
+
+  test('a resumed upload shows how much the server has, and no longer says offline', async () => {
+    const { handset, clock, ids } = await withPhotosWaiting(1);
+    handset.device.route = dropsAfter(50_000);
+    await handset.syncNow();
+    expect(handset.sync.problem).toMatchObject({ kind: 'offline' });
+    handset.device.route = when(carriesFile, blackHole);
+    await clock.advance(2 * SECOND);
+    expect(handset.sync).toMatchObject({
+      problem: null,
+      progress: { uploading: { id: ids[0], fraction: expect.closeTo(0.25) } },
+    });
   });
 
   test('a lost reply does not send the photo again', async () => {

@@ -4,6 +4,7 @@ import { Refusal } from '../services/engine';
 import { newId } from '../services/platform/ids';
 import { imagesPickedBeforeRestart, pickImages, type PhotoSource } from '../services/platform/photoPicker';
 import { withShrunkPhoto } from '../services/platform/photoShrinker';
+import { UnreadablePhoto } from '../services/platform/unreadablePhoto';
 import { DRAFT_KEYS } from '../utils/draftKeys';
 import { offerDraft, readDraft } from './draftThunks';
 import { capture, selectJob } from './jobsSlice';
@@ -54,11 +55,11 @@ const attachOne =
     } catch (error) {
       if (error instanceof Refusal) throw error;
       phone.faults.record('Resize a photo', error);
-      throw new Refusal('A photo could not be read. Take or choose it again.');
+      throw new UnreadablePhoto('A photo could not be read. Take or choose it again.');
     }
   };
 
-/** Saves all that it can, then rejects with the first failure. Calling it again adds only what is missing. */
+/** Saves all that it can, then rejects if any failed. Calling it again adds only what is missing. */
 export const attachPhotos =
   (picked: Picked): AppThunk =>
   async (dispatch) => {
@@ -72,7 +73,8 @@ export const attachPhotos =
         );
     }
     await dispatch(offerDraft(DRAFT_KEYS.picker, null));
-    if (failures.length > 0) throw failures[0];
+    if (failures.length > 0)
+      throw failures.find((error) => !(error instanceof UnreadablePhoto)) ?? failures[0];
   };
 
 export interface Recovery {

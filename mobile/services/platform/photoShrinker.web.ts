@@ -1,6 +1,6 @@
 import { LIMITS, PALETTE } from '@jobcard/domain';
 import { keptSize } from '../../utils/photoSize';
-import { Refusal } from '../engine/refusal';
+import { UnreadablePhoto } from './unreadablePhoto';
 
 /** Names a format that only some browsers can read. A HEIC photo is often shared under a JPEG's name. */
 async function unusualFormat(image: Blob): Promise<string | undefined> {
@@ -15,7 +15,9 @@ async function decode(image: Blob): Promise<ImageBitmap> {
   } catch (error) {
     const format = await unusualFormat(image);
     if (!format) throw error;
-    throw new Refusal(`This browser cannot read ${format} photos. Use the camera, or choose a JPEG or PNG.`);
+    throw new UnreadablePhoto(
+      `This browser cannot read ${format} photos. Use the camera, or choose a JPEG or PNG.`,
+    );
   }
 }
 

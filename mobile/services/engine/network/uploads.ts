@@ -22,7 +22,7 @@ const UPLOAD_DEADLINE = 3 * DEADLINE;
 
 const NOT_BEGUN: UploadStatus = { offset: 0, remoteKey: null };
 
-export interface OutgoingFile {
+interface OutgoingFile {
   jobId: string;
   id: string;
   mimeType: string;
@@ -58,8 +58,8 @@ export class Uploads {
     return response.status === 404 && errorIn(response.data) ? NOT_BEGUN : bodyOf(response, isStatus);
   }
 
-  /** Sends whatever the server still lacks. */
-  async resume(file: OutgoingFile): Promise<void> {
+  /** Sends whatever the server still lacks. `onPart` is told how many bytes the server has, as each part leaves. */
+  async resume(file: OutgoingFile, onPart: (offset: number) => void): Promise<void> {
     const { jobId, id, content } = file;
     let status = content.length > SMALLEST_PART ? await this.status(jobId, id) : NOT_BEGUN;
     while (status.remoteKey === null) {
@@ -70,6 +70,7 @@ export class Uploads {
           SMALLEST_PART,
           Math.floor(Math.min(this.partBytes, content.length - offset) / 4),
         );
+      onPart(offset);
       status = await this.sendPart(file, offset);
       this.partBytes = Math.min(LARGEST_PART, 2 * this.partBytes);
     }

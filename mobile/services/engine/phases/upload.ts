@@ -21,14 +21,15 @@ async function sendOnce(context: SyncContext, epoch: string, { jobId, file }: Up
     return hasArrived ? { receipt: { epoch } } : { failure: { message: kept.problem } };
   }
   const mimeType = MIME_TYPES[kind];
-  const onProgress = (fraction: number): void => {
-    report.uploading({ id, fraction });
+  const onProgress = (fraction: number): void => report.uploading({ id, fraction });
+  const onPart = (offset: number): void => {
+    if (offset > 0) report.reached(0);
     // What a broken request achieved is known only at the next try, so it counts until the file is stuck.
-    if (resumes && api.uploads.timesStuck(id) === 0) report.progressed();
+    if (api.uploads.timesStuck(id) === 0) report.progressed();
   };
   const outgoing = { ...kept, jobId, id, mimeType, onProgress };
   try {
-    if (resumes) await api.uploads.resume(outgoing);
+    if (resumes) await api.uploads.resume(outgoing, onPart);
     else await api.uploads.sendWhole(outgoing, await files.uploadForm(id, path, mimeType));
     return { receipt: { epoch } };
   } finally {
