@@ -1,5 +1,5 @@
 import { PALETTE, RADII } from '@jobcard/domain';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { Divider, List, Searchbar, Text } from 'react-native-paper';
 import { shared } from '../constants/sharedStyles';
@@ -21,13 +21,6 @@ type Props<Item> = Pick<FlatListProps<Item>, 'id' | 'data' | 'ListEmptyComponent
 export function SearchList<Item extends { id: string; name: string }>(props: Props<Item>): ReactElement {
   const { label, placeholder, note, query, onSearch, describe, onChoose, ...results } = props;
   const { primary } = useBrand();
-  const list = useRef<FlatList<Item>>(null);
-
-  function search(typed: string): void {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-    onSearch(typed);
-  }
-
   return (
     <View style={shared.fill}>
       <View style={styles.top}>
@@ -41,7 +34,7 @@ export function SearchList<Item extends { id: string; name: string }>(props: Pro
           autoCorrect={false}
           autoCapitalize="none"
           value={query}
-          onChangeText={search}
+          onChangeText={onSearch}
           inputStyle={{ color: PALETTE.text }}
           style={[styles.box, { borderColor: primary }]}
         />
@@ -53,7 +46,8 @@ export function SearchList<Item extends { id: string; name: string }>(props: Pro
       </View>
       <Divider />
       <FlatList
-        ref={list}
+        // Each search starts again at the top.
+        key={query}
         renderItem={({ item }) => (
           <List.Item
             role="button"
@@ -68,7 +62,6 @@ export function SearchList<Item extends { id: string; name: string }>(props: Pro
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"
         ListFooterComponentStyle={shared.page}
-        windowSize={3}
         {...results}
       />
     </View>
