@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   claimedJobId,
   isCompletion,
@@ -140,7 +140,8 @@ export async function applyBatch(
   const batch: Batch = { user, completionsWait, failedJobIds: new Set(), waitingJobIds: new Set() };
   const results: OpResult[][] = [];
   for (const part of inParts(arrivals)) {
-    if (results.length > 0) await setImmediate();
+    // Long enough for another phone's request, which takes several passes of the event loop.
+    if (results.length > 0) await sleep(10);
     results.push(await inWrite((write) => applyPart(write, batch, part)));
   }
   return results.flat();

@@ -9,9 +9,9 @@ export const BYTES_PER_PUSH = 8_000_000;
 export const FORM_BYTES_PER_PUSH = 8_000_000;
 
 /** In payload values. An ordinary full batch has about half as many. */
-const VALUES_PER_WRITE = 50_000;
+const VALUES_PER_WRITE = 35_000;
 /** Storing a new job and its client costs about as much as this many. */
-const VALUES_PER_NEW_JOB = 150;
+const VALUES_PER_NEW_JOB = 400;
 
 const valuesIn = (value: unknown): number =>
   typeof value === 'object' && value !== null
