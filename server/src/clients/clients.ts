@@ -75,7 +75,11 @@ async function saveClient(write: CompanyWrite, edited: Client): Promise<Client> 
 export const isOnlyForExports = (patch: ClientPatch): boolean =>
   Object.keys(patch).every((field) => field === 'accountCode');
 
-export function withContactEdits({ at }: CompanyWrite, before: Client, patch: ClientPatch): Client {
+export function withContactEdits(
+  { at }: Pick<CompanyWrite, 'at'>,
+  before: Client,
+  patch: ClientPatch,
+): Client {
   // A field sent back unchanged is no edit, and must not beat one that a phone has yet to send.
   const changed = CONTACT_FIELDS.filter(
     (field) => patch[field] !== undefined && patch[field] !== before[field],

@@ -19,6 +19,7 @@ const PARTS = [
 ];
 const POSTAL_CODE = PARTS.length - 1;
 const UNMARKED = 1;
+const MOST_COLUMNS = 30;
 
 const PATTERNS = KINDS.flatMap((prefix, kind) =>
   PARTS.map((name, part) => ({ kind, part, pattern: new RegExp(`^(${prefix})(address)?(${name})$`) })),
@@ -49,7 +50,7 @@ function addressColumn({ key, column }: Heading): AddressColumn[] {
 
 /** Each address that the sheet has, the most useful first. */
 export function addressColumns(headings: Heading[]): AddressColumn[][] {
-  const all = headings.flatMap(addressColumn);
+  const all = headings.flatMap(addressColumn).slice(0, MOST_COLUMNS);
   const streets = all.filter(({ part }) => part === 0);
   /** A bare City or Postal code belongs to the nearest street before it that has none of its own. */
   function kindOf({ kind, part, column }: AddressColumn): number | undefined {

@@ -1,11 +1,10 @@
 import type { Company, ImportAnswers, ImportList } from '@jobcard/domain';
-import { sql } from 'kysely';
 import { withContactEdits } from '../clients/clients';
-import { inChunks } from '../db/chunks';
 import { productOf, productRow } from '../db/schema/catalogue';
 import { clientOf, clientRow } from '../db/schema/clients';
 import type { Tables } from '../db/tables';
 import type { CompanyWrite } from '../db/write';
+import { pacedMap } from '../reports/pace';
 import { CLIENT_HEADINGS } from './clientRows';
 import type { Plan } from './plan';
 import { planClients, type ListedClient } from './planClients';
@@ -23,7 +22,10 @@ export interface ListRules<List extends ImportList, Saved> {
     answers: ImportAnswers,
     company: Company,
   ) => Promise<Plan<Saved>>;
-  rowOf: (write: CompanyWrite, record: Saved) => Tables[List];
+  rowOf: (
+    write: Pick<CompanyWrite, 'companyId' | 'changedAt' | 'at' | 'newId'>,
+    record: Saved,
+  ) => Tables[List];
 }
 
 export const PRODUCTS: ListRules<'products', ListedProduct> = {
@@ -42,26 +44,10 @@ export const PRODUCTS: ListRules<'products', ListedProduct> = {
 export const CLIENTS: ListRules<'clients', ListedClient> = {
   list: 'clients',
   headings: CLIENT_HEADINGS,
-  plan: (table, stored, answers) => planClients(table, stored.map(clientOf), answers),
+  plan: async (table, stored, answers) => planClients(table, await pacedMap(stored, clientOf), answers),
   rowOf(write, { before, ...fields }) {
     const { contactEditedAt } = before ? withContactEdits(write, before, fields) : { contactEditedAt: {} };
     const id = before?.id ?? write.newId();
     return clientRow(write, { ...fields, id, contactEditedAt, updatedAt: write.at, deleted: false });
   },
 };
-
-export async function upsertRows(
-  { db }: CompanyWrite,
-  list: ImportList,
-  rows: Tables[ImportList][],
-): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'companyId' && column !== 'id');
-  const newValues = Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
-  await inChunks(rows, (chunk) =>
-    db
-      .insertInto(list)
-      .values(chunk)
-      .onConflict((conflict) => conflict.columns(['companyId', 'id']).doUpdateSet(newValues))
-      .execute(),
-  );
-}

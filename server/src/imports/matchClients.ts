@@ -1,5 +1,5 @@
 import type { Client } from '@jobcard/domain';
-import { pacer } from '../reports/pace';
+import { pacedMap } from '../reports/pace';
 import { withoutZeros } from './cells';
 import type { ClientValues } from './clientRows';
 import { groupBy, type Entry } from './plan';
@@ -22,7 +22,7 @@ const keysOf = ({ name, address = '', accountCode }: ClientValues): Keys => ({
 });
 
 export interface MatchedEntry extends Entry<ClientValues> {
-  /** The same for two rows that are about one client. */
+  /** The same for two rows with one name, address and code. */
   identity: string;
   /** The client that the row is sure to be. */
   client?: Client;
@@ -30,64 +30,59 @@ export interface MatchedEntry extends Entry<ClientValues> {
   candidates: Client[];
 }
 
-async function withKeys<Item>(
-  items: Item[],
-  valuesOf: (item: Item) => ClientValues,
-): Promise<(Keys & { item: Item })[]> {
-  const pause = pacer();
-  const keyed = [];
-  for (const item of items) {
-    keyed.push({ item, ...keysOf(valuesOf(item)) });
-    await pause();
-  }
-  return keyed;
-}
+type Known = Keys & { client: Client };
 
 const site = ({ name, address }: Keys): string => `${name}\n${address}`;
 const account = ({ name, code }: Keys): string => `${name}\n${code}`;
 const whole = (keys: Keys): string => `${site(keys)}\n${keys.code}`;
 
+/** Finds the client that has a row's key, unless several have it. */
+async function uniqueBy(
+  known: Known[],
+  key: (keys: Keys) => string,
+): Promise<(row: Keys) => Known | undefined> {
+  const groups = await groupBy(known, key);
+  return (row) => {
+    const group = groups.get(key(row));
+    return group?.length === 1 ? group[0] : undefined;
+  };
+}
+
 /** A row is a client when only that one has its name and address, or its name where the row has no address. */
+async function sureMatches(rows: Keys[], known: Known[]): Promise<(Known | undefined)[]> {
+  const byWhole = await uniqueBy(known, whole);
+  const bySite = await uniqueBy(known, site);
+  const byAccount = await uniqueBy(known, account);
+  const byName = await uniqueBy(known, ({ name }) => name);
+  const exact = new Set(await pacedMap(rows, byWhole));
+  return pacedMap(rows, (row) => {
+    const withCode = row.address ? byWhole(row) : row.code && byAccount(row);
+    if (withCode) return withCode;
+    const withoutCode = row.address ? bySite(row) : byName(row);
+    const codesDiffer = row.code && withoutCode?.code;
+    return codesDiffer || exact.has(withoutCode) ? undefined : withoutCode;
+  });
+}
+
 export async function matchClients(
   entries: Entry<ClientValues>[],
   clients: Client[],
 ): Promise<MatchedEntry[]> {
-  const known = await withKeys(clients, (client) => client);
-  const rows = await withKeys(entries, ({ values }) => values);
-  const onlyOneBy = (key: (keys: Keys) => string): ((row: Keys) => (typeof known)[number] | undefined) => {
-    const groups = groupBy(known, key);
-    return (row) => (groups.get(key(row))?.length === 1 ? groups.get(key(row))?.[0] : undefined);
-  };
-  const [byWhole, bySite, byAccount, byName] = [
-    onlyOneBy(whole),
-    onlyOneBy(site),
-    onlyOneBy(account),
-    onlyOneBy(({ name }) => name),
-  ];
-  const exact = new Set(rows.map(byWhole));
-  function sureMatch(row: Keys): Client | undefined {
-    const closest = row.address ? byWhole(row) : row.code ? byAccount(row) : undefined;
-    if (closest) return closest.item;
-    const near = row.address ? bySite(row) : byName(row);
-    const otherAccount = row.code && near?.code;
-    return otherAccount || exact.has(near) ? undefined : near?.item;
-  }
-
-  const sure = rows.map(sureMatch);
+  const known = await pacedMap(clients, (client) => ({ client, ...keysOf(client) }));
+  const rows = await pacedMap(entries, (entry) => ({ entry, ...keysOf(entry.values) }));
+  const sure = await sureMatches(rows, known);
   const taken = new Set(sure);
-  const free = known.filter(({ item }) => !taken.has(item));
-  const [named, coded] = [groupBy(free, ({ name }) => name), groupBy(free, ({ code }) => code)];
-  return rows.map((row, at) => {
-    const client = sure[at];
-    const similar = client ? [] : [named.get(row.name), row.code ? coded.get(row.code) : []];
-    const candidates = new Set(
-      similar.flatMap((group = []) => group.slice(0, MOST_CANDIDATES).map(({ item }) => item)),
-    );
-    return {
-      ...row.item,
-      identity: client?.id ?? whole(row),
-      client,
-      candidates: [...candidates].slice(0, MOST_CANDIDATES),
-    };
+  const free = known.filter((each) => !taken.has(each));
+  const named = await groupBy(free, ({ name }) => name);
+  const coded = await groupBy(
+    free.filter(({ code }) => code),
+    ({ code }) => code,
+  );
+  return pacedMap(rows, (row, at) => {
+    const client = sure[at]?.client;
+    const similar = client ? [] : [named.get(row.name), coded.get(row.code)];
+    const first = new Set(similar.flatMap((group = []) => group.slice(0, MOST_CANDIDATES)));
+    const candidates = [...first].slice(0, MOST_CANDIDATES).map((each) => each.client);
+    return { ...row.entry, identity: whole(row), client, candidates };
   });
 }

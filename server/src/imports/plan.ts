@@ -83,23 +83,29 @@ export async function readEntries<Item>(
   return entries;
 }
 
-export function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Map<string, Item[]> {
+export async function groupBy<Item>(
+  items: Item[],
+  keyOf: (item: Item) => string,
+): Promise<Map<string, Item[]>> {
+  const pause = pacer();
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const key = keyOf(item);
     if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+    await pause();
   }
   return groups;
 }
 
 /** Of rows about one record, the first stands if they all agree, and none if they differ. */
-export function withoutDoubles<Item extends Entry<{ name?: string }>>(
+export async function withoutDoubles<Item extends Entry<{ name?: string }>>(
   { report }: Plan<unknown>,
   entries: Item[],
   keyOf: (entry: Item) => string,
   same: string,
-): Item[] {
-  return [...groupBy(entries, keyOf).values()].flatMap((group) => {
+): Promise<Item[]> {
+  const groups = await groupBy(entries, keyOf);
+  return [...groups.values()].flatMap((group) => {
     if (group.length === 1) return group;
     const agree = new Set(group.map(({ values }) => JSON.stringify(values))).size === 1;
     for (const { row, values } of group.slice(agree ? 1 : 0)) {

@@ -77,7 +77,7 @@ export async function planClients(
   const clientOf = ({ row, client, candidates }: MatchedEntry): Client | undefined =>
     client ?? candidates.find(({ id }) => id === matches[row]);
   const pause = pacer();
-  for (const entry of withoutDoubles(
+  for (const entry of await withoutDoubles(
     plan,
     matched,
     (each) => clientOf(each)?.id ?? each.identity,

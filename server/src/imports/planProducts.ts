@@ -39,13 +39,13 @@ const WORDING: Wording<ListedProduct> = {
 const skuKey = ({ sku }: { sku: string }): string => sku.toLowerCase();
 
 /** Finds a row's product by its SKU, also where a spreadsheet has dropped the zeros in front of one. */
-function productFinder(
+async function productFinder(
   products: ListedProduct[],
   entries: ProductEntry[],
-): (entry: ProductEntry) => Parsed<ListedProduct | undefined> {
+): Promise<(entry: ProductEntry) => Parsed<ListedProduct | undefined>> {
   const bySku = new Map(products.map((product) => [skuKey(product), product]));
-  const inFile = groupBy(entries, ({ values }) => withoutZeros(values.sku));
-  const byNumber = groupBy(
+  const inFile = await groupBy(entries, ({ values }) => withoutZeros(values.sku));
+  const byNumber = await groupBy(
     products.filter(({ sku }) => /^\d+$/.test(sku)),
     ({ sku }) => withoutZeros(sku),
   );
@@ -100,8 +100,8 @@ export async function planProducts(
   }
 
   const rows = await readEntries(plan, table, productReader(table.headings, price, vatRate));
-  const entries = withoutDoubles(plan, rows, ({ values }) => skuKey(values), 'SKU');
-  const find = productFinder(products, entries);
+  const entries = await withoutDoubles(plan, rows, ({ values }) => skuKey(values), 'SKU');
+  const find = await productFinder(products, entries);
   const pause = pacer();
   for (const entry of entries) {
     await pause();

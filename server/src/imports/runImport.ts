@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { ImportAnswers, ImportList, ImportReport } from '@jobcard/domain';
+import { toTimestamp, type ImportAnswers, type ImportList, type ImportReport } from '@jobcard/domain';
 import { sql } from 'kysely';
 import { loadCompany } from '../accounts/company';
 import type { Database, Tables } from '../db/tables';
@@ -7,9 +7,10 @@ import { writeCompany } from '../db/write';
 import type { Context } from '../http/context';
 import { errors, type HttpError } from '../http/errors';
 import { pacer } from '../reports/pace';
-import { upsertRows, type ListRules } from './lists';
+import type { ListRules } from './lists';
 import type { Plan } from './plan';
 import { IMPORT_LIMITS } from './sheet';
+import { prepareUpserts, READING_TO_COME } from './store';
 import { readTable } from './table';
 
 const ATTEMPTS = 3;
@@ -84,13 +85,16 @@ export async function runImport<List extends ImportList, Saved>(
     // Also what a repeat comes to, when the first reply was lost.
     if (plan.records.length === 0) return report;
     if (fingerprint !== undefined && fingerprint !== report.fingerprint) break;
+    const stamp = {
+      companyId,
+      changedAt: READING_TO_COME,
+      at: toTimestamp(context.now()),
+      newId: context.newId,
+    };
+    const upsert = await prepareUpserts(db, list, plan.records, (record) => rules.rowOf(stamp, record));
     const saved = await writeCompany(context, companyId, async (write) => {
       if ((await lastChange(write.db, companyId, list)) !== plannedAt) return false;
-      await upsertRows(
-        write,
-        list,
-        plan.records.map((record) => rules.rowOf(write, record)),
-      );
+      await upsert(write);
       return true;
     });
     if (saved) return report;

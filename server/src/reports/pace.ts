@@ -13,3 +13,17 @@ export function pacer(): Pause {
     sliceStart = performance.now();
   };
 }
+
+/** `items.map(transform)` for a long list. */
+export async function pacedMap<Item, Result>(
+  items: Item[],
+  transform: (item: Item, index: number) => Result,
+): Promise<Result[]> {
+  const pause = pacer();
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(transform(item, results.length));
+    await pause();
+  }
+  return results;
+}
