@@ -72,3 +72,9 @@ test('a company gets no second trial by asking for one', async () => {
     'active',
   ]);
 });
+
+test('a purchase that is repeated with another plan says which was bought', async () => {
+  const buy = (plan) => admin.post('/billing/purchase', { id: sampleId(1), plan });
+  await ok(buy('monthly'));
+  expect((await buy('yearly')).body.error.message).toContain('(monthly)');
+});

@@ -93,3 +93,28 @@ test('stores are added, renamed and paged by name', async () => {
     'Yard',
   ]);
 });
+
+test("a store's name is unique in its company, whatever its case or spaces", async () => {
+  const replies = await Promise.all(
+    ['Bakkie 1', ' bakkie  1'].map((name) => admin.post('/stores', { name })),
+  );
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+  const url = `/stores/${replies.find(({ status }) => status === 200).body.id}`;
+  expect((await admin.patch(url, { name: 'MAIN STORE' })).body.error.fields).toEqual({
+    name: 'There is already a store called Main store.',
+  });
+  expect((await ok(admin.patch(url, { name: 'BAKKIE 1' }))).name).toBe('BAKKIE 1');
+  await ok((await server.signUp()).post('/stores', { name: 'Bakkie 1' }));
+});
+
+test('at 500 stores no more can be added, and a page of products ends early', async () => {
+  const store = (_, at) => ({ companyId: admin.company.id, id: `${at}`, name: `Van ${at}`, changedAt: 0 });
+  await server.db
+    .insertInto('stores')
+    .values(Array.from({ length: 499 }, store))
+    .execute();
+  for (let at = 0; at < 21; at++) await addProduct(admin, { sku: `S${at}` });
+  expect((await admin.post('/stores', { name: 'Yard' })).body.error.message).toContain('at most 500 stores');
+  const { items, next } = await ok(admin.get('/products?limit=200'));
+  expect([items.length, (await ok(admin.get(`/products?after=${next}`))).items.length]).toEqual([20, 1]);
+});

@@ -64,3 +64,32 @@ test('a form past the size of a request is refused, naming the limit', async () 
   const largest = Array.from({ length: 200 }, (_, at) => ({ ...fields[4], key: `k${at}`, options }));
   expect((await admin.put(url, { name, fields: largest })).body.error?.message).toMatch(/at most 1 MB/);
 });
+
+test('of two edits of one version the later is refused, and a repeat of the earlier does nothing', async () => {
+  const edit = (count) => admin.put(url, { name, fields: fields.slice(count), baseVersion: 1 });
+  const saved = await ok(edit(1));
+  expect(await edit(2)).toMatchObject({
+    status: 409,
+    body: { error: { message: expect.stringContaining('Version 2') } },
+  });
+  expect([await ok(edit(1)), await ok(admin.get(url))]).toEqual([saved, saved]);
+});
+
+test('a form has a size limit, and a page of large ones ends early', async () => {
+  const options = Array.from({ length: 50 }, (_, at) => `${at}`.padEnd(190, '.'));
+  const choices = (length) =>
+    Array.from({ length }, (_, at) => ({
+      key: `k${at}`,
+      label: 'Choose',
+      type: 'choice',
+      options,
+      required: false,
+    }));
+  expect((await admin.post('/templates', { name, fields: choices(11) })).body.error.message).toContain(
+    'at most 100000 characters',
+  );
+  for (let count = 0; count < 12; count++)
+    await ok(admin.post('/templates', { name: 'A large one', fields: choices(10) }));
+  const { items, next } = await ok(admin.get('/templates'));
+  expect([items.length, (await ok(admin.get(`/templates?after=${next}`))).items.length]).toEqual([11, 2]);
+});

@@ -1,6 +1,7 @@
 import { MINUTE } from '@jobcard/domain';
 import { sampleId } from '@jobcard/domain/samples';
 import { beforeEach, expect, test } from 'vitest';
+import { closeAlertsOfRetiredProducts } from '../db/schema/stock';
 import { ok } from '../testing/caller';
 import { addProduct, allItems } from '../testing/office';
 import { startServer } from '../testing/server';
@@ -93,4 +94,66 @@ test('alerts are paged newest first, and the count covers every page', async () 
   }
   expect((await allItems(admin, '/alerts')).map((alert) => alert.sku)).toEqual(['C', 'B', 'A']);
   expect((await ok(admin.get('/alerts?limit=1'))).unacknowledged).toBe(3);
+});
+
+const quantities = async () => (await allItems(admin, '/stock')).map((level) => level.quantity).sort();
+
+test('an adjustment that is repeated with another quantity moves nothing, and says what was saved', async () => {
+  await adjust(5, { id: sampleId(1) });
+  const { status, body } = await admin.post('/stock/adjustments', { ...place, id: sampleId(1), delta: 50 });
+  expect([status, body.error.message]).toEqual([409, expect.stringContaining('(5 added to Main store)')]);
+  expect(await quantities()).toEqual([5]);
+});
+
+test('a transfer moves stock between two stores once, or not at all', async () => {
+  const van = await ok(admin.post('/stores', { name: 'Van' }));
+  const move = {
+    id: sampleId(1),
+    productId: place.productId,
+    fromStoreId: place.storeId,
+    toStoreId: van.id,
+    quantity: 2.5,
+  };
+  const transfer = (fields) => admin.post('/stock/transfers', { ...move, ...fields });
+  await adjust(6);
+  await setThreshold(4);
+  for (const wrong of [{ toStoreId: place.storeId }, { toStoreId: sampleId(2) }, { quantity: -1 }]) {
+    expect((await transfer(wrong)).status).toBe(400);
+  }
+  const moved = { from: { quantity: 3.5, alertOpen: true }, to: { quantity: 2.5 } };
+  expect(await Promise.all([ok(transfer()), ok(transfer())])).toMatchObject([moved, moved]);
+  expect((await transfer({ quantity: 1 })).body.error.message).toContain(
+    '2.5 taken from Main store, 2.5 added to Van',
+  );
+  expect(await quantities()).toEqual([2.5, 3.5]);
+});
+
+test('a product has no alert while it is retired', async () => {
+  const setActive = (active) => ok(admin.patch(`/products/${place.productId}`, { active }));
+  await setThreshold(5);
+  await setActive(false);
+  expect(await alerts()).toEqual({ items: [], unacknowledged: 0 });
+  expect(await adjust(1)).toMatchObject({ alertOpen: false, lowThreshold: 5 });
+  await setActive(true);
+  expect(await alerts()).toMatchObject({ items: [{ quantity: 1 }], unacknowledged: 1 });
+});
+
+test('the upgrade closes the alerts of products that were already retired', async () => {
+  const tee = await addProduct(admin, { sku: 'T' });
+  await setThreshold(5);
+  await setThreshold(5, { productId: tee.id });
+  await server.db.updateTable('products').set({ active: 0 }).where('id', '=', place.productId).execute();
+  await closeAlertsOfRetiredProducts(server);
+  expect(await alerts()).toMatchObject({ items: [{ sku: 'T' }], unacknowledged: 1 });
+});
+
+test('products are narrowed to those that one store holds, or is low on', async () => {
+  const van = await ok(admin.post('/stores', { name: 'Van' }));
+  const tee = await addProduct(admin, { sku: 'T' });
+  await adjust(-1);
+  await adjust(1, { storeId: van.id, productId: tee.id });
+  const skus = async (query) => (await allItems(admin, `/products?${query}`)).map(({ sku }) => sku);
+  expect(await skus(`storeId=${van.id}&stocked=true`)).toEqual(['T']);
+  expect(await skus(`storeId=${van.id}&low=true`)).toEqual([]);
+  expect(await skus(`storeId=${place.storeId}&low=true`)).toEqual(['BV-15']);
 });

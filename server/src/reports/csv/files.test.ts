@@ -194,3 +194,31 @@ it.each([
 ])("counts Pastel's period for %s from a year end in month %i", async (date, yearEndMonth, period) => {
   expect((await rowsOf('pastel', [invoice({ date })], { yearEndMonth }))[0][5]).toBe(period);
 });
+
+describe("QuickBooks' names", () => {
+  const namesIn = async (name) => {
+    const [, row] = await rowsOf('quickbooks', [invoice({ name, client: sampleClient({ name }) })]);
+    return { customer: row[1], item: row[7], description: row[8] };
+  };
+
+  it('have no colon, and a customer no double quote', async () => {
+    expect(await namesIn('Mix: 3:1 "fine"')).toEqual({
+      customer: "Mix - 3-1 'fine'",
+      item: 'Mix - 3-1 "fine"',
+      description: 'Mix: 3:1 "fine"',
+    });
+  });
+
+  it('are cut to 100 characters, the same way each time, and never into one name', async () => {
+    const start = `${'x'.repeat(89)}🔧 and so on to `;
+    const [north, south] = [await namesIn(`${start}North`), await namesIn(`${start}South`)];
+    expect(north).toEqual({
+      customer: expect.stringMatching(/^x{89} ~\w{8}$/),
+      item: north.customer,
+      description: `${start}North`,
+    });
+    expect(south.customer).not.toBe(north.customer);
+    expect(await namesIn(`${start}North`)).toEqual(north);
+    expect((await namesIn('x'.repeat(100))).customer).toBe('x'.repeat(100));
+  });
+});
