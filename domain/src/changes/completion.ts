@@ -26,6 +26,8 @@ export interface CompletionPart {
   signedFor?: SignedFor;
 }
 
+export type SignOff = CompletionPart & { updatedAt: Timestamp };
+
 export function signedRowIds({ summary, signedFor }: CompletionPart): Set<string> {
   const rows = [...(summary?.timeEntries ?? []), ...(summary?.lines ?? [])];
   return new Set([...rows.map(({ id }) => id), ...Object.values(signedFor ?? {}).flat()] as string[]);
@@ -107,5 +109,6 @@ export const completion: ChangeKind<JobChange<CompletionPart>> = {
   },
   replaces: field.nothing,
   describe: () => ({ summary: 'Job completed' }),
+  signOff: ({ payload }) => payload,
   isPartOfSignOff: () => true,
 };

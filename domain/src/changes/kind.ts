@@ -3,6 +3,7 @@ import type { FindTemplate } from '../card/forms';
 import type { Naming } from '../card/names';
 import type { JobCard } from '../card/types';
 import type { Client, FormTemplate, Product, Store, Timestamp } from '../records';
+import type { SignOff } from './completion';
 import type { MergeLog } from './lastWrite';
 
 /** All that a job's ops can change. */
@@ -100,6 +101,8 @@ export interface ChangeKind<C> {
   lacks?(state: JobState, change: C, context: ApplyContext): string | undefined;
   /** The job that it brings into being. */
   opens?(change: C, userId: string): OpenedJob;
+  /** What the client signed for, if it closes the card. */
+  signOff?(change: C): SignOff;
   /** True when taking back a sign-off takes this back too. */
   isPartOfSignOff?(change: C): boolean;
 }

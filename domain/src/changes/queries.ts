@@ -1,7 +1,6 @@
 import type { Naming } from '../card/names';
 import type { JobCard } from '../card/types';
-import { completion, type CompletionPart } from './completion';
-import type { JobPayload } from './jobOp';
+import type { SignOff } from './completion';
 import type { ChangeReferences, Description, OpenedJob } from './kind';
 import { kindsOf, type Change, type OutboxOp } from './kinds';
 
@@ -30,16 +29,18 @@ export const replacedField = (change: Change): string | undefined =>
 export const jobOpenedBy = (change: Change, userId: string): OpenedJob | undefined =>
   kindsOf(change)[0]?.opens?.(change, userId);
 
-/** A completion never overtakes an earlier change to its job. */
-export const isCompletion = (change: Change): boolean => completion.matches(change);
+/** What a change says that the client signed for. */
+export const signOffIn = (change: Change): SignOff | undefined =>
+  kindsOf(change)
+    .find((kind) => kind.signOff)
+    ?.signOff?.(change);
+
+/** A change that closes its card never overtakes an earlier one. */
+export const isCompletion = (change: Change): boolean => signOffIn(change) !== undefined;
 
 /** A completion, and whatever is taken back with it. */
 export const isPartOfSignOff = (change: Change): boolean =>
   kindsOf(change).some((kind) => kind.isPartOfSignOff?.(change));
-
-/** What a change says that the client signed for. */
-export const signOffIn = (change: Change): (JobPayload & CompletionPart) | undefined =>
-  isCompletion(change) ? (change.payload as JobPayload & CompletionPart) : undefined;
 
 /** A change in plain words, with the whole of any text that they only quote. `card` is the card before it. */
 export function describeFully(change: Change, card: JobCard | undefined, naming: Naming): Description {

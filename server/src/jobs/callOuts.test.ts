@@ -250,6 +250,17 @@ describe('after a restore', () => {
     expect(await field.detail()).toMatchObject({ needsReview: true, client: { contactName: null } });
   });
 
+  test('an edit to a client that the backup never saw on the job goes to its history', async () => {
+    await restore(field.job);
+    const edit = opOf('client', randomUUID(), {
+      jobId: field.job.id,
+      updatedAt: hour(-2),
+      contactName: 'Sam',
+    });
+    expect(await field.send(edit)).toEqual(['applied']);
+    expect((await field.detail()).history.at(-1)).toMatchObject({ kind: 'lost', op: edit });
+  });
+
   test('work on a job that its sender was given after the backup is held', async () => {
     const second = await field.server.addUser(field.admin);
     await restore(field.job);

@@ -1,6 +1,7 @@
 import {
   billFor,
   isRecord,
+  referencesOf,
   type LiftRecoveredInput,
   type OutboxOp,
   type Page,
@@ -12,8 +13,9 @@ import { inChunks, insertAll } from '../db/chunks';
 import { cardOf } from '../db/schema/jobs';
 import type { CompanyWrite } from '../db/write';
 import { toPage } from '../http/paging';
+import { describeOp } from './opEvents';
 import { saveUnitOfWork } from './save';
-import { loadJobRows, openUnitOfWork, type CompanyRead, type JobDraft } from './unitOfWork';
+import { loadJobRows, openUnitOfWork, type CompanyRead, type JobDraft, type UnitOfWork } from './unitOfWork';
 
 // A restore undoes what the office decided after the backup, invoicing included.
 
@@ -34,6 +36,23 @@ export function predatesRestore(
   const times: Record<string, unknown> = isRecord(payload) ? payload : {};
   const madeAt = times.updatedAt ?? times.openedAt;
   return recovered === true || (typeof madeAt === 'string' && madeAt < restoredAt);
+}
+
+/**
+ * A restored server cannot know every client that a job had. An edit to such a client goes to the job's
+ * history, where it changes nobody's details and holds no signed card back. False for any other op.
+ */
+export function keepStrayEdit(unit: UnitOfWork, job: JobDraft, op: OutboxOp, userId: string): boolean {
+  const isInDoubt = op.recovered || job.row.restoredAt || job.flags.some(isRecovered);
+  if (!isInDoubt || !referencesOf(op).clientId) return false;
+  const event = describeOp(op, job.card, unit.references);
+  job.events.push({
+    kind: 'lost',
+    userId,
+    ...event,
+    summary: `For another client, not kept: ${event.summary}`,
+  });
+  return true;
 }
 
 /** For a restore: flags those of these jobs that are Completed now, and the others when old work reaches them. */

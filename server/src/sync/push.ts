@@ -18,7 +18,7 @@ import { everAssigned } from '../jobs/assignees';
 import { openCallOuts } from '../jobs/callOuts';
 import { checkFieldWork } from '../jobs/consequences';
 import { raiseFlags } from '../jobs/flags';
-import { predatesRestore, RECOVERED } from '../jobs/recovered';
+import { keepStrayEdit, predatesRestore, RECOVERED } from '../jobs/recovered';
 import { saveUnitOfWork } from '../jobs/save';
 import { openUnitOfWork, type JobDraft, type UnitOfWork } from '../jobs/unitOfWork';
 import { BYTES_PER_PUSH, FORM_BYTES_PER_PUSH, inParts, jobsWithinBudget } from './pushBudget';
@@ -71,7 +71,8 @@ export const readArrival = (raw: unknown): Arrival => ({
 /** Decides one op from a present or past assignee. */
 function receive(unit: UnitOfWork<CompanyWrite>, job: JobDraft, op: OutboxOp, userId: string): Outcome {
   const verdict = applyToJob(unit, job, { op, userId, at: unit.scope.at }, 'push');
-  if (verdict.status === 'rejected') return verdict;
+  if (verdict.status === 'rejected')
+    return keepStrayEdit(unit, job, op, userId) ? { status: 'applied' } : verdict;
   const isNews = verdict.status === 'held' || verdict.changed;
   if (isNews && predatesRestore(op, job.row.restoredAt)) raiseFlags(job, [RECOVERED], userId);
   return { status: verdict.status };
