@@ -20,11 +20,8 @@ beforeEach(async () => {
 
 const upsert = (entity, entityId, payload) => ({ id: randomUUID(), entity, entityId, op: 'upsert', payload });
 
-it("prices a call-out's typed part and bills it to a listed client, on a phone's width", async () => {
-  const listed = await company.addClient({
-    name: 'Sample Bakery (Pty) Ltd',
-    address: '9 Sample Road, Cape Town',
-  });
+/** A signed call-out for a typed client, with two hours and four of a part that has no price. */
+async function sendCallOut() {
   const jobId = randomUUID();
   const client = { id: randomUUID(), name: 'Sample Bakkery', address: '9 Sample Rd' };
   const callOut = upsert('callOut', jobId, {
@@ -42,7 +39,15 @@ it("prices a call-out's typed part and bills it to a listed client, on a phone's
   const work = await captureWork(jobId, { endedAt: ENDED_AT });
   work.ops.at(-1).payload.signedFor.jobProductIds.push(part.entityId);
   await sendWork(company.technician.api, { ...work, ops: [callOut, part, ...work.ops] });
+  return jobId;
+}
 
+it("prices a call-out's typed part and bills it to a listed client, on a phone's width", async () => {
+  const listed = await company.addClient({
+    name: 'Sample Bakery (Pty) Ltd',
+    address: '9 Sample Road, Cape Town',
+  });
+  const jobId = await sendCallOut();
   await office.page.setViewportSize({ width: 390, height: 800 });
   await office.openJob(jobId);
   expect(await office.page.evaluate(() => document.documentElement.scrollWidth)).toBe(390);
@@ -54,6 +59,18 @@ it("prices a call-out's typed part and bills it to a listed client, on a phone's
   await office.review('Accept');
   expect(await company.job(jobId)).toMatchObject({ clientId: listed.id, totals: { totalCents: 115_000 } });
   expect((await company.admin.api.get('/clients')).items).toHaveLength(1);
+});
+
+it('bills a call-out to a client of quite another name, and keeps it under review for its price', async () => {
+  const listed = await company.addClient({ name: 'Example Holdings', address: '1 Example Way' });
+  const jobId = await sendCallOut();
+  await office.openJob(jobId);
+  await office.pick('Client', 'Example Holdings');
+  await office.press('Accept');
+  await office.sees('Example Holdings is billed R1,035.00', office.front);
+  await office.finish('Accept');
+  await office.sees('The job can be exported once each part has a price.');
+  expect(await company.job(jobId)).toMatchObject({ clientId: listed.id, flags: [{ kind: 'unpriced' }] });
 });
 
 it('adds time and a product to an open job, for the phone to pull', async () => {

@@ -1,9 +1,11 @@
 import {
   endsInFuture,
+  formatMoment,
   formatSpan,
   LIMITS,
   MINUTE,
   overlaps,
+  overlapsAmong,
   spanProblem,
   toTimestamp,
   type Change,
@@ -20,10 +22,10 @@ import { addition, wasAdded } from './rows';
 import {
   floorToMinute,
   needsStopTime,
-  ownEntries,
+  ownSpans,
   runningTimers,
   stoppedTimers,
-  type OwnEntry,
+  type OwnSpan,
   type Timesheet,
 } from './timers';
 
@@ -32,7 +34,7 @@ export const timesheetOf = ({ views, userId }: Workspace): Timesheet => ({
   userId,
 });
 
-const overlapWith = ({ start, end, jobNumber }: OwnEntry, field: string): Refusal =>
+const overlapWith = ({ start, end, jobNumber }: OwnSpan, field: string): Refusal =>
   new Refusal(
     end === null
       ? `The timer is running on ${jobNumber}. Stop it first.`
@@ -65,12 +67,13 @@ function checkSpan(
 ): void {
   const problem = spanProblem(span);
   if (problem) throw new Refusal(problem, 'end');
-  if (endsInFuture(span, workspace.clock.now()))
-    throw new Refusal(
-      `The end cannot be more than ${LIMITS.clockToleranceMinutes} minutes in the future.`,
-      'end',
-    );
-  const [clash] = ownEntries(timesheetOf(workspace), (entry) => overlaps(entry, span) && counts(entry));
+  const now = workspace.clock.now();
+  if (endsInFuture(span, now)) {
+    const rule = `The end cannot be more than ${LIMITS.clockToleranceMinutes} minutes in the future.`;
+    throw new Refusal(`${rule} By this phone it is now ${formatMoment(toTimestamp(now))}.`, 'end');
+  }
+  const typed = { ...span, jobNumber: '' };
+  const clash = overlapsAmong<OwnSpan>([typed, ...ownSpans(timesheetOf(workspace), counts)]).get(typed);
   if (clash) throw overlapWith(clash, overlapField);
 }
 
@@ -87,7 +90,7 @@ export function timerStart(workspace: Workspace, job: JobView, billable: boolean
   if (runningTimers(job, workspace.userId).length > 0) return undefined;
   const now = floorToMinute(workspace.clock.now());
   let start = toTimestamp(now);
-  const unfinished = ownEntries(timesheetOf(workspace), ({ end }) => end === null || end > start);
+  const unfinished = ownSpans(timesheetOf(workspace), ({ end }) => end === null || end > start);
   for (const entry of unfinished.sort((a, b) => Date.parse(a.start) - Date.parse(b.start))) {
     const firstMinute = { start, end: toTimestamp(Date.parse(start) + MINUTE) };
     if (entry.end !== null && !overlaps(entry, firstMinute)) continue;

@@ -18,7 +18,7 @@ export interface Timesheet {
   userId: string;
 }
 
-export interface OwnEntry extends TimeEntry {
+export interface OwnSpan extends Span {
   jobNumber: string;
 }
 
@@ -42,13 +42,14 @@ const wasDismissed = ({ removed, editable, decided }: JobView): boolean =>
   removed && !editable && decided.at(-1)?.decision === 'dismissed';
 
 /** The user's time on all their jobs. A timer left running on a closed or removed job is in nothing's way. */
-export function ownEntries({ jobs, userId }: Timesheet, matches: (entry: TimeEntry) => boolean): OwnEntry[] {
-  const found: OwnEntry[] = [];
+export function ownSpans({ jobs, userId }: Timesheet, matches: (entry: TimeEntry) => boolean): OwnSpan[] {
+  const found: OwnSpan[] = [];
   for (const job of jobs) {
     const { timeEntries, status, number } = job.cardWithAdditions;
     for (const entry of timeEntries) {
       const counts = entry.end === null ? job.editable && !job.removed && isOpen(status) : !wasDismissed(job);
-      if (counts && entry.userId === userId && matches(entry)) found.push({ ...entry, jobNumber: number });
+      if (counts && entry.userId === userId && matches(entry))
+        found.push({ start: entry.start, end: entry.end, jobNumber: number });
     }
   }
   return found;
@@ -57,7 +58,7 @@ export function ownEntries({ jobs, userId }: Timesheet, matches: (entry: TimeEnt
 /** The user's timers on a job, ended at `now`: at least a minute long, and never inside a later entry. */
 export function stoppedTimers(timesheet: Timesheet, job: JobView, now: number): TimeEntry[] {
   return runningTimers(job, timesheet.userId).map((timer) => {
-    const later = ownEntries(timesheet, (entry) => entry.start > timer.start);
+    const later = ownSpans(timesheet, (entry) => entry.start > timer.start);
     const end = later.reduce(
       (earliest, { start }) => (start < earliest ? start : earliest),
       toTimestamp(floorToMinute(Math.max(now, Date.parse(timer.start) + MINUTE))),

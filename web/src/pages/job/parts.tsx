@@ -22,7 +22,7 @@ export function Facts({ children }: { children: ReactNode }): ReactElement {
   return (
     <Box
       component="dl"
-      sx={{ display: 'grid', gap: 1.5, m: 0, gridTemplateColumns: 'repeat(auto-fill, minmax(200px, 1fr))' }}
+      sx={{ display: 'grid', gap: 1.5, m: 0, gridTemplateColumns: 'repeat(auto-fill, minmax(250px, 1fr))' }}
     >
       {children}
     </Box>

@@ -18,7 +18,7 @@ function SentBy({ ops }: { ops: HeldOp[] }): ReactElement {
           </li>
         ))}
       </Stack>
-      <Box sx={{ display: 'grid', gap: 1.5, gridTemplateColumns: 'repeat(auto-fill, minmax(200px, 1fr))' }}>
+      <Box sx={{ display: 'grid', gap: 1.5, gridTemplateColumns: 'repeat(auto-fill, minmax(150px, 1fr))' }}>
         {ops.filter(hasImage).map((held) => (
           <EventImage key={held.id} event={held} />
         ))}

@@ -8,19 +8,24 @@ import { useReviewJobMutation } from '../../../store/jobApi';
 import { useToggles } from '../useToggles';
 import { keptOf } from './bill';
 import { BillComparison } from './BillComparison';
-import { ClientChoice, clientOptions } from './ClientChoice';
+import { ClientChoice, clientOptions, type ClientOption } from './ClientChoice';
 import { guidance, hasNewClient, offersFor, type JobInReview, type Offer } from './decisions';
 import { Flags } from './Flags';
 import { LateWork } from './LateWork';
 
-/** The page refreshes by itself, but the panel takes in only this manager's own edits unasked. */
-function useShownJob(job: JobInReview): { shown: JobInReview; showLatest: () => void } {
+/** The page refreshes by itself, but the panel takes in only this manager's own edits and decisions unasked. */
+function useShownJob(
+  job: JobInReview,
+  decidedVersion?: number,
+): { shown: JobInReview; showLatest: () => void } {
   const { user } = useMe();
   const [shown, setShown] = useState(job);
   const last = job.history.at(-1);
   const isOwnEdit =
     last?.userId === user.id && last.at === job.updatedAt && job.updatedAt !== shown.updatedAt;
-  if (shown !== job && job.reviewVersion - shown.reviewVersion <= Number(isOwnEdit)) setShown(job);
+  const isExpected =
+    job.reviewVersion - shown.reviewVersion <= Number(isOwnEdit) || job.reviewVersion === decidedVersion;
+  if (shown !== job && isExpected) setShown(job);
   return { shown, showLatest: () => setShown(job) };
 }
 
@@ -28,16 +33,16 @@ const leftSomeOut = ({ heldOps }: JobDetail, { history }: JobDetail): boolean =>
   history.some(({ kind, op }) => kind === 'dismissed' && heldOps.some(({ id }) => id === op?.id));
 
 export function ReviewPanel({ job }: { job: JobInReview }): ReactElement {
-  const [review] = useReviewJobMutation();
-  const { shown, showLatest } = useShownJob(job);
+  const [review, { data: afterDecision }] = useReviewJobMutation();
+  const { shown, showLatest } = useShownJob(job, afterDecision?.reviewVersion);
   const dropped = useToggles();
-  const [chosenId, setChosenId] = useState<string>();
+  const [chosen, setChosen] = useState<ClientOption>();
   const [deciding, setDeciding] = useState<Offer & { input: ReviewInput }>();
   const toast = useToast();
 
   const { heldOps, reviewVersion, review: preview } = shown;
-  const clients = clientOptions(preview);
-  const client = clients.find(({ id }) => id === chosenId) ?? clients[0];
+  const clients = clientOptions(preview, chosen);
+  const client = clients.find(({ id }) => id === chosen?.id) ?? clients[0];
   const { ids: keep, totals } = keptOf(preview, dropped.ids);
   const offers = offersFor(shown, { ...preview, client, totals });
   const isFollowUp = shown.status === 'invoiced' && heldOps.length > 0;
@@ -85,7 +90,12 @@ export function ReviewPanel({ job }: { job: JobInReview }): ReactElement {
           <Stack spacing={2}>
             <Flags job={shown} />
             {(clients.length > 1 || hasNewClient(preview)) && (
-              <ClientChoice options={clients} chosenId={client.id} onChoose={setChosenId} />
+              <ClientChoice
+                options={clients}
+                chosenId={client.id}
+                onChoose={setChosen}
+                searchable={hasNewClient(preview)}
+              />
             )}
             {heldOps.length > 0 && <LateWork ops={heldOps} />}
           </Stack>

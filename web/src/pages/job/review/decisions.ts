@@ -1,7 +1,6 @@
 import {
   formatRand,
   type JobDetail,
-  type NamedBill,
   type ReviewFlag,
   type ReviewInput,
   type ReviewPreview,
@@ -22,7 +21,9 @@ export interface Offer {
 }
 
 /** The bill with the manager's choice of lines and client. */
-export type ChosenBill = Pick<NamedBill, 'status' | 'totals' | 'signed'> & { client: { name: string } };
+type ChosenBill = Pick<ReviewPreview, 'status' | 'totals' | 'signed' | 'flags'> & {
+  client: { name: string };
+};
 
 const hasFlag = ({ flags }: { flags: ReviewFlag[] }, kind: ReviewFlag['kind']): boolean =>
   flags.some((flag) => flag.kind === kind);
@@ -31,10 +32,15 @@ const hasFlag = ({ flags }: { flags: ReviewFlag[] }, kind: ReviewFlag['kind']): 
 export const hasNewClient = (job: Pick<JobDetail, 'client' | 'flags'>): boolean =>
   job.client.deleted && hasFlag(job, 'call_out');
 
-function billInWords({ status, client, totals, signed }: ChosenBill): string {
-  if (status !== 'completed') return '';
+function billInWords({ status, client, totals, signed, flags }: ChosenBill): string {
+  if (status === 'invoiced') return '';
+  if (status === 'cancelled') return 'The job stays cancelled, so nothing is billed.';
+  if (status !== 'completed') return 'Nothing is billed until the job is completed.';
   const comparison = signed ? `, which is ${differenceInRand(totals, signed)}` : '';
-  return `${client.name} is billed ${formatRand(totals.totalCents)}${comparison}.`;
+  const unpriced = hasFlag({ flags }, 'unpriced')
+    ? ' A part with no price is not in that, and keeps the job under review.'
+    : '';
+  return `${client.name} is billed ${formatRand(totals.totalCents)}${comparison}.${unpriced}`;
 }
 
 function accept(job: JobInReview, bill: ChosenBill): Offer {
@@ -42,7 +48,7 @@ function accept(job: JobInReview, bill: ChosenBill): Offer {
   const effect = completes
     ? 'The job is completed, and its products are taken from stock.'
     : 'The ticked lines stand on the card.';
-  const consequence = `${effect} ${billInWords(bill) || 'Nothing is billed until the job is completed.'}`;
+  const consequence = `${effect} ${billInWords(bill)}`;
   return job.heldOps.length > 0 || hasFlag(job, 'call_out')
     ? {
         decision: 'accept',
