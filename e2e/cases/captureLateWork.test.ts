@@ -136,7 +136,12 @@ describe('a job that the office takes away while the technician is busy with it'
     await api.patch(`/jobs/${jobId}`, { notes: 'For the other technician' });
     await decide(scene, 'dismiss');
     await drains();
-    expect(handset.job(jobId)).toMatchObject({ badge: 'synced', removed: true, card: { notes: '' } });
+    expect(handset.job(jobId)).toMatchObject({
+      badge: 'synced',
+      removed: true,
+      canAdd: false,
+      card: { notes: '' },
+    });
     expect(decisionsOn(scene)).toEqual(['dismissed']);
     await skip(8 * DAY);
     await drains();

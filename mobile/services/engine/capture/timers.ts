@@ -9,6 +9,7 @@ import {
   type TimeEntry,
 } from '@jobcard/domain';
 import type { JobView } from '../../../types/phone';
+import { wasDismissed } from '../views/jobView';
 
 // The rules that the screens and the engine share, so that the time shown is the time stored.
 
@@ -37,9 +38,6 @@ export const runningTimers = ({ card }: JobView, userId: string): TimeEntry[] =>
 
 export const runningTimer = (job: JobView, userId: string): TimeEntry | undefined =>
   runningTimers(job, userId)[0];
-
-const wasDismissed = ({ removed, editable, decided }: JobView): boolean =>
-  removed && !editable && decided.at(-1)?.decision === 'dismissed';
 
 /** The user's time on all their jobs. A timer left running on a closed or removed job is in nothing's way. */
 export function ownSpans({ jobs, userId }: Timesheet, matches: (entry: TimeEntry) => boolean): OwnSpan[] {

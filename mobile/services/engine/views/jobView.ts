@@ -64,6 +64,14 @@ function badgeOf({ failed, waiting, items }: Digest): SyncBadge {
   return items.length > 0 ? 'in_review' : 'synced';
 }
 
+/** The job is no longer the user's, and the office has said that it will not bill their work on it. */
+export const wasDismissed = ({
+  removed,
+  editable,
+  decided,
+}: Pick<JobView, 'removed' | 'editable' | 'decided'>): boolean =>
+  removed && !editable && decided.at(-1)?.decision === 'dismissed';
+
 /**
  * Undefined for a job that is no longer this user's and has nothing of theirs to show. `cached` is
  * absent when the cache was damaged, and the work on the job stays in view all the same.
@@ -95,6 +103,11 @@ export function jobViewOf(
     (before, { op }) => merge({ card: before, client }, op, context).card,
     card,
   );
+  const standing = {
+    removed: cached?.removed ?? false,
+    editable: workable && !unreadable,
+    decided: digest.decided,
+  };
   return {
     id: digest.jobId,
     // A blocked completion has to be signed again, and the client then signs for the additions too.
@@ -103,12 +116,11 @@ export function jobViewOf(
     client,
     group: groupOf(card.status, digest, cached !== undefined && !workable),
     badge: unreadable ? 'failed' : badgeOf(digest),
-    removed: cached?.removed ?? false,
-    editable: workable && !unreadable,
-    canAdd: cached !== undefined && !open && isFinished(card.status) && !unreadable,
+    ...standing,
+    canAdd:
+      cached !== undefined && !open && isFinished(card.status) && !unreadable && !wasDismissed(standing),
     unreadable,
     outbox: digest.items,
-    decided: digest.decided,
     files: digest.files,
   };
 }
