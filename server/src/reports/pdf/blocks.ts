@@ -1,6 +1,6 @@
 import { PALETTE, readableInk, textOn, type Company } from '@jobcard/domain';
 import type { Picture } from './pictures';
-import { CONTENT_WIDTH, lineOf, MARGIN, type Cell, type Sheet } from './sheet';
+import { lineOf, MARGIN, type Cell, type Sheet } from './sheet';
 import type { TextStyle } from './text';
 
 /** A sheet, and the company whose colours it wears. */
