@@ -1,8 +1,9 @@
 // Run once for each release: npx tsx e2e/operations/recordRelease.ts
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Company, SavedExport, JobDetail, JobListItem, Page, PullReply } from '@jobcard/domain';
+import type { Client, Company, SavedExport, JobDetail, JobListItem, Page, PullReply } from '@jobcard/domain';
 import { version } from '../../package.json';
 import { enterSampleCompany, SIGN_INS } from '../../scripts/demo/sampleCompany';
 import { backUp } from '../../server/src/backup/backUp';
@@ -17,6 +18,7 @@ const LISTS = [
   '/company',
   '/billing',
   '/users',
+  '/phones',
   '/clients',
   '/products',
   '/stores',
@@ -28,6 +30,27 @@ const LISTS = [
   '/exports',
   '/exports/settings',
 ];
+
+/** A call-out with a typed part, which a manager matches to a listed client and whose late note they dismiss. */
+async function enterCallOut(office: Api, phone: Api): Promise<void> {
+  const jobId = randomUUID();
+  const send = (entity: string, entityId: string, payload: object): Promise<unknown> =>
+    phone.post('/sync/outbox', { ops: [{ id: randomUUID(), entity, entityId, op: 'upsert', payload }] });
+  const now = new Date().toISOString();
+  const client = { id: randomUUID(), name: 'Sample Neighbour', address: '9 Sample Road' };
+  await send('callOut', jobId, { jobId, description: 'Burst pipe', openedAt: now, client });
+  await send('jobProduct', randomUUID(), {
+    jobId,
+    description: 'Brass elbow',
+    quantity: 1,
+    unitPriceCents: null,
+  });
+  await doJob(phone, jobId, {});
+  const [listed] = (await office.get<Page<Client>>('/clients')).items;
+  await office.post(`/jobs/${jobId}/review`, { decision: 'accept', clientId: listed?.id });
+  await send('job', jobId, { updatedAt: now, notes: 'Forgot to say' });
+  await office.post(`/jobs/${jobId}/review`, { decision: 'dismiss' });
+}
 
 /** Fills the tables that the sample company leaves empty. */
 async function enterTheRest(url: string): Promise<Omit<Recording, 'now' | 'replies'>> {
@@ -42,6 +65,7 @@ async function enterTheRest(url: string): Promise<Omit<Recording, 'now' | 'repli
   const { ops } = await doJob(technician.api, first.id, { notes: 'Kraan herstel ✓ “ê”\nSecond line' });
   await doJob(technician.api, second.id, { complete: false });
   await api.patch(`/jobs/${second.id}`, { assigneeId: admin.id });
+  await enterCallOut(api, technician.api);
   const { since } = await technician.api.get<PullReply>('/sync');
   return {
     admin: { email: admin.email, password: admin.password },
