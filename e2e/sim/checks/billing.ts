@@ -20,19 +20,17 @@ export function summarySignedOn({ record }: World, { signature }: JobDetail): Si
   return undefined;
 }
 
-/** No two answers in a run are alike, and none is ever cleared. */
-export function unsignedAnswers({ forms }: SignedSummary, { formResponses }: JobDetail): string[] {
-  const signed = forms.flatMap(({ answers }) => Object.values(answers));
-  return formResponses
-    .flatMap(({ answers }) => Object.values(answers).filter((one) => !signed.includes(one)))
-    .map(String);
+/** The answers that only the summary has, or only the card. No two in a run are alike. */
+export function differingAnswers({ forms }: SignedSummary, { formResponses }: JobDetail): string[] {
+  const all = [...forms, ...formResponses].flatMap(({ answers }) => Object.values(answers).map(String));
+  return all.filter((answer) => all.indexOf(answer) === all.lastIndexOf(answer));
 }
 
-export const answerChange = (answer: string): string => `has the answer "${answer}"`;
+export const answerChange = (answer: string): string => `differs in the answer "${answer}"`;
 
 export const differencesFrom = (summary: SignedSummary, job: JobDetail): string[] => [
   ...differences(billShown(summary), job),
-  ...unsignedAnswers(summary, job).map(answerChange),
+  ...differingAnswers(summary, job).map(answerChange),
 ];
 
 export const endedAfterArrival = ({ record }: World, { id, end }: TimeEntry): boolean =>

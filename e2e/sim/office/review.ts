@@ -1,6 +1,6 @@
 import type { JobDetail, NamedBill, Page, RecoveredJob, ReviewFlag, ReviewInput } from '@jobcard/domain';
 import { clientChange, differences } from '../bill';
-import { answerChange, summarySignedOn, unsignedAnswers } from '../checks/billing';
+import { answerChange, summarySignedOn, differingAnswers } from '../checks/billing';
 import { billShown } from '../checks/signing';
 import { flagSeen } from '../ledger';
 import type { World } from '../world';
@@ -25,7 +25,7 @@ function noteSeen(world: World, page: JobDetail, shown: Shown, after: JobDetail)
   const summary = isFinished(shown) && summarySignedOn(world, after);
   if (summary) {
     const told = (shown.signed?.differences ?? []).map(({ message }) => message).join();
-    const answers = unsignedAnswers(summary, after).filter((answer) => told.includes(`"${answer}"`));
+    const answers = differingAnswers(summary, after).filter((answer) => told.includes(`"${answer}"`));
     seen.push(...differences(billShown(summary), shown), ...answers.map(answerChange));
   }
   const followUp = ledger.followUps.get(page.id);
