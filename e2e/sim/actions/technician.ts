@@ -77,6 +77,9 @@ export async function technicianActs(world: World, handset: Handset): Promise<vo
   const { random } = world;
   if (!(await handset.pickUp())) return;
   const { jobs } = handset.app.view();
+  const damaged = jobs.find(({ unreadable }) => unreadable === 'damaged');
+  // That releases no promise: within the rules, only a save that was never answered can end up damaged.
+  if (damaged) return void (await handset.ask(handset.app.capture.setAsideDamaged(damaged.id)));
   const failure = random.pick(
     jobs.flatMap(({ outbox }) => outbox.filter(({ lastError }) => lastError !== null)),
   );

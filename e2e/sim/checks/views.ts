@@ -115,7 +115,8 @@ export async function checkView(world: World, handset: Handset): Promise<void> {
 
   const hasOwnWork = ({ id }: JobView): boolean =>
     world.record.entries.some((entry) => entry.jobId === id && sameAuthor(entry, handset.author));
-  const isStillOfUse = (job: JobView): boolean => job.editable || job.outbox.length + job.decided.length > 0;
+  const isStillOfUse = (job: JobView): boolean =>
+    job.editable || job.unreadable === 'damaged' || job.outbox.length + job.decided.length > 0;
   const neverOpened = ({ id: jobId }: JobView): boolean =>
     !byId(pull.jobs)[jobId] && lostItsOpening(world.record, { ...handset.author, jobId });
   const current = jobs.filter(
