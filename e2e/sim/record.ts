@@ -83,6 +83,8 @@ export class RunRecord {
   readonly lostFiles = new Set<string>();
   /** Timers whose start the app died in, so that nobody saw their ids. */
   readonly unseenTimers: (Author & { jobId: string; at: number })[] = [];
+  /** The phones whose cache was ever damaged or lost. */
+  readonly lostCaches = new Set<string>();
   /** When each phone last had no room for a write. */
   readonly ranShortAt = new Map<string, number>();
   readonly restores: (Restore & Loss)[] = [];

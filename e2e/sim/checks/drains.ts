@@ -41,6 +41,10 @@ function hadCauseToBeRejected(evidence: Evidence, arrival: Arrival): boolean {
   const jobId = jobIdOf(arrival.op);
   // Work that follows a refused or discarded call-out has no job to go to.
   if (lostItsOpening(record, { ...arrival, jobId })) return true;
+  const namesForm = arrival.op.entity === 'formResponse' || 'templateVersions' in arrival.op.payload;
+  // Nobody can supply a form version that the backup and the phone's cache have both lost.
+  if (namesForm)
+    return record.lostCaches.has(arrival.phone) && record.restores.some(({ lostRecords }) => lostRecords);
   const plans = record.officeActs.flatMap((act) =>
     act.kind === 'plan' && act.jobId === jobId ? act.fields : [],
   );

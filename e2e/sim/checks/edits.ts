@@ -66,9 +66,15 @@ export function fateOfEdit(evidence: Evidence, entry: Entry, work: Edit): string
   const arrived =
     entry.phone === OFFICE || arrivalsOf(evidence.world.record, entry).some(({ undone }) => !undone);
   if (!arrived) return isReplaced(evidence, entry) ? 'replaced by a newer edit' : undefined;
+  const isInHistory = job?.history.some(
+    ({ kind, summary }) => kind === 'lost' && summary.includes(String(value)),
+  );
+  // A restored server may not know that the job ever had this client.
+  const isStray =
+    field.of === 'contact' && field.clientId !== job?.clientId && evidence.world.record.restores.length > 0;
+  if (isStray && isInHistory) return 'in history';
   const winner = editsIn(evidence).find((other) => isValueOf(other.work, standing));
   if (!winner || !mayBeat(evidence, winner, { ...entry, work })) return undefined;
   if (field.of !== 'notes') return 'overwritten';
-  const kept = job?.history.some(({ kind, summary }) => kind === 'lost' && summary.includes(String(value)));
-  return kept ? 'in history' : undefined;
+  return isInHistory ? 'in history' : undefined;
 }

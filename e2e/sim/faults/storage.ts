@@ -21,6 +21,7 @@ const harming = (
     if ((handset.harmed ?? copy) !== copy) return;
     handset.device.kill();
     handset.harmed = copy;
+    if (copy === 'storage') world.record.lostCaches.add(handset.name);
     harm(world, handset);
   },
 });
@@ -111,8 +112,9 @@ export const STORAGE_FAULTS: Record<string, Fault> = {
   },
   'cached value damaged': {
     weight: 1,
-    strike({ random }, { device }) {
+    strike({ random, record }, { device, name }) {
       device.kill();
+      record.lostCaches.add(name);
       const keys = [...device.storage.values.keys()].filter((key) =>
         key.includes(random.pick(['/cache/', '/cache/jobs/', '/cache/cursor'])),
       );
