@@ -27,6 +27,14 @@ const detail = () => company.job(job.id);
 const arrives = (fields) => expect.poll(detail).toMatchObject(fields);
 const syncNow = () => phone.tap('Sync');
 
+/** The GPS stamp is the last of a card to arrive. */
+async function sentForReview() {
+  await arrives({
+    heldOps: expect.arrayContaining([expect.objectContaining({ summary: 'Location at completion' })]),
+  });
+  await phone.sees('Sent for review');
+}
+
 /** Two hours and two valves, which is R1,380.00. */
 async function doTheJob() {
   await phone.start();
@@ -66,7 +74,7 @@ describe('a card that was signed with no signal', () => {
     const lines = [{ product: pipe, storeId: company.store.id, quantity: 3 }];
     await doJob(apprentice.api, job.id, { hours: 1, endedAt: FRIDAY, lines, complete: false });
     await phone.setOffline(false);
-    await phone.sees('Sent for review');
+    await sentForReview();
 
     await office.openJob(job.id);
     expect(await office.textOf('Needs review')).toContain(
@@ -90,7 +98,7 @@ describe('a card that was signed with no signal', () => {
     await doTheJob();
     await company.admin.api.patch(`/jobs/${job.id}`, { assigneeId: apprentice.id });
     await phone.setOffline(false);
-    await phone.sees('Sent for review');
+    await sentForReview();
     await office.openJob(job.id);
     await office.review('Dismiss');
     expect(await office.textOf('History')).toContain('Location at the start Dismissed');
@@ -184,7 +192,7 @@ it('tells the office what is captured before a cancel, and lets the technician f
   await phone.tab('Time');
   await phone.tap('Stop timer');
   await phone.complete();
-  await phone.sees('Sent for review');
+  await sentForReview();
   await office.openJob(job.id);
   await office.review('Accept');
   expect(await detail()).toMatchObject({
