@@ -8,7 +8,6 @@ export const asTyped = (text: string): string => text.replace(/^'/, '').replace(
 const ROUNDED_OFF = /^\d([.,]\d+)?E\+\d+$/i;
 const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)';
 const MADE_A_DATE = new RegExp(`^(\\d\\d?-${MONTH}(-\\d+)?|${MONTH}-\\d\\d|[\\d-]{10}T[\\d:.]+Z)$`);
-const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|#+)$/;
 
 /** A SKU or an account code, unless a spreadsheet has changed it past recovery. */
 export function readCode(row: Row, columns: number[]): Parsed<string | undefined> {
@@ -17,7 +16,7 @@ export function readCode(row: Row, columns: number[]): Parsed<string | undefined
   const lostDigits = columns.some(
     (column) => typeof row.cells[column] === 'number' && row.cells[column] >= 1e15,
   );
-  return lostDigits || [ROUNDED_OFF, MADE_A_DATE, FORMULA_ERROR].some((pattern) => pattern.test(text))
+  return lostDigits || ROUNDED_OFF.test(text) || MADE_A_DATE.test(text)
     ? refused(
         `A spreadsheet has turned the code into ${text.replace(/T.*Z$/, '')}. Format its column as text, and type it again.`,
       )

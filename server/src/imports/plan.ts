@@ -50,12 +50,16 @@ export interface RowReader<Item> {
   nameOf: (row: Row) => string | undefined;
 }
 
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|#+)$/;
+
 /** Checks a row's values as a form's are checked, and names the field in a refusal. */
 export function checkValues<Values>(
   schema: Schema<Values>,
   values: object,
   labels: Record<string, string>,
 ): Parsed<Values> {
+  const broken = Object.entries(values).find(([, value]) => FORMULA_ERROR.test(String(value)));
+  if (broken) return refused(`${labels[broken[0]]}: ${broken[1]} is a spreadsheet's error.`);
   const checked = check(schema, values);
   return checked.ok
     ? checked

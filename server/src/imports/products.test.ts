@@ -115,6 +115,7 @@ test('a preview gives the row and cause of each problem, and stores nothing', as
   const file = [
     'SKU,Name,Price', 'A,Good,1', '', ',No code,1', 'C,,1', 'D,No price,', 'E,Ask,POA', 'F,Unclear,"1,200"', 'G,Split,12,50',
     '6.00123E+12,Barcode,1', 'labour,Labour,450', 'H,Twice,1', 'h,Twice,2', 'A,Good,1', 'I,Refund,-5', `J,${'x'.repeat(201)},1`,
+    'K,#N/A,1',
   ];
   const report = await preview(file.join('\n'));
   expect(report.added).toEqual([{ row: 2, name: 'Good', message: 'A · R1.00 · each' }]);
@@ -132,6 +133,7 @@ test('a preview gives the row and cause of each problem, and stores nothing', as
     [14, 'It repeats row 2.'],
     [15, 'Price: The price cannot be negative.'],
     [16, 'Name: Use at most 200 characters.'],
+    [17, saying('#N/A')],
   ]);
   expect(await products()).toEqual([]);
 });

@@ -27,7 +27,6 @@ export const {
   useProductsQuery,
   useCreateProductMutation,
   useUpdateProductMutation,
-  useStoresQuery,
   useAllStoresQuery,
   useCreateStoreMutation,
   useUpdateStoreMutation,
@@ -49,10 +48,6 @@ export const {
     updateProduct: build.mutation<Product, WithId<ProductInput>>({
       query: ({ id, ...body }) => ({ url: `/products/${id}`, method: 'PATCH', body }),
       invalidatesTags: ['Product', 'Alert'],
-    }),
-    stores: build.query<Page<Store>, PageArgs>({
-      query: (params) => ({ url: '/stores', params }),
-      providesTags: ['Store'],
     }),
     allStores: build.query<Store[], void>({
       async queryFn(_none, _api, _options, send) {

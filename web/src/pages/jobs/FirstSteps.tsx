@@ -42,7 +42,7 @@ export function FirstSteps({ onNewJob }: { onNewJob: () => void }): ReactElement
     },
     {
       title: 'Add a client',
-      why: 'A name and an address are enough.',
+      why: 'A name and an address are enough. You can import a whole list under Clients.',
       action: 'Add a client',
       done: Boolean(clients?.items.length),
       begin: () => setAdding('client'),
@@ -68,16 +68,23 @@ export function FirstSteps({ onNewJob }: { onNewJob: () => void }): ReactElement
       <Section title="Get ready for your first job" flush>
         <List component="ol" disablePadding>
           {steps.map(({ title, why, action, done, begin }) => (
-            <ListItem key={title} sx={{ gap: 2, py: 2, borderTop: 1, borderColor: 'divider' }}>
+            <ListItem
+              key={title}
+              sx={{ flexWrap: 'wrap', gap: 2, py: 2, borderTop: 1, borderColor: 'divider' }}
+            >
               {done ? (
                 <CheckCircle color="success" titleAccess="Done" />
               ) : (
                 <RadioButtonUnchecked color="action" />
               )}
-              <Stack sx={{ flex: 1 }}>
+              <Stack sx={{ flex: '1 1 200px' }}>
                 <TwoLines first={title} second={why} />
               </Stack>
-              <Button variant={done ? 'text' : 'outlined'} sx={{ minWidth: 140 }} onClick={gate(begin)}>
+              <Button
+                variant={done ? 'text' : 'outlined'}
+                sx={{ minWidth: 140, ml: 'auto' }}
+                onClick={gate(begin)}
+              >
                 {action}
               </Button>
             </ListItem>

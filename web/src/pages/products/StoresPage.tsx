@@ -1,20 +1,19 @@
 import EditOutlined from '@mui/icons-material/EditOutlined';
-import { Typography } from '@mui/material';
+import { Card, Typography } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { storeSchema, type Store } from '@jobcard/domain';
 import { AddButton } from '../../components/AddButton';
 import type { Column } from '../../components/DataTable';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedTable } from '../../components/PagedTable';
+import { Loaded } from '../../components/Loaded';
+import { LongTable } from '../../components/LongTable';
 import { RowButton } from '../../components/RowButton';
 import { TextInput } from '../../forms/fields';
 import { FormDialog } from '../../forms/FormDialog';
 import { saveRecord } from '../../forms/saveRecord';
 import { useOfficeForm } from '../../forms/useOfficeForm';
 import { useEditGate } from '../../hooks/useEditGate';
-import { usePaging } from '../../hooks/usePaging';
 import { useToast } from '../../hooks/useToast';
-import { useCreateStoreMutation, useStoresQuery, useUpdateStoreMutation } from '../../store/stockApi';
+import { useAllStoresQuery, useCreateStoreMutation, useUpdateStoreMutation } from '../../store/stockApi';
 import { StockPage } from './StockPage';
 
 function StoreDialog({ store, onClose }: { store?: Store; onClose: () => void }): ReactElement {
@@ -38,8 +37,7 @@ function StoreDialog({ store, onClose }: { store?: Store; onClose: () => void })
 }
 
 export function StoresPage(): ReactElement {
-  const paging = usePaging();
-  const query = useStoresQuery({ after: paging.after });
+  const query = useAllStoresQuery();
   const [editing, setEditing] = useState<{ store?: Store }>();
   const gate = useEditGate();
   const columns: Column<Store>[] = [
@@ -62,13 +60,11 @@ export function StoresPage(): ReactElement {
       <Typography variant="body2" color="textSecondary">
         A store is any place that holds stock, such as the workshop or a bakkie.
       </Typography>
-      <PagedTable
-        label="Stores"
-        query={query}
-        paging={paging}
-        columns={columns}
-        empty={<EmptyState title="No stores yet">Choose New store to add one.</EmptyState>}
-      />
+      <Card>
+        <Loaded query={query}>
+          {(stores) => <LongTable label="Stores" columns={columns} rows={stores} perPage={50} />}
+        </Loaded>
+      </Card>
       {editing && <StoreDialog {...editing} onClose={() => setEditing(undefined)} />}
     </StockPage>
   );
