@@ -115,9 +115,9 @@ export class Workspace {
   /** False if it could not be stored. It is then in memory alone, and the next call tries again. */
   async storeCache(): Promise<boolean> {
     const { cache, outbox } = this;
-    if (await this.attemptCacheWrite(cache.flush())) return true;
+    if (outbox.overdue.size === 0 && (await this.attemptCacheWrite(cache.flush()))) return true;
     return this.attemptCacheWrite(
-      outbox.mutex.runExclusive(() => outbox.writeWithEviction(() => cache.flush(), this.isEvictable)),
+      outbox.mutex.runExclusive(() => outbox.writeWithEviction(this.flushResultsAndCache, this.isEvictable)),
     );
   }
 
@@ -140,10 +140,17 @@ export class Workspace {
     for (const jobId of outbox.jobsWith(isOnCard)) {
       if (!isOutOfSpace(this.lastCacheError)) break;
       await this.attemptCacheWrite(outbox.mutex.runExclusive(() => swap(jobId)));
-      if (await this.attemptCacheWrite(cache.flush())) return true;
+      if (await this.attemptCacheWrite(outbox.mutex.runExclusive(this.flushResultsAndCache))) return true;
     }
     return false;
   }
+
+  /** The cursor must not get ahead of results that failed to be stored: the server tells a decision only once. */
+  private readonly flushResultsAndCache = async (): Promise<void> => {
+    const { cache, outbox } = this;
+    for (const jobId of [...outbox.overdue]) await outbox.commit(jobId, outbox.of(jobId));
+    await cache.flush();
+  };
 
   private attemptCacheWrite(write: Promise<void>): Promise<boolean> {
     write.catch((error: unknown) => (this.lastCacheError = error));

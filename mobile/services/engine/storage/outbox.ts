@@ -39,6 +39,8 @@ export class Outbox {
   lastSeq = 0;
   /** Jobs whose stored value lacks the latest results. Losing those only means sending again. */
   private readonly unwritten = new Set<string>();
+  /** Those of them that a flush has failed to store. */
+  readonly overdue = new Set<string>();
 
   constructor(
     private readonly store: MirroredStore,
@@ -108,10 +110,8 @@ export class Outbox {
   /** Stores noted outcomes, releasing the mutex after each job so that a save never waits behind all of them. */
   async flush(): Promise<void> {
     for (const jobId of [...this.unwritten]) {
-      await this.faults.attempt(
-        'Store sync results',
-        this.mutex.runExclusive(() => this.commit(jobId, this.of(jobId))),
-      );
+      const write = this.mutex.runExclusive(() => this.commit(jobId, this.of(jobId)));
+      if (!(await this.faults.attempt('Store sync results', write))) this.overdue.add(jobId);
     }
     await this.store.mirror.purgeTombstones();
   }
@@ -162,6 +162,7 @@ export class Outbox {
     const empty = next.ops.length + next.files.length === 0;
     await (empty ? this.store.remove(jobId) : this.store.write(jobId, next));
     this.unwritten.delete(jobId);
+    this.overdue.delete(jobId);
     if (next === this.jobs.get(jobId)) return;
     if (empty) this.jobs.delete(jobId);
     else this.jobs.set(jobId, next);
