@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { connect, lockData } from '../../server/src/serve/data';
 import { readDataSettings } from '../../server/src/settings';
-import { sendWork } from '../support/fieldWork';
-import { backedUpCompany } from './support/backups';
+import { doJob, sendWork } from '../support/fieldWork';
+import { backedUpCompany, signInAgain } from './support/backups';
 import { expectWholeCard } from './support/cards';
 import {
   DATABASES,
@@ -79,6 +79,29 @@ it('refuses a backup that is damaged, unfinished or from a newer release, and ch
   expect(readdirSync(settings.DATA_DIR, { recursive: true })).toEqual(contents);
   await serveAgain(settings, server);
   await expectWholeCard(company.admin.api, card.waiting);
+});
+
+it('refuses to merge two servers that gave one number to different invoiced jobs', async () => {
+  const { server, company, backup } = await backedUpCompany('SQLite');
+  await server.stop();
+  const [here, there, theirBackup] = [await newInstallation(), await newInstallation(), temporaryFolder()];
+  for (const settings of [here, there]) {
+    await jobcard(settings, 'restore', backup);
+    const copy = await serveAgain(settings, server);
+    const { api } = (await signInAgain(company)).admin;
+    const [{ id: clientId }] = (await api.get('/clients')).items;
+    const plan = { clientId, assigneeId: company.admin.id, description: 'Leak', scheduledAt: new Date() };
+    await doJob(api, (await api.post('/jobs', plan)).id);
+    await api.post('/exports', {
+      from: '2020-01-01',
+      to: '2099-01-01',
+      format: 'generic',
+      markInvoiced: true,
+    });
+    await copy.stop();
+  }
+  await jobcard(there, 'backup', theirBackup);
+  expect(await jobcard(here, 'restore', theirBackup)).toMatchObject(refused('one number to two jobs'));
 });
 
 describe.each(DATABASES)('on %s', (kind) => {

@@ -141,6 +141,16 @@ describe.each([
   });
 });
 
+it('does not trust an older copy that has been served since the backup was made', async () => {
+  const older = field.copy();
+  await field.addJob();
+  const backup = field.copy();
+  await field.serve(older);
+  await server.advance(DAY);
+  await field.addJob();
+  expect((await field.restore(backup)).accountedFor).toBe(false);
+});
+
 it('takes no old password from a standby that was restored from an earlier backup', async () => {
   const earlier = field.copy();
   await server.advance(DAY);

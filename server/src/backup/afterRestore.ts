@@ -63,7 +63,7 @@ async function restoreCompany(
 }
 
 /**
- * Readies a restored database. What must not be undone is carried over from the replaced one, jobs that may
+ * Readies a restored SQLite database. What must not be undone is carried over from the replaced one, jobs that may
  * have been decided since are marked for review, and a new epoch makes phones send their recent work again.
  */
 export async function afterRestore(db: Database, options: RestoreOptions): Promise<RestoreOutcome> {

@@ -72,6 +72,8 @@ async function carryContacts(write: CompanyWrite, replaced: Database, ids: strin
       client[field] = theirs[field];
       client.contactEditedAt[field] = theirs.contactEditedAt[field];
     }
+    // A call-out's client is off the list until a manager keeps it.
+    client.deleted &&= theirs.deleted;
     await db
       .updateTable('clients')
       .set(clientRow(write, client))

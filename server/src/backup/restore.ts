@@ -4,6 +4,7 @@ import { chmod, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { toTimestamp, type Timestamp } from '@jobcard/domain';
 import { inFolder } from '../cli/operatorError';
+import { isUniqueViolation } from '../db/faults';
 import { NewerDatabaseError } from '../db/migrations';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
@@ -73,7 +74,17 @@ async function prepare(db: Database, job: Restore): Promise<RestoreOutcome> {
   await keepSqlite(dataDir, scratch, kept.files);
   const replaced = await openReplaced(existsSync(kept.postgres) ? kept.postgres : kept.files, scratch);
   const options = { newId: randomUUID, now: Date.now(), takenAt: manifest.takenAt, replaced };
-  return afterRestore(db, options).finally(() => replaced?.destroy());
+  try {
+    return await afterRestore(db, options);
+  } catch (error) {
+    if (!isUniqueViolation(error)) throw error;
+    throw refusal(
+      'The backup and the present database have each gone on by themselves, and gave one number to two jobs. ' +
+        'Restore into an empty DATA_DIR or database.',
+    );
+  } finally {
+    await replaced?.destroy();
+  }
 }
 
 /** The old data stands until one rename or one commit, so a failure or a kill leaves it or the new, whole. */

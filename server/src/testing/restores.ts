@@ -15,6 +15,8 @@ export interface Copy {
 
 export interface RestorableField extends Field {
   copy: () => Copy;
+  /** Puts a copy in the database's place, with no restore. */
+  serve: (copy: Copy) => Promise<void>;
   /** An hour later. `replaced` is the present database unless it is given, and null when the disk is lost. */
   restore: (backup: Copy, replaced?: Copy | null) => Promise<RestoreOutcome>;
 }
@@ -31,12 +33,17 @@ export async function startRestorableField(): Promise<RestorableField> {
   const server = await startServer({ database: await open(live) });
   const { context } = server.app;
   const copy = (): Copy => ({ bytes: live.serialize(), takenAt: toTimestamp(context.now()) });
+  async function serve({ bytes }: Copy): Promise<void> {
+    live = new Sqlite(bytes);
+    server.db = context.db = await open(live);
+  }
   return {
     ...(await startField(server)),
     copy,
+    serve,
     async restore({ bytes, takenAt }, old = copy()) {
       const replaced = old ? await open(new Sqlite(old.bytes)) : undefined;
-      server.db = context.db = await open((live = new Sqlite(bytes)));
+      await serve({ bytes, takenAt });
       const now = context.now() + HOUR;
       const outcome = await afterRestore(context.db, { newId: randomUUID, now, takenAt, replaced });
       await server.advance(HOUR);
