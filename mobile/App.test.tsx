@@ -5,6 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import * as badges from './components/Badges';
+import { documents } from './services/platform/documents';
 import { phone } from './services/phone';
 import {
   currentEngine,
@@ -119,6 +120,7 @@ describe('storage that cannot be read', () => {
     await kill();
     const key = (await AsyncStorage.getAllKeys()).find((name) => name.includes('/outbox/'));
     await AsyncStorage.setItem(key, '{"format":1,"val');
+    for (const name of await documents.list()) await documents.remove(name);
     await launch();
     await tap(/^JC-00001.*Sync failed/);
     expect(screen.getByText(/unsent changes on this job are damaged/)).toBeVisible();
@@ -126,5 +128,23 @@ describe('storage that cannot be read', () => {
     await tap('Set aside');
     await tap('Start');
     expect(job().card.status).toBe('in_progress');
+  });
+});
+
+describe('what a newer app stored', () => {
+  it.each([
+    ['/account', 'Update the app to open your work'],
+    ['/outbox/', /^A newer version of the app saved this job's changes/],
+  ])('under %s is left untouched, and the screen says why', async (part, message) => {
+    await startJobOffline();
+    await kill();
+    const key = (await AsyncStorage.getAllKeys()).find((name) => name.includes(part));
+    const newer = '{"format":99,"value":{}}';
+    await AsyncStorage.setItem(key, newer);
+    await launch();
+    if (part === '/outbox/') await tap(/^JC-00001/);
+    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.queryByText('Set them aside')).toBeNull();
+    expect(await AsyncStorage.getItem(key)).toBe(newer);
   });
 });

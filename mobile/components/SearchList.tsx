@@ -1,5 +1,5 @@
 import { PALETTE, RADII } from '@jobcard/domain';
-import type { ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { Divider, List, Searchbar, Text } from 'react-native-paper';
 import { shared } from '../constants/sharedStyles';
@@ -14,13 +14,40 @@ type Props<Item> = Pick<FlatListProps<Item>, 'id' | 'data' | 'ListEmptyComponent
   query: string;
   onSearch(query: string): void;
   describe(item: Item): string;
-  onChoose(item: Item): void;
+  onChoose(id: string): void;
 };
+
+const Row = memo(function Row(props: {
+  id: string;
+  name: string;
+  detail: string;
+  onChoose(id: string): void;
+}) {
+  const { id, name, detail, onChoose } = props;
+  return (
+    <List.Item
+      role="button"
+      title={name}
+      titleNumberOfLines={0}
+      titleStyle={shared.strong}
+      description={detail}
+      onPress={() => onChoose(id)}
+      style={styles.row}
+    />
+  );
+});
 
 /** A screen on which one record is found by typing, and chosen. */
 export function SearchList<Item extends { id: string; name: string }>(props: Props<Item>): ReactElement {
   const { label, placeholder, note, query, onSearch, describe, onChoose, ...results } = props;
   const { primary } = useBrand();
+  const list = useRef<FlatList<Item>>(null);
+
+  function search(typed: string): void {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    onSearch(typed);
+  }
+
   return (
     <View style={shared.fill}>
       <View style={styles.top}>
@@ -34,7 +61,7 @@ export function SearchList<Item extends { id: string; name: string }>(props: Pro
           autoCorrect={false}
           autoCapitalize="none"
           value={query}
-          onChangeText={onSearch}
+          onChangeText={search}
           inputStyle={{ color: PALETTE.text }}
           style={[styles.box, { borderColor: primary }]}
         />
@@ -46,20 +73,11 @@ export function SearchList<Item extends { id: string; name: string }>(props: Pro
       </View>
       <Divider />
       <FlatList
-        // Each search starts again at the top.
-        key={query}
+        ref={list}
         renderItem={({ item }) => (
-          <List.Item
-            role="button"
-            title={item.name}
-            titleNumberOfLines={0}
-            titleStyle={shared.strong}
-            description={describe(item)}
-            onPress={() => onChoose(item)}
-            style={styles.row}
-          />
+          <Row id={item.id} name={item.name} detail={describe(item)} onChoose={onChoose} />
         )}
-        ItemSeparatorComponent={Divider}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         ListFooterComponentStyle={shared.page}
         {...results}
@@ -71,5 +89,10 @@ export function SearchList<Item extends { id: string; name: string }>(props: Pro
 const styles = StyleSheet.create({
   top: { gap: 8, paddingHorizontal: SIDE_MARGIN, paddingTop: 16, paddingBottom: 8 },
   box: { borderWidth: 2, borderRadius: RADII.control },
-  row: { paddingLeft: 4, backgroundColor: PALETTE.surface },
+  row: {
+    paddingLeft: 4,
+    borderBottomWidth: 1,
+    borderColor: PALETTE.hairline,
+    backgroundColor: PALETTE.surface,
+  },
 });

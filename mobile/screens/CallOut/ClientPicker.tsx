@@ -18,6 +18,12 @@ export function ClientPicker({ clients, onChoose, onTypeClient }: Props): ReactE
     const text = searchable(`${name} ${address}`);
     return words.every((word) => text.includes(word));
   });
+
+  function choose(clientId: string): void {
+    const client = clients.find(({ id }) => id === clientId);
+    if (client) onChoose(client);
+  }
+
   return (
     <>
       <SearchList
@@ -28,7 +34,7 @@ export function ClientPicker({ clients, onChoose, onTypeClient }: Props): ReactE
         onSearch={setQuery}
         data={found}
         describe={({ address }) => address}
-        onChoose={onChoose}
+        onChoose={choose}
         ListEmptyComponent={
           <EmptyState
             icon="account-search-outline"

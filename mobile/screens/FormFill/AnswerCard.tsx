@@ -46,7 +46,7 @@ export const AnswerCard = memo(function AnswerCard(props: Props) {
   }, [name, outdated, setValue, stored]);
 
   function type(text: string): void {
-    clearErrors(name);
+    if (fieldState.invalid) clearErrors(name);
     input.onChange(text);
     autosave.type(text);
   }

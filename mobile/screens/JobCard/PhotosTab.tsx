@@ -16,6 +16,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useBrand } from '../../hooks/useBrand';
 import { mayUseCamera } from '../../services/platform/cameraAccess';
 import type { PhotoSource } from '../../services/platform/photoPicker';
+import { UnreadablePhoto } from '../../services/platform/unreadablePhoto';
 import { useAppDispatch } from '../../store/hooks';
 import { attachPhotos, pickPhotos, type Picked } from '../../store/photoThunks';
 import type { JobView } from '../../types/phone';
@@ -88,7 +89,11 @@ export function PhotosTab({ job, adding }: { job: JobView; adding: boolean }): R
 
   async function attach(picked: Picked): Promise<void> {
     setUnsaved(picked);
-    await dispatch(attachPhotos(picked));
+    await dispatch(attachPhotos(picked)).catch((failure: unknown) => {
+      // Saving it again would not help.
+      if (failure instanceof UnreadablePhoto) setUnsaved(undefined);
+      throw failure;
+    });
     setUnsaved(undefined);
   }
   const add = (source: PhotoSource): void =>

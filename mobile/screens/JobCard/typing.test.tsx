@@ -17,6 +17,7 @@ import {
 } from '../../testing/app';
 import { server } from '../../testing/cannedServer';
 import { DRAFT_KEYS } from '../../utils/draftKeys';
+import * as answerInput from '../FormFill/AnswerInput';
 
 async function openNotes() {
   await startJobOffline();
@@ -103,6 +104,18 @@ describe('notes', () => {
 });
 
 describe('a form', () => {
+  it('draws only the answer that is being typed and saved', async () => {
+    const inputs = jest.spyOn(answerInput, 'AnswerInput');
+    await openForm();
+    inputs.mockClear();
+    type('Serial number, required', 'KW-1');
+    await pass(1_000);
+    fireEvent(field('Serial number, required'), 'blur');
+    await settle();
+    expect([...new Set(inputs.mock.calls.map(([props]) => props.field.key))]).toEqual(['serial']);
+    inputs.mockRestore();
+  });
+
   it('shows as empty until something is answered', async () => {
     await openForm();
     await tap('Done');

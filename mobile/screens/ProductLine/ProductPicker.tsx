@@ -50,7 +50,7 @@ export function ProductPicker({ storeId, onChoose, onTypePart }: Props): ReactEl
       onSearch={setQuery}
       data={found}
       describe={describe}
-      onChoose={({ id }) => onChoose(id)}
+      onChoose={onChoose}
       ListEmptyComponent={<EmptyState icon="package-variant-closed" {...(typed ? NO_MATCH : NO_PRODUCTS)} />}
       // Also under matches, since none of them may be the part in hand.
       ListFooterComponent={
