@@ -7,12 +7,16 @@ import {
   killAndRelaunch,
   launch,
   pass,
+  reconnect,
   settle,
   signIn,
   tap,
   type,
 } from '../../testing/app';
-import { server } from '../../testing/cannedServer';
+import * as cannedServer from '../../testing/cannedServer';
+
+const { answer, server } = cannedServer;
+afterEach(() => jest.restoreAllMocks());
 
 const callOuts = () =>
   currentEngine()
@@ -81,6 +85,20 @@ describe('a call-out', () => {
     await tap('New call-out');
     expect(field('Client name').props.value).toBe('');
     expect(callOuts()).toHaveLength(1);
+  });
+
+  it('waits, with the reason, while the server is too old to keep it', async () => {
+    jest
+      .spyOn(cannedServer, 'answer')
+      .mockImplementation((arrival) => ({ ...answer(arrival), protocol: undefined }));
+    await typeCallOut();
+    await tap('Open the job card');
+    await reconnect();
+    expect(screen.getByText(/server is too old/)).toBeVisible();
+    await tap('Menu');
+    await tap('Outbox', 'menuitem');
+    expect(screen.getByText(/^Call-out to Sample Neighbour/)).toBeVisible();
+    expect(screen.getByText(/server is too old/)).toBeVisible();
   });
 
   it('cannot be opened once the subscription has expired', async () => {
