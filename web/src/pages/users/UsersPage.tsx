@@ -94,8 +94,8 @@ export function UsersPage(): ReactElement {
 
   const columns: Column<UserListItem>[] = [
     { heading: 'User', cell: (user) => <TwoLines first={user.fullName} second={user.email} /> },
-    { heading: 'Role', tight: true, cell: (user) => ROLE_LABELS[user.role] },
-    { heading: 'Status', tight: true, cell: (user) => <UserStatus user={user} /> },
+    { heading: 'Role', tight: true, selfEvident: true, cell: (user) => ROLE_LABELS[user.role] },
+    { heading: 'Status', tight: true, selfEvident: true, cell: (user) => <UserStatus user={user} /> },
     { heading: 'Last sync', tight: true, cell: ({ lastSyncAt: at }) => (at ? <Age at={at} /> : 'Never') },
     { heading: 'Actions', align: 'right', cell: actions },
   ];
