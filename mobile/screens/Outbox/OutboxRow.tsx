@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Glyph, type GlyphName } from '../../components/Glyph';
+import { Glyph } from '../../components/Glyph';
 import { StoredImage } from '../../components/StoredImage';
 import { FieldMessage } from '../../components/TextField';
 import { shared } from '../../constants/sharedStyles';
