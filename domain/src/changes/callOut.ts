@@ -20,6 +20,13 @@ interface Payload {
 /** Stands in for a job's number until the server gives it one. */
 export const UNNUMBERED = 'Call-out';
 
+/** The rules for what is typed, which the phone's form shares. */
+export const CALL_OUT_TEXT = {
+  description: trimmedText(LIMITS.descriptionLength).required('Describe the work.'),
+  name: nameText("Enter the client's name."),
+  address: trimmedText(LIMITS.addressLength).required('Enter the address.'),
+};
+
 const { id, isList, isShape, isText } = field;
 const named = { id: field.isStoredId, name: isText(LIMITS.nameLength) };
 const isWord = isText(LIMITS.nameLength);
@@ -48,12 +55,12 @@ export const callOut: ChangeKind<UpsertOf<'callOut', Payload>> = {
   matches: field.isUpsertOf('callOut'),
   schema: object({
     jobId: id,
-    description: trimmedText(LIMITS.descriptionLength).required('Describe the work.'),
+    description: CALL_OUT_TEXT.description,
     openedAt: field.moment,
     client: object({
       id,
-      name: nameText("Enter the client's name."),
-      address: trimmedText(LIMITS.addressLength).required('Enter the address.'),
+      name: CALL_OUT_TEXT.name,
+      address: CALL_OUT_TEXT.address,
     }).required(),
     templateIds: array(id).max(LIMITS.formsPerJob, 'Attach at most ${max} forms.'),
     recovered: field.guarded(

@@ -1,5 +1,5 @@
 export * from './apply';
-export { UNNUMBERED } from './callOut';
+export { CALL_OUT_TEXT, UNNUMBERED } from './callOut';
 export { signedRowIds, type CompletionPart, type SignedFor } from './completion';
 export { mergeContact } from './contact';
 export type { JobPayload } from './jobOp';
@@ -10,3 +10,4 @@ export type * from './lastWrite';
 export * from './queries';
 export * from './readOp';
 export { removalOf, ROW_ENTITIES, type RowEntity, type Void } from './removal';
+export { partDescription } from './typedPart';

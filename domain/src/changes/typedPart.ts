@@ -16,6 +16,8 @@ interface Payload {
   unitPriceCents: number | null;
 }
 
+export const partDescription = nameText('Say what the part is.');
+
 const UNSTOCKED = { productId: null, storeId: null };
 
 /** A part that is not in the catalogue. It moves no stock. */
@@ -26,7 +28,7 @@ export const typedPart: ChangeKind<UpsertOf<'jobProduct', Payload>> = {
     fieldOf(change, 'productId') == null,
   schema: object({
     jobId: id,
-    description: nameText('Say what the part is.'),
+    description: partDescription,
     quantity: checkedNumber(quantityProblem).required(),
     unitPriceCents: checkedNumber(priceProblem).nullable().default(null),
   }),
