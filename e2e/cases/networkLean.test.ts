@@ -165,3 +165,20 @@ test('the month’s data use outlasts a restart, counts nothing offline, and sta
   await skip(28 * DAY);
   expect(handset.sync.dataUsed).toBe(0);
 });
+
+test.each(['jobs', 'products', 'onHand'])(
+  'cached %s whose key has been forgotten are pulled again',
+  async (part) => {
+    const { handset } = await setScene();
+    const shown = ({ jobs, catalogue } = handset.phone.view()) => [
+      jobs.length,
+      [...catalogue.products],
+      [...catalogue.onHand],
+    ];
+    const before = shown();
+    const { values } = handset.device.storage;
+    expect(values.delete([...values.keys()].find((key) => key.includes(`/cache/${part}/`)))).toBe(true);
+    await handset.launch();
+    expect(shown()).toEqual(before);
+  },
+);

@@ -29,7 +29,13 @@ export interface Cursor extends KnownServer {
   dataUse?: DataUse;
 }
 
+interface StoredCursor extends Cursor {
+  /** The cache had at least this many other keys. iOS can forget one, whose rows no later pull would bring. */
+  keyCount?: number;
+}
+
 const ROWS_PER_BUCKET = { clients: 50, stores: 200, products: 200 };
+const FULL_PULL = { since: null, more: false };
 const byId = (row: { id: string }): string => row.id;
 
 /** The server's last copy of what this user may see. All of it can be pulled again. */
@@ -45,6 +51,7 @@ export class Cache {
   damaged = false;
   /** A full pull is under way over older rows. Which of them it has confirmed is known only in memory. */
   private replacing = false;
+  private storedCursor: StoredCursor | undefined;
 
   constructor(private readonly store: NamespacedStore) {
     this.jobs = new Collection(store.within('jobs'), (job) => job.card.id);
@@ -72,7 +79,7 @@ export class Cache {
 
   /** Makes the next pull a full one. */
   restart(server?: KnownServer & Pick<Cursor, 'restored' | 'clock'>): void {
-    this.cursor = { ...this.cursor, ...server, since: null, more: false };
+    this.cursor = { ...this.cursor, ...server, ...FULL_PULL };
   }
 
   /** Takes one page of a pull into memory. */
@@ -103,10 +110,18 @@ export class Cache {
 
   /** Rows first, then the cursor: a kill between the two only repeats a page. */
   async flush(): Promise<void> {
-    // A value that could not be read is about to be replaced, so the stored cursor must stop vouching for it.
-    if (this.damaged) await this.writeCursor({ since: null, more: false });
-    for (const part of [...this.referenceParts(), this.jobs]) await part.flush();
-    await this.writeCursor(this.replacing ? { since: null, more: false } : {});
+    const parts = [...this.referenceParts(), this.jobs];
+    const count = (keys: 'kept' | 'removed'): number =>
+      parts.reduce((sum, part) => sum + part.countKeys()[keys], 0);
+    // The stored cursor must first stop vouching for a value that is about to be replaced or removed.
+    if (this.damaged) await this.writeCursor({ ...this.cursor, ...FULL_PULL });
+    else if (this.storedCursor?.keyCount && count('removed') > 0)
+      await this.writeCursor({
+        ...this.storedCursor,
+        keyCount: this.storedCursor.keyCount - count('removed'),
+      });
+    for (const part of parts) await part.flush();
+    await this.writeCursor({ ...this.cursor, ...(this.replacing && FULL_PULL), keyCount: count('kept') });
     this.damaged &&= !this.isWhole;
   }
 
@@ -118,7 +133,10 @@ export class Cache {
     for (const { id } of this.clients.values()) if (!clientIds.has(id)) this.clients.delete(id);
   }
 
-  private referenceParts(): Pick<Collection<never>, 'markAllStale' | 'takeStaleKeys' | 'delete' | 'flush'>[] {
+  private referenceParts(): Pick<
+    Collection<never>,
+    'markAllStale' | 'takeStaleKeys' | 'delete' | 'countKeys' | 'flush'
+  >[] {
     return [this.clients, this.templates, this.stores, this.products, this.stock];
   }
 
@@ -135,15 +153,23 @@ export class Cache {
     this.replacing = false;
   }
 
-  private writeCursor(overrides: Partial<Cursor>): Promise<void> {
-    return this.store.write('cursor', { ...this.cursor, ...overrides });
+  private async writeCursor(cursor: StoredCursor): Promise<void> {
+    await this.store.write('cursor', cursor);
+    this.storedCursor = cursor;
   }
 
   private async loadCursor(keys: readonly string[]): Promise<boolean> {
-    if (!this.store.keysIn(keys).includes('cursor')) return true;
-    const reading = await this.store.read<Cursor>('cursor', (cursor) => typeof cursor.more === 'boolean');
-    if (!reading.unreadable) this.cursor = { ...this.cursor, ...reading.value };
-    return !reading.unreadable;
+    const names = this.store.keysIn(keys);
+    if (!names.includes('cursor')) return true;
+    const reading = await this.store.read<StoredCursor>(
+      'cursor',
+      (cursor) => typeof cursor.more === 'boolean',
+    );
+    if (reading.unreadable) return false;
+    this.storedCursor = reading.value;
+    const { keyCount = 0, ...cursor } = reading.value;
+    this.cursor = { ...this.cursor, ...cursor };
+    return names.length > keyCount;
   }
 
   private noteDamage(partsWhole: boolean[]): void {

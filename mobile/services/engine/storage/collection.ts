@@ -54,6 +54,12 @@ export class Collection<T> {
     return whole;
   }
 
+  /** How many storage keys the next flush will leave, and how many it will remove. */
+  countKeys(): { kept: number; removed: number } {
+    const removed = [...this.unwritten].filter(({ rows }) => rows.size === 0).length;
+    return { kept: this.buckets.size - removed, removed };
+  }
+
   get(key: string): T | undefined {
     return this.bucketOfRow.get(key)?.rows.get(key);
   }
