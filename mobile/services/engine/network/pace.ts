@@ -3,7 +3,7 @@ import type { Clock } from '../ports';
 import { SyncFailure } from './failure';
 
 /** How long a request should take. A longer one spares round trips, but wastes more if the link drops. */
-const AIM = { strongSignal: 8 * SECOND, weakSignal: 2 * SECOND };
+const AIM = { strongSignal: 8 * SECOND, weakSignal: 2.5 * SECOND };
 const DROP_REMEMBERED = 10 * MINUTE;
 /** A request that fails sooner than this probably found no signal at all, which says nothing of its size. */
 const AT_ONCE = SECOND;
@@ -20,7 +20,7 @@ interface Sizes {
 /** Sizes batches or pages to the link: halves them when a request gets no answer, and grows them while they pass. */
 export class Pace {
   size: number;
-  /** The size before any failures that came at once. */
+  /** The size before any failures that came at once. The first request to pass goes back to it. */
   private tested: number;
   private droppedAt = -Infinity;
   private growth = GROWTH.steady;
@@ -45,7 +45,7 @@ export class Pace {
     const took = (): number => Math.max(1, this.clock.elapsed() - startedAt);
     try {
       const reply = await request();
-      this.resize(Math.min(this.size * this.growth, this.fitting(carried(reply), took())));
+      this.resize(Math.min(this.tested * this.growth, this.fitting(carried(reply), took())));
       this.tested = this.size;
       return reply;
     } catch (error) {
@@ -71,7 +71,7 @@ export class Pace {
     const aim = isFast && hasHeld ? AIM.strongSignal : AIM.weakSignal;
     const inAim = (carried * aim) / took;
     // A short request is mostly its round trip, so it is no reason to shrink.
-    return took < aim ? Math.max(this.size, inAim) : inAim;
+    return took < aim ? Math.max(this.tested, inAim) : inAim;
   }
 
   private resize(size: number): void {

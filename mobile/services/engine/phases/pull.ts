@@ -17,7 +17,7 @@ async function nextPage(context: SyncContext): Promise<Page> {
     const page = await pagePace.run(
       pagePace.size,
       () => phoneReporter.sendWith((report) => api.pull(query, report)),
-      (page) => (page.more ? JSON.stringify(page).length / 1_000 : undefined),
+      (page) => (page.more ? Math.min(pagePace.size, JSON.stringify(page).length / 1_000) : undefined),
     );
     return complete(page);
   } catch (error) {
