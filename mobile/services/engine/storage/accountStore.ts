@@ -3,7 +3,7 @@ import type { Account, SignedOutReason } from '../../../types/phone';
 import type { SecretStorage } from '../ports';
 import type { Reading } from './format';
 import type { MirroredStore } from './mirroredStore';
-import { ownerOf, prefixOf, readOwner, writeOwner, type Owner } from './owners';
+import { ownerOf, prefixOf, readOwner, writeOwner } from './owners';
 
 export interface StoredAccount {
   account: Account;
@@ -17,8 +17,6 @@ const tokenOwner = (account: Account): string => prefixOf(ownerOf(account));
 
 /** The account that is, or last was, signed in, and its tokens. */
 export class AccountStore {
-  private keptOwner: Owner | undefined;
-
   constructor(
     private readonly root: MirroredStore,
     private readonly secrets: SecretStorage,
@@ -39,11 +37,8 @@ export class AccountStore {
   /** Notes whose the account's workspace is, which outlasts the next user's sign-in. */
   async keepOwner(account: Account): Promise<void> {
     const owner = ownerOf(account);
-    const isSame = (other?: Owner): boolean => JSON.stringify(other) === JSON.stringify(owner);
-    // Reading it again would mend it, and so hide a wipe from `PhoneStorage.listKeys`.
-    if (isSame(this.keptOwner)) return;
-    if (!isSame(await readOwner(this.root, owner))) await writeOwner(this.root, owner);
-    this.keptOwner = owner;
+    if (JSON.stringify(await readOwner(this.root, owner)) !== JSON.stringify(owner))
+      await writeOwner(this.root, owner);
   }
 
   /** Forgets who was signed in. Their work stays, and their next sign-in finds it. */

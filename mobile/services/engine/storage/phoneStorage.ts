@@ -31,8 +31,6 @@ export class PhoneStorage {
     // An owner that only its copy remembers means a wipe. A damaged cursor makes the app say so and pull everything.
     for (const owner of copied.filter((key) => key.endsWith('/owner') && !keys.has(key))) {
       const cursor = owner.replace(/owner$/, 'cache/cursor');
-      // A cursor that was stored after the wipe stands for rows that have gone.
-      if (keys.has(cursor)) await this.storage.removeItem(cursor);
       await this.faults.attempt('Mark a lost value', this.storage.setItem(cursor, LOST));
       keys.add(cursor);
     }
