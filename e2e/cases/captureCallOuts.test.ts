@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, UNNUMBERED } from '@jobcard/domain';
+import { DAY, MINUTE, UNNUMBERED } from '@jobcard/domain';
 import { describe, expect, test } from 'vitest';
 import { offline } from '../sim/ports';
 import { setScene } from './support/scene';
@@ -167,4 +167,20 @@ test('a card that the backup lacks reaches a manager even when the phone has los
     client: { name: 'Sample Bakery' },
     jobProducts: [{ name: 'Copper pipe' }, {}],
   });
+});
+
+test('a phone that is full when it learns of a restore still brings back a job that the backup lacks', async () => {
+  const { handset, backend, addJob, office, clock, drains } = await setScene();
+  const lastNight = backend.backup();
+  const jobId = await addJob();
+  await handset.syncNow();
+  await handset.doJob(jobId);
+  await backend.restore(lastNight);
+  const { storage } = handset.device;
+  storage.capacity = storage.usedBytes;
+  await clock.advance(5 * MINUTE);
+  storage.capacity = Infinity;
+  await handset.launch();
+  await drains();
+  expect(await office.job(jobId)).toMatchObject({ status: 'completed', needsReview: true });
 });

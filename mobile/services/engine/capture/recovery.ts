@@ -7,7 +7,7 @@ import {
   type JobProduct,
   type SummaryTime,
 } from '@jobcard/domain';
-import type { OpEntry } from '../storage/entries';
+import { isRefused, type OpEntry } from '../storage/entries';
 import type { Workspace } from '../workspace';
 import { recoveredJob, summaryIn } from './recoveredJob';
 
@@ -52,7 +52,7 @@ function rowsWithoutOps({ cache, userId }: Workspace, jobId: string, ops: OpEntr
   ].filter(({ entityId }) => !sentIds.has(entityId));
 }
 
-async function recoverJob(workspace: Workspace, jobId: string): Promise<void> {
+function recoverJob(workspace: Workspace, jobId: string): void {
   const { outbox, views, userId, ports } = workspace;
   const stored = outbox.of(jobId);
   const [first, ...rest] = stored.ops;
@@ -68,7 +68,9 @@ async function recoverJob(workspace: Workspace, jobId: string): Promise<void> {
   if (!job || (rows.length === 0 && JSON.stringify(job.op.payload) === JSON.stringify(first.op.payload)))
     return;
   const work = jobOpenedBy(first.op, userId)?.recovered ? rest : stored.ops;
-  await outbox.commit(jobId, { ...stored, ops: [job, ...rows, ...work] });
+  // What was refused may have been refused for want of these very records.
+  const retried = work.map((entry) => (isRefused(entry) ? { ...entry, failure: undefined } : entry));
+  outbox.amend(jobId, { ...stored, ops: [job, ...rows, ...retried] });
 }
 
 /**
@@ -79,4 +81,6 @@ export async function addRecoveryOps(workspace: Workspace): Promise<void> {
   const { outbox } = workspace;
   for (const jobId of [...outbox.jobs.keys()])
     await outbox.mutex.runExclusive(() => recoverJob(workspace, jobId));
+  // A full phone cannot store them yet, and sends them all the same.
+  await outbox.flush();
 }
