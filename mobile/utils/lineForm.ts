@@ -1,9 +1,8 @@
 import {
   formatCentsPlain,
-  LIMITS,
   parseQuantity,
   parseRand,
-  trimmedText,
+  partDescription,
   understood,
   type JobProduct,
   type Parsed,
@@ -43,7 +42,7 @@ export const lineSchema = object({
   }),
   description: string().when('typed', {
     is: true,
-    then: () => trimmedText(LIMITS.nameLength).required('Say what the part is.'),
+    then: () => partDescription,
   }),
   price: string().when('typed', { is: true, then: () => typedText(parseOptionalPrice) }),
 });

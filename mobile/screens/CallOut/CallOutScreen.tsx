@@ -1,4 +1,4 @@
-import { LIMITS, trimmedText } from '@jobcard/domain';
+import { CALL_OUT_TEXT } from '@jobcard/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -34,11 +34,7 @@ type Values = {
 const NO_CLIENT = { clientId: '', name: '', address: '' };
 const SECTION = [shared.card, shared.padded, shared.stack];
 
-const schema = object({
-  name: trimmedText(LIMITS.nameLength).required("Enter the client's name."),
-  address: trimmedText(LIMITS.addressLength).required('Enter the address.'),
-  description: trimmedText(LIMITS.descriptionLength).required('Describe the work.'),
-});
+const schema = object(CALL_OUT_TEXT);
 
 export function CallOutScreen({ navigation }: ScreenProps<'CallOut'>): ReactElement {
   const dispatch = useAppDispatch();
