@@ -77,7 +77,6 @@ export interface RecoveredJob {
   clientName: string;
   completedAt: Timestamp | null;
   totalCents: number;
-  reviewVersion: number;
 }
 
 export interface JobDetail extends Omit<JobCard, keyof NamedBill>, NamedBill {

@@ -201,6 +201,14 @@ describe('after a restore', () => {
     });
   });
 
+  test('a decision from a page that was shown before it is refused', async () => {
+    await restore(field.job);
+    const job = callOut();
+    await field.send(...field.job.wholeCard(), job.open);
+    for (const one of [field.job, job])
+      expect((await review(one, 'accept', { reviewVersion: 1 })).status).toBe(409);
+  });
+
   test('that one flag is lifted from many jobs at once', async () => {
     const other = await field.addJob();
     await field.send(...field.job.wholeCard(), other.line(1), ...other.wholeCard(-8));

@@ -17,7 +17,7 @@ import type { CompanyWrite } from '../db/write';
 import { addPastAssignee, clientsSeenBy } from './assignees';
 import { raiseFlags } from './flags';
 import { addJobs } from './newJobs';
-import { predatesRestore, RECOVERED } from './recovered';
+import { markRecovered, predatesRestore, RECOVERED } from './recovered';
 import { addMissingRecords } from './recoveredRecords';
 import type { UnitOfWork } from './unitOfWork';
 
@@ -162,14 +162,20 @@ export async function openCallOuts(
     1,
   );
   await addEarlierClients(write, [...withOtherClient.values()].filter(keepsClientId), 0);
+  const isRecovered = ({ recovered, op }: (typeof opened)[number]): boolean =>
+    recovered !== undefined || predatesRestore(op, restoredAt);
+  await markRecovered(
+    write,
+    [...added.values()].filter(isRecovered).map(({ card }) => card.id),
+    restoredAt,
+  );
 
   return ({ jobs }) => {
     for (const one of opened) {
       const job = jobs.get(one.card.id);
       if (job && added.get(one.card.id) === one) {
-        const isRecovered = one.recovered || predatesRestore(one.op, restoredAt);
         job.events.push({ kind: 'created', userId: user.id, summary: 'Job opened on the phone', op: one.op });
-        raiseFlags(job, [callOutFlag(one, user), ...(isRecovered ? [RECOVERED] : [])]);
+        raiseFlags(job, [callOutFlag(one, user), ...(isRecovered(one) ? [RECOVERED] : [])]);
       } else if (job?.card.assigneeId === user.id && one.recovered && lackedRecords(one.recovered)) {
         raiseFlags(job, [RECOVERED], user.id);
       }

@@ -19,6 +19,7 @@ import { likelyMatches } from './clientMatches';
 import { settle } from './consequences';
 import { lateWorkOn } from './followUp';
 import { arrivedFileIds, eventShower, loadHistory, loadUserNames } from './historyPages';
+import { reviewVersionOf } from './recovered';
 import { loadReferences } from './references';
 import { acceptHeld } from './review';
 import { cardAsSigned, loadSignedCard, type SignedCard } from './signedCards';
@@ -75,7 +76,7 @@ async function detailOf(
 ): Promise<JobDetail> {
   const templates = formsOn(card, unit.references.findTemplate).map((form) => form.template);
   const bill = await namedBill(unit, card, signed);
-  return { ...card, ...bill, templates, ...UNREVIEWED, reviewVersion: row.reviewVersion, history: [] };
+  return { ...card, ...bill, templates, ...UNREVIEWED, reviewVersion: reviewVersionOf(row), history: [] };
 }
 
 /** Runs Accept in memory, so that what the manager is shown is what Accept would do. */

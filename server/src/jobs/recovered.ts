@@ -10,7 +10,7 @@ import {
   type Timestamp,
 } from '@jobcard/domain';
 import { inChunks, insertAll } from '../db/chunks';
-import { cardOf } from '../db/schema/jobs';
+import { cardOf, type JobRow } from '../db/schema/jobs';
 import type { CompanyWrite } from '../db/write';
 import { toPage } from '../http/paging';
 import { describeOp } from './opEvents';
@@ -26,6 +26,10 @@ export const RECOVERED: ReviewFlag = {
 };
 
 const isRecovered = ({ kind }: ReviewFlag): boolean => kind === RECOVERED.kind;
+
+/** A restore sets a job's count back, so its time is added, or a page from before it could pass as fresh. */
+export const reviewVersionOf = ({ reviewVersion, restoredAt }: JobRow): number =>
+  reviewVersion + (restoredAt ? Date.parse(restoredAt) : 0);
 
 /** Whether the server may have had this op before it was restored. A phone of protocol 1 does not say. */
 export function predatesRestore(
@@ -56,11 +60,15 @@ export function keepStrayEdit(unit: UnitOfWork, job: JobDraft, op: OutboxOp, use
 }
 
 /** For a restore: flags those of these jobs that are Completed now, and the others when old work reaches them. */
-export async function markRecovered(write: CompanyWrite, jobIds: string[]): Promise<void> {
-  const { db, companyId, changedAt, at } = write;
+export async function markRecovered(
+  write: CompanyWrite,
+  jobIds: string[],
+  restoredAt: Timestamp | null = write.at,
+): Promise<void> {
+  const { db, companyId, changedAt } = write;
   const flagged = await inChunks(jobIds, async (ids) => {
     const jobs = db.updateTable('jobs').where('companyId', '=', companyId).where('id', 'in', ids);
-    await jobs.set({ restoredAt: at }).execute();
+    await jobs.set({ restoredAt }).execute();
     return jobs
       .set((job) => ({ needsReview: 1, reviewVersion: job('reviewVersion', '+', 1) }))
       .where('status', '=', 'completed')
@@ -100,10 +108,10 @@ export async function listRecovered(
   for (const { id } of found) {
     for (const row of await loadJobRows(db, companyId, [id])) {
       const card = cardOf(row);
-      const { sequence, completedAt, reviewVersion } = row;
+      const { sequence, completedAt } = row;
       const totalCents = card.rates ? billFor(card, card.rates).totals.totalCents : 0;
       const clientName = card.keptClient?.name ?? '';
-      items.push({ id, sequence, number: card.number, clientName, completedAt, totalCents, reviewVersion });
+      items.push({ id, sequence, number: card.number, clientName, completedAt, totalCents });
     }
   }
   return toPage(

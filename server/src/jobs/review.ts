@@ -8,7 +8,7 @@ import { editInOffice, requireTime } from './corrections';
 import { billAsFollowUp } from './followUp';
 import type { StoredEvent } from './history';
 import { describeOp } from './opEvents';
-import { markAlreadyInvoiced } from './recovered';
+import { markAlreadyInvoiced, reviewVersionOf } from './recovered';
 import { saveUnitOfWork } from './save';
 import { loadSignedCard } from './signedCards';
 import { openJob, stateOf, type JobDraft, type UnitOfWork } from './unitOfWork';
@@ -134,11 +134,11 @@ const DECISIONS: Record<ReviewInput['decision'], (review: Review) => Promise<voi
 
 function isStale(
   { row, held, flags }: JobDraft,
-  { seen = held.length, reviewVersion = row.reviewVersion }: ReviewInput,
+  { seen = held.length, reviewVersion = reviewVersionOf(row) }: ReviewInput,
 ): boolean {
   // The repeat of an Accept whose reply was lost must not clear the flags that the first one raised.
   const wasDecided = held.length < seen && flags.length > 0;
-  return wasDecided || held.length > seen || reviewVersion !== row.reviewVersion;
+  return wasDecided || held.length > seen || reviewVersion !== reviewVersionOf(row);
 }
 
 export async function reviewJob(
