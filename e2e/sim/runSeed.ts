@@ -70,12 +70,15 @@ function drawMix(world: World): (steps: number) => Promise<void> {
     pruning: 0.2,
   };
   const officeActs = someOf(random, MANAGER_WEIGHTS, 'review');
+  // Seeds take it in turn to meet each fault first, so that a short set of them meets every one.
+  const names = Object.keys(FAULT_WEIGHTS);
+  const due = [names[world.seed % names.length]];
   async function step(): Promise<void> {
     const handset = random.pick(handsets as [Handset, ...Handset[]]);
     const actor = random.weighted(actors);
     if (actor === 'technician') await technicianActs(world, handset);
     else if (actor === 'manager') await managerActs(world, random.weighted(officeActs));
-    else if (actor === 'fault') await faultStrikes(world, random.weighted(faults), handset);
+    else if (actor === 'fault') await faultStrikes(world, due.pop() ?? random.weighted(faults), handset);
     else if (actor === 'backup') backUp(world);
     else await pruneServer(world);
     await clock.advance(random.int(0, random.pick([0, SECOND, 3 * SECOND, 5 * SECOND, 30 * SECOND])));
@@ -111,7 +114,7 @@ async function liveThroughADay(world: World): Promise<void> {
   for (const handset of handsets) if (random.chance(0.5)) await finishAJob(world, handset);
   await driveBackToTown(world);
   await reviewAll(world, random.int(0, 2));
-  if (random.chance(0.4)) await managerActs(world, 'correct');
+  while (random.chance(0.4)) await managerActs(world, 'correct');
   if (random.chance(0.7)) await managerActs(world, 'invoice');
   for (const handset of handsets) if (random.chance(0.4)) await addSomething(world, handset);
   await happen(random.int(1, 8));
@@ -120,7 +123,9 @@ async function liveThroughADay(world: World): Promise<void> {
   const restore = random.pick(['server restored', 'server restored to a new disk']);
   if (random.chance(0.8)) await faultStrikes(world, restore, handsets[0] as Handset);
   await happen(random.int(0, 12));
-  if (random.chance(0.3)) await liftRecovered(world);
+  if (random.chance(0.5)) return;
+  await world.clock.advance(140 * SECOND);
+  await (random.chance(0.4) ? liftRecovered(world) : reviewAll(world, 1));
 }
 
 /** One whole run. The same seed always writes the same journal. */

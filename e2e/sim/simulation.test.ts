@@ -8,22 +8,28 @@ import { runSeed } from './runSeed';
 
 const QUICK_SEEDS = Array.from({ length: 80 }, (_, index) => index + 1);
 
+const MUST_OCCUR = Object.entries({
+  'fault:': [...MISHAPS, ...Object.keys(FAULT_WEIGHTS), 'killed in an upload'],
+  'action:': ['open a call-out', 'type a part', 'add a note', 'work a while', 'prune'],
+  'action: office:': ['bare accept', "change a job's client", 'change an open job', 'use a stale page'],
+  'outcome: change': ['applied', 'held', 'dismissed', 'in history', 'voided', 'shown as failed'],
+  'outcome: flagged:': ['call_out', 'recovered', 'long_time'],
+  'outcome:': ['file matches', 'bill is as signed', 'bill differs, as a manager saw', 'job exported'],
+}).flatMap(([topic, names]) => names.map((name) => `${topic} ${name}`));
+
 let stage;
 beforeAll(async () => {
   stage = await setStage();
 });
 
-test('no saved work is lost, doubled or stuck on a fixed set of seeds that meets every fault', async () => {
+test('no saved work is lost, doubled, stuck or wrongly billed on a fixed set of seeds that meets every fault', async () => {
   const tally = {};
   for (const seed of QUICK_SEEDS) {
     const journal = await runSeed(stage, seed);
     if (journal.breaches.length > 0) expect.fail(describeFailure(seed, journal).join('\n'));
     addTally(tally, journal.tally);
   }
-  const faults = [...MISHAPS, ...Object.keys(FAULT_WEIGHTS)].map((name) => `fault: ${name}`);
-  const fates = ['applied', 'held', 'dismissed', 'in history', 'voided', 'shown as failed'];
-  const expected = [...faults, ...fates.map((fate) => `outcome: change ${fate}`), 'outcome: file matches'];
-  expect(expected.filter((name) => !tally[name])).toEqual([]);
+  expect(MUST_OCCUR.filter((name) => !tally[name])).toEqual([]);
 });
 
 test('a seed replays exactly, on a new server and after any other seed', async () => {

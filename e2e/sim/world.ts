@@ -25,8 +25,8 @@ export class World {
   readonly ledger = new Ledger(() => this.record.next());
   /** The ids that the office has to choose from. It is replaced, never changed, so that a backup can keep it. */
   listed: Record<Listed, string[]>;
-  /** The page of each job that a manager last opened. */
-  readonly openPages = new Map<string, JobDetail>();
+  /** Every job page that a manager has been shown. Any of them may still be open in some tab. */
+  readonly pagesShown: JobDetail[] = [];
   backup: Backup | undefined;
   /** Where the server is now. */
   address = 'https://jobs.example.com';
@@ -45,7 +45,7 @@ export class World {
 
   constructor(
     readonly stage: Stage,
-    seed: number,
+    readonly seed: number,
   ) {
     this.random = createRandom(seed);
     for (const server of [stage.server, stage.elsewhere.server])

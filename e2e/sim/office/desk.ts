@@ -37,22 +37,23 @@ export async function ask<T = object>(
   return statusCode === 204 ? ({} as T) : response.json<T>();
 }
 
-/** Every page is judged as it is shown, and stays open in some manager's browser. */
+/** Every page is judged as it is shown. */
 function show(world: World, page: JobDetail): JobDetail {
   checkBill(world, page);
   checkFlags(world, page);
+  world.pagesShown.push(page);
   return page;
 }
 
 export async function openPage(world: World, jobId: string): Promise<JobDetail> {
-  const page = show(world, await world.office.must<JobDetail>('GET', `/jobs/${jobId}`));
-  world.openPages.set(jobId, page);
-  return page;
+  return show(world, await world.office.must<JobDetail>('GET', `/jobs/${jobId}`));
 }
 
 /** A page to act from: often one that was opened a while ago. */
-export async function pageOf(world: World, jobId: string): Promise<JobDetail> {
-  const stale = world.openPages.get(jobId);
+export async function pageOf(world: World, jobId: string, { toReview = false } = {}): Promise<JobDetail> {
+  const stale = world.random.pick(
+    world.pagesShown.filter(({ id, needsReview }) => id === jobId && (needsReview || !toReview)).slice(-3),
+  );
   if (!stale || world.liftedAt < Infinity || world.random.chance(0.5)) return openPage(world, jobId);
   world.journal.count('action', 'office: use a stale page');
   world.journal.note(`office: goes back to an old page of ${world.jobName(jobId)}`, [jobId]);

@@ -27,9 +27,8 @@ export async function createJob(world: World, assigneeId = someTechnician(world)
     world,
     'create a job',
     { method: 'POST', url: '/jobs', body, jobId, mayBeInvalid: RETIRED },
-    (page) => {
+    () => {
       world.learnOf('jobs', jobId);
-      world.openPages.set(jobId, page);
       world.record.given.add(`${assigneeId}/${jobId}`);
       world.record.officeDid({ kind: 'plan', jobId, fields });
     },

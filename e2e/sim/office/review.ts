@@ -90,7 +90,7 @@ async function noteFollowUp(world: World, sourceId: string, bill: Shown): Promis
 }
 
 export async function reviewJob(world: World, jobId: string): Promise<void> {
-  const page = await pageOf(world, jobId);
+  const page = await pageOf(world, jobId, { toReview: true });
   const { reviewVersion } = page;
   if (!page.needsReview) return;
   if (hasFlag(page, 'unpriced') && world.random.chance(0.7)) return priceParts(world, page);
