@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@jobcard/domain';
 import { pruneServer } from './actions/operator';
 import { checkFiles, checkOutboxes, undrained } from './checks/drains';
 import { gatherEvidence, type Outbox } from './checks/evidence';
+import { checkNothingElse } from './checks/nothingElse';
 import { checkSavedOnce } from './checks/once';
 import { checkRepeatsAfterPruning } from './checks/pruning';
 import { checkStock } from './checks/stock';
@@ -100,6 +101,7 @@ export async function liftFaultsAndCheck(world: World): Promise<void> {
   await pruneServer(world);
   const evidence = await gatherEvidence(world, outboxes);
   checkSavedOnce(evidence);
+  checkNothingElse(evidence);
   checkOutboxes(evidence);
   await checkFiles(evidence);
   await checkStock(evidence);

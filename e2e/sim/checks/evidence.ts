@@ -53,6 +53,12 @@ export async function gatherEvidence(world: World, outboxes: Outbox[]): Promise<
   return { world, jobs, clients, outboxes };
 }
 
+export const rowsOn = (job: JobDetail): { id: string }[] => [
+  ...job.timeEntries,
+  ...job.jobProducts,
+  ...job.photos,
+];
+
 export const describeEntry = ({ world }: Evidence, entry: Entry): string =>
   `${describeWork(entry.work)} from ${entry.phone} on ${world.jobName(entry.jobId)}`;
 

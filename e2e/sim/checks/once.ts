@@ -1,32 +1,39 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isFinished, type JobDetail } from '@jobcard/domain';
 import { OFFICE, sameAuthor, type Entry } from '../record';
-import { carries, isRow, isValueOf, type Row } from '../work';
+import { carries, isRow, type Row } from '../work';
 import { fateOfEdit, isReplaced } from './edits';
 import {
   describeEntry,
   isShownAsFailed,
   reviewsOf,
-  reviewsOn,
+  rowsOn,
   wasEvictedThenUndone,
   type Evidence,
 } from './evidence';
 
 // Check 1: each saved change is on the server once, or shown as failed on its phone.
 
-const rowsOn = (job: JobDetail): { id: string }[] => [...job.timeEntries, ...job.jobProducts, ...job.photos];
-
 function fateOfRow({ world }: Evidence, job: JobDetail, entry: Entry, row: Row): string | undefined {
   const stored: Record<string, unknown> | undefined = rowsOn(job).find(({ id }) => id === row.id);
   if (!stored) return job.voidedIds.includes(row.id) ? 'voided' : undefined;
-  const priced = world.record.entryOf('price', row.id)?.work;
+  const { entries, arrivals } = world.record;
+  const { unitPriceCents } = stored;
+  const wasPriced = entries.some(({ work }) =>
+    isDeepStrictEqual(work, { kind: 'price', id: row.id, unitPriceCents }),
+  );
   const expected = {
     ...row.values,
-    ...(priced?.kind === 'price' &&
-      stored.unitPriceCents !== null && { unitPriceCents: priced.unitPriceCents }),
+    ...(wasPriced && { unitPriceCents }),
     ...(row.kind === 'timeEntry' && entry.phone !== OFFICE && { userId: entry.userId }),
   };
-  return isDeepStrictEqual({ ...stored, ...expected }, stored) ? 'applied' : undefined;
+  if (isDeepStrictEqual({ ...stored, ...expected }, stored)) return 'applied';
+  // After a restore, another phone may get in first with only what its signed summary said of this row.
+  const wasRebuilt = arrivals.some(
+    (sent) => sent.op.recovered && sent.op.entityId === row.id && !sameAuthor(sent, entry),
+  );
+  const isInHistory = job.history.some(({ kind, op }) => kind === 'lost' && op?.entityId === row.id);
+  return wasRebuilt && isInHistory ? 'in history' : undefined;
 }
 
 /** Where the office can see this work, other than under review. */
@@ -124,67 +131,6 @@ function checkNothingOvertaken(evidence: Evidence, completion: Entry, opId: stri
     journal.breach('once', `A completion overtook ${describeEntry(evidence, overtaken)}.`, completion.jobId);
 }
 
-const repeatedIn = (keys: string[]): string | undefined => keys.find((key, at) => keys.indexOf(key) < at);
-
-function checkNothingDoubled({ world }: Evidence, job: JobDetail): void {
-  const doubled = {
-    row: repeatedIn(rowsOn(job).map(({ id }) => id)),
-    'held op': repeatedIn(reviewsOn(job).map(({ op }) => op.id)),
-    'history entry': repeatedIn(
-      job.history
-        .filter(({ kind, op }) => op && !['accepted', 'dismissed', 'corrected', 'edited'].includes(kind))
-        .map(({ kind, op, summary }) => `${kind} ${op?.id} ${summary}`),
-    ),
-  };
-  for (const [what, key] of Object.entries(doubled))
-    if (key) world.journal.breach('once', `${world.jobName(job.id)} has the ${what} "${key}" twice.`, job.id);
-}
-
-/** The converse: nothing is there that nobody saved, such as a change that was refused. */
-function checkNothingInvented({ world: { record, journal } }: Evidence, job: JobDetail): void {
-  const works = record.entries.filter(({ jobId }) => jobId === job.id).map(({ work }) => work);
-  const idsOf = (...kinds: string[]): string[] =>
-    works.flatMap((work) => (kinds.includes(work.kind) && 'id' in work ? work.id : []));
-  const known = idsOf('timeEntry', 'jobProduct', 'photo', 'signature');
-  const strangers = [...rowsOn(job), ...(job.signature ? [job.signature] : [])].filter(
-    ({ id }) => !known.includes(id),
-  );
-  const unseenTimers = record.unseenTimers.filter(({ jobId }) => jobId === job.id).length;
-  const invented = {
-    'a row': strangers.some((row) => !('billable' in row)) || strangers.length > unseenTimers,
-    'a void': job.voidedIds.some((id) => !idsOf('void').includes(id)),
-    'a completion': isFinished(job.status) && !works.some(({ kind }) => kind === 'completion'),
-    'a note': job.notes !== '' && !works.some((work) => work.kind === 'edit' && isValueOf(work, job.notes)),
-  };
-  for (const [what, isInvented] of Object.entries(invented))
-    if (isInvented) journal.breach('once', `A job has ${what} that nobody saved.`, job.id);
-}
-
-/** No op may undo what only the office writes. */
-function checkPlanStands({ world: { record, journal } }: Evidence, job: JobDetail): void {
-  const acts = record.officeActs.filter((act) => 'jobId' in act && act.jobId === job.id);
-  const plan = acts.reduce(
-    (fields, act) => (act.kind === 'plan' ? { ...fields, ...act.fields } : fields),
-    {},
-  );
-  const cancelled = acts.some(({ kind }) => kind === 'cancel');
-  const accepted = acts.some(({ kind }) => kind === 'accept');
-  const cancelStands = job.status === 'cancelled' || accepted;
-  // An accepted card names whoever had it signed.
-  const signedBy =
-    accepted &&
-    isFinished(job.status) &&
-    record.entries.some(
-      ({ jobId, userId, work }) =>
-        jobId === job.id && userId === job.assigneeId && work.kind === 'completion',
-    );
-  if (
-    !isDeepStrictEqual({ ...job, ...plan, ...(signedBy && { assigneeId: job.assigneeId }) }, job) ||
-    (cancelled && !cancelStands)
-  )
-    journal.breach('once', "An edit of the office's was undone.", job.id);
-}
-
 export function checkSavedOnce(evidence: Evidence): void {
   for (const entry of evidence.world.record.entries) {
     if (entry.work.kind === 'file') continue;
@@ -192,10 +138,5 @@ export function checkSavedOnce(evidence: Evidence): void {
       checkNothingOvertaken(evidence, entry, entry.work.opId);
     if (entry.state === 'shown') checkEntry(evidence, entry);
     else evidence.world.journal.count('outcome', `change ${entry.state}`);
-  }
-  for (const job of evidence.jobs.values()) {
-    checkNothingDoubled(evidence, job);
-    if (!evidence.world.ledger.followUps.has(job.id)) checkNothingInvented(evidence, job);
-    checkPlanStands(evidence, job);
   }
 }

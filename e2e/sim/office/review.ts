@@ -100,7 +100,7 @@ export async function reviewJob(world: World, jobId: string): Promise<void> {
     accept: isLate ? 0 : 3,
     'bare accept': isLate ? 0.2 : 2,
     dismiss: 1,
-    follow_up: isLate ? 3 : 0,
+    follow_up: isLate && page.review ? 3 * rowIdsOn(page.review).length + 0.2 : 0,
     already_invoiced: hasFlag(page, 'recovered') && world.ledger.exportedAt.has(world.jobName(jobId)) ? 6 : 0,
   });
   const seesResult = choice === 'accept' || choice === 'follow_up';
