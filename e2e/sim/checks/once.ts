@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isFinished, type JobDetail } from '@jobcard/domain';
+import type { JobDetail } from '@jobcard/domain';
 import { OFFICE, sameAuthor, type Entry } from '../record';
 import { carries, isRow, type Row } from '../work';
 import { fateOfEdit, isReplaced } from './edits';

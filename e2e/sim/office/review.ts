@@ -108,6 +108,7 @@ export async function reviewJob(world: World, jobId: string): Promise<void> {
   const body: ReviewInput = {
     decision: choice === 'bare accept' ? 'accept' : choice,
     reviewVersion,
+    seen: page.heldOps.length,
     ...(seesResult && { keep: rowIdsOn(shown) }),
     ...(shown.client.id !== page.clientId && { clientId: shown.client.id }),
   };
