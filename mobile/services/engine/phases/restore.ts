@@ -1,6 +1,5 @@
 import { addRecoveryOps } from '../capture/recovery';
 import { isConfirmed, isRefused, type KnownServer } from '../storage/entries';
-import { isOutOfSpace } from '../storage/writeFailure';
 import type { Workspace } from '../workspace';
 
 /** Release 0.1.0's server knows nothing of recovered work, and gets it again unmarked. */
@@ -23,12 +22,5 @@ export function mayBeRestored(
  */
 export async function prepareRecovery(workspace: Workspace): Promise<void> {
   const { restored, protocol } = workspace.cache.cursor;
-  if (!restored || !takesRecoveredWork(protocol)) return;
-  try {
-    await addRecoveryOps(workspace);
-  } catch (error) {
-    // A full phone frees space only by getting its work confirmed, so that must go regardless.
-    if (!isOutOfSpace(error)) throw error;
-    workspace.faults.record('Describe jobs for a restored server', error);
-  }
+  if (restored && takesRecoveredWork(protocol)) await addRecoveryOps(workspace);
 }
