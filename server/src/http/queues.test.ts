@@ -70,6 +70,15 @@ test("another company's new connection passes two hundred that were opened befor
   expect(places.at(-1)).toBeLessThan(20);
 });
 
+test("a push does not wait for one of another company's long requests at each of its queries", async () => {
+  const fields = times(200, () => ({ type: 'choice', options: times(50, () => '') }));
+  let done = 0;
+  const refusals = times(12, () => busy.admin.post('/templates', { fields }).finally(() => done++));
+  await other.send(other.job.start());
+  expect(done).toBeLessThan(9);
+  await Promise.all(refusals);
+});
+
 test("a script's two thousand requests at once are all answered", async () => {
   const replies = await Promise.all(times(2_000, () => busy.admin.get('/stores')));
   expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200]));

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { ActiveCompanies } from './activeCompanies';
 import { errors } from './errors';
 import { KeyedQueue } from './keyedQueue';
 import { pauseForOthers } from './pauseForOthers';
@@ -17,7 +18,7 @@ declare module 'fastify' {
  * another company's. Pushes and reports are apart, so that no phone waits for an export.
  */
 export const QUEUES = {
-  reads: { atOnce: 3, mostWaiting: 5_000, of: 'requests' },
+  reads: { atOnce: 2, mostWaiting: 5_000, of: 'requests' },
   edits: { atOnce: 1, mostWaiting: 5_000, of: 'edits' },
   pushes: { atOnce: 1, mostWaiting: 1_000, of: 'batches from phones' },
   reports: { atOnce: 1, mostWaiting: 100, of: 'PDFs, exports and imports' },
@@ -49,6 +50,7 @@ export function queueRequests(api: FastifyInstance): void {
   ) as Record<QueueName, KeyedQueue>;
   const starts = new KeyedQueue(1);
   const letOthersIn = pauseForOthers(api.server);
+  const active = new ActiveCompanies();
   const bodies = new WaitingBodies();
   const releases = new WeakMap<FastifyRequest, () => void>();
   const handled = new WeakSet<FastifyRequest>();
@@ -58,7 +60,9 @@ export function queueRequests(api: FastifyInstance): void {
     const { mostWaiting, of } = QUEUES[name];
     if (queues[name].waiting(caller) >= mostWaiting) throw errors.busy(`${mostWaiting} ${of}`);
     const released = new Promise<void>((resolve) => releases.set(request, resolve));
-    await queues[name].acquire(caller, () => released);
+    await queues[name].acquire(caller, () =>
+      name === 'signIns' ? released : active.runThenGiveWay(caller, released),
+    );
     await starts.acquire(caller, letOthersIn);
   }
 
