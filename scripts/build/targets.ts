@@ -25,7 +25,7 @@ async function makeServer(folder: string): Promise<void> {
   await bundle({
     entryPoints: {
       main: join(ROOT, 'server/src/cli/main.ts'),
-      xlsxProcess: join(ROOT, 'server/src/imports/xlsxProcess.js'),
+      xlsxProcess: join(ROOT, 'server/src/imports/xlsxProcess.ts'),
     },
     outdir: folder,
     bundle: true,

@@ -1,12 +1,15 @@
 import { execFile, type ExecFileException } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
+import { extname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { SECOND } from '@jobcard/domain';
 import PQueue from 'p-queue';
 import { errors } from '../http/errors';
 import { badFile, IMPORT_LIMITS, type Sheet } from './sheet';
 
-const SCRIPT = fileURLToPath(new URL('./xlsxProcess.js', import.meta.url));
+// The script sits beside this module, whether that is the source or the bundle.
+const EXTENSION = extname(import.meta.filename);
+const SCRIPT = join(import.meta.dirname, `xlsxProcess${EXTENSION}`);
+const LOADER = EXTENSION === '.ts' ? ['--import=tsx'] : [];
 const HEAP_MEGABYTES = 256;
 /** How Node exits after an uncaught error. */
 const FAILED = 1;
@@ -16,7 +19,7 @@ const processes = new PQueue({ concurrency: 2 });
 async function runProcess(bytes: Buffer): Promise<string> {
   const running = promisify(execFile)(
     process.execPath,
-    [`--max-old-space-size=${HEAP_MEGABYTES}`, SCRIPT, JSON.stringify(IMPORT_LIMITS)],
+    [`--max-old-space-size=${HEAP_MEGABYTES}`, ...LOADER, SCRIPT, JSON.stringify(IMPORT_LIMITS)],
     { timeout: 30 * SECOND, maxBuffer: 24 * 1024 * 1024, env: {} },
   );
   // A process that stops before it has read the file says why in its exit.

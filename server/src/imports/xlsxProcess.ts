@@ -1,13 +1,13 @@
 // Reads an xlsx from standard input, and writes its sheets as JSON. See readXlsx.ts.
-// It is JavaScript so that Node can start it as it stands, beside the source or the bundle.
 import { buffer } from 'node:stream/consumers';
 import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
+import type { IMPORT_LIMITS, Sheet } from './sheet';
 
-const limits = JSON.parse(process.argv[2]);
+const limits = JSON.parse(process.argv[2] ?? '') as typeof IMPORT_LIMITS;
 
 /** The reader would unzip any amount, outside the heap. fflate stops at the sizes that the file declares. */
-function storedUnzipped(bytes) {
+function storedUnzipped(bytes: Buffer): Buffer {
   let size = 0;
   const parts = unzipSync(bytes, {
     filter({ name, size: zippedSize, originalSize }) {
@@ -20,14 +20,14 @@ function storedUnzipped(bytes) {
   return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
-function cellOf(value) {
+function cellOf(value: unknown): string | number {
   if (value instanceof Date) return value.toJSON() ?? '';
   // A spreadsheet keeps 15 digits. The rest is the noise of its sums.
   return typeof value === 'number' ? Number(value.toPrecision(15)) : String(value ?? '');
 }
 
-function filledRows(data) {
-  const rows = [];
+function filledRows(data: unknown[][]): Sheet['rows'] {
+  const rows: Sheet['rows'] = [];
   data.forEach((values, index) => {
     if (values.some((value) => value !== null)) {
       rows.push({ number: index + 1, cells: values.slice(0, limits.columns).map(cellOf) });
