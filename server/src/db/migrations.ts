@@ -13,7 +13,6 @@ import { createReportTables } from './schema/reports';
 import { createStockTables } from './schema/stock';
 import { createSyncTables } from './schema/sync';
 import type { Database } from './tables';
-import { LEAN_SYNC } from './upgrades/leanSync';
 import { OFFICE_LISTS } from './upgrades/officeLists';
 import { PHONES_AND_RESTORES } from './upgrades/phonesAndRestores';
 import { SIGNED_CARDS } from './upgrades/signedCards';
@@ -39,7 +38,6 @@ const MIGRATIONS: Record<string, MigrationStep[]> = {
   '004-uploads': UPLOADS,
   '005-phones-and-restores': PHONES_AND_RESTORES,
   '006-office-lists': OFFICE_LISTS,
-  '007-lean-sync': LEAN_SYNC,
 };
 
 export class NewerDatabaseError extends Error {

@@ -1,3 +1,0 @@
-import type { MigrationStep } from '../schema/parts';
-
-export const LEAN_SYNC: MigrationStep[] = [];
