@@ -81,6 +81,7 @@ export class RunRecord {
   readonly given = new Set<`${string}/${string}`>();
   /** Ids of the files that were deleted behind the app's back. */
   readonly lostFiles = new Set<string>();
+  readonly tornSignatures = new Set<string>();
   /** Timers whose start the app died in, so that nobody saw their ids. */
   readonly unseenTimers: (Author & { jobId: string; at: number })[] = [];
   /** The phones whose cache was ever damaged or lost. */

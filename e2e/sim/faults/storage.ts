@@ -36,7 +36,7 @@ function tearImages({ clock, record, random, journal }: World, { app, device, na
     device.files.documents.set(item.path, bytes.subarray(0, random.int(0, bytes.length - 1)));
     journal.fault('image half written', name);
     // A signature cannot be taken again, so it has to survive this.
-    if (record.entryOf('photo', item.id)) record.lostFiles.add(item.id);
+    (record.entryOf('photo', item.id) ? record.lostFiles : record.tornSignatures).add(item.id);
   }
 }
 
