@@ -1,9 +1,10 @@
 import { DAY, HOUR, SECOND } from '@jobcard/domain';
 import { backUp, pruneServer } from './actions/operator';
-import { addSomething, finishAJob, technicianActs } from './actions/technician';
+import { technicianActs } from './actions/technician';
 import { checkStalls } from './checks/drains';
 import { checkPrivacy, checkWorkStaysInView } from './checks/views';
 import type { Stage } from './company';
+import { liveThroughADay, type Happen } from './days';
 import { liftFaultsAndCheck } from './ending';
 import { FAULT_WEIGHTS, faultStrikes } from './faults';
 import { MISHAPS } from './faults/mishaps';
@@ -11,9 +12,7 @@ import { setActive } from './faults/session';
 import { Handset } from './handset';
 import type { Journal } from './journal';
 import { MANAGER_WEIGHTS, managerActs } from './office';
-import { reviewAll } from './office/invoicing';
 import { createJob } from './office/planning';
-import { liftRecovered } from './office/review';
 import type { Random } from './ports';
 import { World } from './world';
 
@@ -58,8 +57,7 @@ async function reactivateUsers(world: World): Promise<void> {
   }
 }
 
-/** Gives a function that lets so many things happen, each drawn from this run's own mix. */
-function drawMix(world: World): (steps: number) => Promise<void> {
+function drawMix(world: World): Happen {
   const { random, clock, handsets, journal } = world;
   const faults = someOf(random, FAULT_WEIGHTS, random.weighted(FAULT_WEIGHTS));
   const actors = {
@@ -94,40 +92,6 @@ function drawMix(world: World): (steps: number) => Promise<void> {
   };
 }
 
-/** What has built up offline goes out while the line is still bad. */
-async function driveBackToTown({ handsets, clock }: World): Promise<void> {
-  for (const { line, app } of handsets.filter(({ line }) => line.down)) {
-    line.down = false;
-    void app.syncNow();
-  }
-  await clock.advance(8 * SECOND);
-}
-
-/** Chance alone seldom lines up a backup, reviews, an export and a restore, so some days are built around them. */
-async function liveThroughADay(world: World): Promise<void> {
-  const { random, handsets } = world;
-  const happen = drawMix(world);
-  if (random.chance(0.55)) return happen(random.int(15, 50));
-  await happen(random.int(0, 15));
-  backUp(world);
-  await happen(random.int(3, 15));
-  for (const handset of handsets) if (random.chance(0.5)) await finishAJob(world, handset);
-  await driveBackToTown(world);
-  await reviewAll(world, random.int(0, 2));
-  while (random.chance(0.4)) await managerActs(world, 'correct');
-  if (random.chance(0.7)) await managerActs(world, 'invoice');
-  for (const handset of handsets) if (random.chance(0.4)) await addSomething(world, handset);
-  await happen(random.int(1, 8));
-  await reviewAll(world, random.int(0, 1));
-  if (random.chance(0.3)) await managerActs(world, 'invoice');
-  const restore = random.pick(['server restored', 'server restored to a new disk']);
-  if (random.chance(0.8)) await faultStrikes(world, restore, handsets[0] as Handset);
-  await happen(random.int(0, 12));
-  if (random.chance(0.5)) return;
-  await world.clock.advance(140 * SECOND);
-  await (random.chance(0.4) ? liftRecovered(world) : reviewAll(world, 1));
-}
-
 /** One whole run. The same seed always writes the same journal. */
 export async function runSeed(stage: Stage, seed: number): Promise<Journal> {
   const world = new World(stage, seed);
@@ -137,8 +101,7 @@ export async function runSeed(stage: Stage, seed: number): Promise<Journal> {
   process.on('unhandledRejection', crash);
   try {
     await handOutPhones(world);
-    await liveThroughADay(world);
-    await driveBackToTown(world);
+    await liveThroughADay(world, drawMix(world));
     if (world.journal.breaches.length === 0) await liftFaultsAndCheck(world);
   } catch (error) {
     crash(error);
