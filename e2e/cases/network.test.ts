@@ -25,6 +25,19 @@ test('a save syncs by itself though nothing ever reports a connection', async ()
   expect((await office.job(jobId)).status).toBe('in_progress');
 });
 
+test('on mobile data, work on an open card goes with the next poll, and a signed card at once', async () => {
+  const { handset, jobId, clock, office } = await setScene();
+  handset.device.onMobileData = true;
+  await handset.capture.startJob(jobId);
+  await clock.advance(MINUTE);
+  expect((await office.job(jobId)).status).toBe('scheduled');
+  await clock.advance(MINUTE);
+  expect((await office.job(jobId)).status).toBe('in_progress');
+  await handset.doJob(jobId);
+  await clock.advance(3 * SECOND);
+  expect((await office.job(jobId)).status).toBe('completed');
+});
+
 test('a card is pending sync until its last file is confirmed, and progress counts what is true', async () => {
   const { handset, jobId, clock, drains } = await setScene();
   handset.device.route = when('/photos', delayed(clock, 10 * SECOND, 0));

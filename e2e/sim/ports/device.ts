@@ -18,6 +18,7 @@ export class Device {
   route: Route = online;
   acceptsGzip = true;
   onWifi = true;
+  onMobileData = false;
   /** How far its clock is ahead of true time, in milliseconds. */
   skew = 0;
   /** The virtual milliseconds that a call to storage, secrets or files takes. */
@@ -56,6 +57,7 @@ export class Device {
       ),
       transport: wireAdapter(send, () => this.acceptsGzip),
       isOnWifi: () => launch.call(() => this.onWifi),
+      isOnMobileData: () => launch.call(() => this.onMobileData),
       appVersion: '0.2.0',
       newId: this.random.uuid,
       random: this.random.next,

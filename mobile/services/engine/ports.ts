@@ -47,6 +47,8 @@ export interface Ports {
   appVersion?: string;
   /** Without it, every connection counts as Wi-Fi. */
   isOnWifi?(): Promise<boolean>;
+  /** Neither this nor `isOnWifi` is true of a connection whose type is unknown. It never rejects. */
+  isOnMobileData?(): Promise<boolean>;
   /** How requests travel. Without one, axios uses the platform's own. */
   transport?: AxiosRequestConfig['adapter'];
   /** The transport zips a text body that is marked `Content-Encoding: gzip`, so the engine must not. */

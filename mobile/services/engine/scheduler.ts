@@ -32,11 +32,12 @@ export class Scheduler {
   private failures = 0;
   private progressedAt = -Infinity;
   private wasReached = true;
+  private hasUrgentSave = false;
   private stopped = false;
   private readonly timers = new Map<Timer, () => void>();
 
   constructor(
-    private readonly ports: Pick<Ports, 'clock' | 'random'>,
+    private readonly ports: Pick<Ports, 'clock' | 'random' | 'isOnMobileData'>,
     private readonly syncer: Syncer,
   ) {}
 
@@ -52,10 +53,14 @@ export class Scheduler {
     return this.run('full');
   }
 
-  afterSave(): void {
-    this.setTimer('pause', PAUSE_AFTER_SAVE, () => void this.run('full'));
-    if (!this.timers.has('sinceSave'))
-      this.setTimer('sinceSave', LONGEST_AFTER_SAVE, () => void this.run('full'));
+  /** On mobile data, a save that `canWait` goes with the next poll, since a request costs more than it carries. */
+  afterSave({ canWait = false } = {}): void {
+    this.hasUrgentSave ||= !canWait;
+    const sync = async (): Promise<void> => {
+      if (this.hasUrgentSave || !(await this.ports.isOnMobileData?.())) await this.run('full');
+    };
+    this.setTimer('pause', PAUSE_AFTER_SAVE, () => void sync());
+    if (!this.timers.has('sinceSave')) this.setTimer('sinceSave', LONGEST_AFTER_SAVE, () => void sync());
   }
 
   progressed(): void {
@@ -92,7 +97,7 @@ export class Scheduler {
       if (again || (pulled && !this.wasReached)) [this.failures, this.wanted] = [0, true];
     }
     while (this.wanted && this.mayRun) {
-      this.wanted = false;
+      this.wanted = this.hasUrgentSave = false;
       this.clearTimers('retry', 'pause', 'sinceSave');
       const { failure, pulled, again } = await this.syncer.attempt('full');
       this.wanted ||= again;

@@ -57,7 +57,9 @@ export class Session {
         this.context.resumingUpload = false;
       },
     });
-    this.recorder = new Recorder(workspace, () => this.scheduler.afterSave());
+    this.recorder = new Recorder(workspace, (cardIsOpen) =>
+      this.scheduler.afterSave({ canWait: cardIsOpen }),
+    );
     this.context = {
       workspace,
       api: this.api,

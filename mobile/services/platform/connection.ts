@@ -15,6 +15,12 @@ export const isOnWifi = (): Promise<boolean> =>
     () => false,
   );
 
+export const isOnMobileData = (): Promise<boolean> =>
+  NetInfo.fetch().then(
+    ({ type }) => type === 'cellular',
+    () => false,
+  );
+
 /** Losing the connection counts too: only a failed attempt makes the app say "Offline". */
 export function watchConnection(onChange: () => void): () => void {
   let before: NetInfoState | undefined;

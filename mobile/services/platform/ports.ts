@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import type { Ports } from '../engine/ports';
 import { appVersion } from './appVersion';
-import { isOnWifi } from './connection';
+import { isOnMobileData, isOnWifi } from './connection';
 import { documents } from './documents';
 import { files } from './files';
 import { randomId } from './ids';
@@ -15,6 +15,7 @@ export const platformPorts: Ports = {
   documents,
   appVersion,
   isOnWifi,
+  isOnMobileData,
   clock: {
     now: () => Date.now(),
     elapsed: () => performance.now(),

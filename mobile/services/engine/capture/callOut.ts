@@ -1,4 +1,5 @@
-import type { Change, SubscriptionStatus } from '@jobcard/domain';
+import { CALL_OUT_TEXT, check, type Change, type SubscriptionStatus } from '@jobcard/domain';
+import { object } from 'yup';
 import type { CallOutInput } from '../../../types/capture';
 import { Refusal } from '../refusal';
 import type { Workspace } from '../workspace';
@@ -11,9 +12,8 @@ export function callOut(
 ): Change {
   checkSubscription(subscription);
   const { name, address } = client;
-  if (name.trim() === '') throw new Refusal("Enter the client's name.", 'name');
-  if (address.trim() === '') throw new Refusal('Enter the address.', 'address');
-  if (description.trim() === '') throw new Refusal('Describe the work.', 'description');
+  const typed = check(object(CALL_OUT_TEXT), { name, address, description });
+  if (!typed.ok) throw new Refusal(typed.message, Object.keys(typed.fields).at(-1));
   const payload = {
     jobId: id,
     description,

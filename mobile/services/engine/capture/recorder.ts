@@ -56,7 +56,7 @@ export class Recorder {
 
   constructor(
     readonly workspace: Workspace,
-    private readonly onSaved: () => void,
+    private readonly onSaved: (cardIsOpen: boolean) => void,
   ) {
     // A prefix for the launch and a counter zip far smaller than a UUID for each op.
     this.idPrefix = workspace.ports.newId().replaceAll('-', '').slice(-14);
@@ -145,7 +145,7 @@ export class Recorder {
         await faults.attempt('Delete a file that was not saved', ports.files.remove(path));
       throw error;
     }
-    this.onSaved();
+    this.onSaved(workspace.views.job(jobId)?.editable ?? false);
   }
 
   /** Refuses at capture whatever the server would refuse. */
