@@ -35,6 +35,7 @@ async function handOutPhones(world: World): Promise<void> {
     const slowest = random.pick([0, 0, 40, 400]);
     handset.device.diskDelay = () => disk.int(0, slowest);
     handset.device.storage.platform = random.pick(['android', 'ios']);
+    handset.device.onMobileData = random.chance(0.3);
     handset.device.acceptsGzip = random.chance(0.1);
     handset.device.skew = random.pick([0, 0, -HOUR, 3 * DAY]);
     await createJob(world, user.id);
