@@ -96,9 +96,8 @@ function renamed({ client, lines }: SignedSummary, job: JobDetail): string[] {
 function departures(world: World, job: JobDetail): string[] {
   const { ledger, record } = world;
   const followUp = ledger.followUps.get(job.id);
-  if (followUp) return differences(followUp.bill, job);
   const summary = summarySignedOn(world, job);
-  if (!summary) return ['was signed by nobody'];
+  if (!summary) return followUp ? differences(followUp.bill, job) : ['was signed by nobody'];
   const isCallOut = record.entries.some(({ jobId, work }) => jobId === job.id && work.kind === 'callOut');
   const wasUndone = (ledger.undoneAt.get(job.id) ?? 0) > (ledger.reviewedAt.get(job.id) ?? 0);
   return [

@@ -74,10 +74,11 @@ function fateOnServer(evidence: Evidence, entry: Entry): string | undefined {
 }
 
 /** Work is held only when the job was closed to its author, and never by that author's own later completion. */
-function hadCauseToBeHeld({ world: { record } }: Evidence, entry: Entry): boolean {
+function hadCauseToBeHeld({ world: { record, ledger } }: Evidence, entry: Entry): boolean {
   const closes = (other: Entry): boolean =>
     other.work.kind === 'completion' && (!sameAuthor(other, entry) || other.order < entry.order);
   return (
+    ledger.followUps.has(entry.jobId) ||
     record.wasReassigned(entry.jobId) ||
     record.officeActs.some((act) => act.kind === 'cancel' && act.jobId === entry.jobId) ||
     record.entries.some((other) => other.jobId === entry.jobId && closes(other))
