@@ -269,6 +269,17 @@ describe('after a restore', () => {
     expect((await field.detail()).history.at(-1)).toMatchObject({ kind: 'lost', op: edit });
   });
 
+  test('a call-out stays matched to the client that a manager has since picked', async () => {
+    const job = callOut();
+    await field.send(job.open);
+    await restore(job);
+    await ok(review(job, 'accept', { clientId: field.clientId }));
+    const recovered = { number: 'JC-00002', products: [], stores: [], templates: [] };
+    const edit = opOf('client', job.client.id, { jobId: job.id, updatedAt: hour(-2), contactName: 'Sam' });
+    await field.send(callOut(job.client, { id: job.id, recovered }).open, edit);
+    expect((await field.detail(job)).client).toMatchObject({ id: field.clientId, contactName: 'Sam' });
+  });
+
   test('work on a job that its sender was given after the backup is held', async () => {
     const second = await field.server.addUser(field.admin);
     await restore(field.job);

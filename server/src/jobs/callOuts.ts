@@ -15,6 +15,7 @@ import { clientRow } from '../db/schema/clients';
 import type { Bit } from '../db/schema/parts';
 import type { CompanyWrite } from '../db/write';
 import { addPastAssignee, clientsSeenBy } from './assignees';
+import { loadClientChanges } from './clientChanges';
 import { raiseFlags } from './flags';
 import { addJobs } from './newJobs';
 import { markRecovered, predatesRestore, RECOVERED } from './recovered';
@@ -143,6 +144,7 @@ export async function openCallOuts(
       .execute(),
   );
   const existing = new Map(rows.map((row) => [row.id, row]));
+  const clientChanges = await loadClientChanges(write, [...existing.keys()]);
   const added = new Map<string, (typeof opened)[number]>();
   const withOtherClient = new Map<string, OpenedJob>();
   for (const job of opened) {
@@ -151,7 +153,8 @@ export async function openCallOuts(
     if (!job.recovered || !row?.restoredAt) continue;
     // The office may have changed the job after the backup. As a past assignee, the sender's work is held.
     if (row.assigneeId !== user.id) await addPastAssignee(write, row.id, user.id);
-    if (row.clientId !== job.client.id) withOtherClient.set(row.id, job);
+    const knownIds = [row.clientId, ...(clientChanges.get(row.id) ?? []).map(({ previousId }) => previousId)];
+    if (!knownIds.includes(job.client.id)) withOtherClient.set(row.id, job);
   }
   const clientIds = await placeClients(write, user, [...added.values(), ...withOtherClient.values()]);
   const keepsClientId = ({ client }: OpenedJob): boolean => clientIds.get(client.id) === client.id;
