@@ -1,5 +1,7 @@
+import { HOUR, MINUTE } from '@jobcard/domain';
 import { describe, expect, test } from 'vitest';
 import { offline, online, when } from './ports';
+import { opsIn } from '../cases/support/handset';
 import { setScene } from '../cases/support/scene';
 
 // Each of these takes two or three faults at once.
@@ -35,6 +37,30 @@ test('a sync that takes up an interrupted pull also brings what has changed sinc
   handset.device.route = online;
   await handset.syncNow();
   expect(handset.phone.view().jobs.map(({ id }) => id)).toContain(newest);
+});
+
+test('a timer that was started on a wrong clock is flagged, though another phone stops it', async () => {
+  const { handset, addHandset, jobId, clock, office, drains } = await setScene();
+  handset.device.skew = -HOUR;
+  handset.device.route = offline;
+  const { values } = handset.device.storage;
+  for (const key of values.keys()) if (key.endsWith('/cache/cursor')) values.set(key, '{');
+  await handset.launch();
+  await handset.capture.startJob(jobId, { timer: true });
+  await drains();
+
+  const other = await addHandset();
+  await clock.advance(30 * MINUTE);
+  await other.signOff(jobId);
+  await drains(other);
+  expect((await office.job(jobId)).flags).toMatchObject([{ kind: 'clock_jump' }]);
+
+  // After a restore the stop may arrive before its start, so it has to say so too.
+  const stop = other
+    .requestsTo('/sync/outbox')
+    .flatMap(opsIn)
+    .find(({ entity }) => entity === 'timeEntry');
+  expect(stop.payload).toMatchObject({ clockJumpMinutes: -60 });
 });
 
 describe('a job whose form was lost from a damaged cache', () => {

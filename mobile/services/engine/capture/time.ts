@@ -16,7 +16,7 @@ import type { TimeInput } from '../../../types/capture';
 import type { JobView } from '../../../types/phone';
 import { Refusal } from '../refusal';
 import type { Workspace } from '../workspace';
-import { clockDuring, jumpSince } from './clockCheck';
+import { clockAtStart, clockDuring, jumpSince } from './clockCheck';
 import type { Plan, PlannedChange } from './recorder';
 import { addition, wasAdded } from './rows';
 import {
@@ -100,12 +100,12 @@ export function timerStart(workspace: Workspace, job: JobView, billable: boolean
     start = toTimestamp(Math.ceil(Date.parse(entry.end) / MINUTE) * MINUTE);
   }
   const started = upsert({ id: workspace.newRowId(), jobId: job.id, start, end: null, billable });
-  return { changes: [{ ...started, timer: { offset: workspace.clock.offset } }] };
+  return { changes: [{ ...started, timer: clockAtStart(workspace.clock) }] };
 }
 
 function stopOf(workspace: Workspace, stopped: TimeEntry): PlannedChange {
   const timer = clockDuring(workspace, stopped.jobId, stopped.id);
-  return { ...upsert(stopped, jumpSince(timer.offset, workspace.clock)), timer };
+  return { ...upsert(stopped, jumpSince(timer.offset, workspace.clock) ?? stopped.clockJumpMinutes), timer };
 }
 
 /** Ends the user's timers on a job as the screens show them at `now`. */
