@@ -1,4 +1,4 @@
-import { MINUTE, toTimestamp, type ChangeOf, type JobDetail, type OutboxOp } from '@jobcard/domain';
+import { LIMITS, MINUTE, toTimestamp, type ChangeOf, type JobDetail, type OutboxOp } from '@jobcard/domain';
 import { randomUUID } from 'node:crypto';
 import { ok } from '../../testing/caller';
 import { opOf, startField, type Field } from '../../testing/field';
@@ -44,6 +44,8 @@ export async function startBilling(server?: TestServer): Promise<Billing> {
     const signedFor = { timeEntryIds: [time.entityId], jobProductIds: products.map((op) => op.entityId) };
     const completion = job.edit({ status: 'completed', completedAt, signedFor });
     await field.send(job.start({ startedAt: start }), time, ...products, job.signature(), completion);
+    if (minutes > LIMITS.longEntryHours * 60)
+      await ok(field.admin.post(`/jobs/${job.id}/review`, { decision: 'accept' }));
 
     const detail = await field.detail(job);
     if (detail.status !== 'completed' || detail.needsReview)
