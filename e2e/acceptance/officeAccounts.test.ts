@@ -111,7 +111,7 @@ describe('users', () => {
   it("invites a manager, whose link works once and who cannot open the admin's pages", async () => {
     const company = await setUpCompany(product.url);
     const office = await openOffice(product, company.admin);
-    await office.menuItem('Users').click();
+    await office.visit('/users');
     await office.press('Invite a user');
     await office.fill({ 'Full name': 'Sample Manager', 'E-mail': company.technician.email.toUpperCase() });
     await office.select('Role', 'Manager');
@@ -162,7 +162,7 @@ describe('users', () => {
 
   it('corrects a mistyped invitation, even one whose reply was lost, and withdraws it', async () => {
     const office = await openOffice(product, (await setUpCompany(product.url)).admin);
-    await office.menuItem('Users').click();
+    await office.visit('/users');
     await office.press('Invite a user');
     await office.fill({ 'Full name': 'Sample Invitee', 'E-mail': 'ivnitee@example.com' });
     await office.page.route('**/users', (route) => route.fetch().then(() => route.abort()), { times: 1 });
