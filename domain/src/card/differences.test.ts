@@ -21,6 +21,11 @@ test.each([
   ['no line', { jobProducts: [] }, ['removed a']],
   ['another price', { jobProducts: [{ ...line, id: 'b', unitPriceCents: 101 }] }, ['changed b']],
   ['time made free', { timeEntries: [{ ...entry, id: 'u', billable: false }] }, ['hours', 'changed u']],
+  [
+    'an answer from another version of a form',
+    { formResponses: [{ templateId: SAMPLE_IDS.template, templateVersion: 1, answers: { extra: 'x' } }] },
+    ['answer'],
+  ],
   ['another client', { clientId: 'other' }, ['client']],
 ])('the differences of a card with %s', (_what, fields, expected) => {
   const found = differencesBetween(summaryOf({}), summaryOf(fields), findTemplate);

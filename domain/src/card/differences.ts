@@ -80,9 +80,9 @@ function answerDifferences(signed: SignedSummary, billed: SignedSummary, find: F
     return Object.keys({ ...was, ...now }).flatMap((key): Difference[] => {
       const field = fieldOn(template, key);
       const shown = (answers: Answers): string => formatAnswer(field, ownValue(answers, key));
-      if (!field || shown(was) === shown(now)) return [];
+      if (shown(was) === shown(now)) return [];
       const change = `"${excerpt(shown(was))}" is now "${excerpt(shown(now))}"`;
-      return [{ kind: 'answer', message: `${template?.name}, ${field.label}: ${change}` }];
+      return [{ kind: 'answer', message: `${template?.name}, ${field?.label ?? key}: ${change}` }];
     });
   });
 }

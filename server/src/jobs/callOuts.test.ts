@@ -79,6 +79,16 @@ describe('a call-out', () => {
     expect(await clientNames()).toEqual(['Sample Client', 'Unrelated Bakery']);
   });
 
+  test('gives the contact details that were typed to the client that it is matched to', async () => {
+    const job = callOut();
+    await field.send(
+      job.open,
+      opOf('client', job.client.id, { jobId: job.id, updatedAt: hour(-1), contactName: 'Sam' }),
+    );
+    const { client } = await ok(review(job, 'accept', { clientId: field.clientId }));
+    expect(client).toMatchObject({ name: 'Sample Client', contactName: 'Sam' });
+  });
+
   test('uses a client that the phone knows, and changes nothing of theirs', async () => {
     const job = callOut({ id: field.clientId, name: 'Typed over' });
     await field.send(job.open);

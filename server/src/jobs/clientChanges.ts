@@ -1,4 +1,11 @@
-import { isFinished, type Client, type JobCard, type Timestamp } from '@jobcard/domain';
+import {
+  CONTACT_FIELDS,
+  isFinished,
+  mergeContact,
+  type Client,
+  type JobCard,
+  type Timestamp,
+} from '@jobcard/domain';
 import { loadClients } from '../clients/clients';
 import { inChunks } from '../db/chunks';
 import { bit } from '../db/schema/parts';
@@ -26,6 +33,15 @@ export const hasUnlistedClient = (unit: UnitOfWork, { card, stored }: JobDraft):
   stored.flags.some(({ kind }) => kind === 'call_out') &&
   unit.storedClients.get(card.clientId)?.deleted === true;
 
+/** The contact details that were typed for a call-out's client are edits to the listed one that it turns out to be. */
+const withContactOf = (listed: Client, typed: Client): Client =>
+  CONTACT_FIELDS.reduce((client, field) => {
+    const updatedAt = typed.contactEditedAt[field];
+    return updatedAt
+      ? mergeContact(client, { [field]: typed[field], updatedAt }, {}, { changed: false, lost: [] })
+      : client;
+  }, listed);
+
 export async function changeClient(
   unit: UnitOfWork<CompanyWrite>,
   job: JobDraft,
@@ -34,6 +50,7 @@ export async function changeClient(
 ): Promise<void> {
   const { db, companyId, changedAt, at } = unit.scope;
   const { keptClient: _dropped, ...card } = job.card;
+  const typed = hasUnlistedClient(unit, job) ? unit.storedClients.get(card.clientId) : undefined;
   const assignee = await db
     .selectFrom('users')
     .select('lastSyncAt')
@@ -46,12 +63,14 @@ export async function changeClient(
       jobId: card.id,
       changedAt,
       previousId: card.clientId,
-      sameClient: bit(hasUnlistedClient(unit, job)),
+      sameClient: bit(typed !== undefined),
       // Someone who has never synced can learn only of the new client.
       pulledAt: assignee?.lastSyncAt ? null : at,
     })
     .execute();
   unit.storedClients.set(client.id, client);
+  const matched = typed ? withContactOf(client, typed) : client;
+  if (matched !== client) unit.editedClients.set(client.id, matched);
   job.card = { ...card, clientId: client.id };
   job.events.push({ kind: 'edited', userId, summary: `Client changed to ${client.name}` });
 }
