@@ -73,6 +73,8 @@ export function fateOfEdit(evidence: Evidence, entry: Entry, work: Edit): string
   const isStray =
     field.of === 'contact' && field.clientId !== job?.clientId && evidence.world.record.restores.length > 0;
   if (isStray && isInHistory) return 'in history';
+  // Or it has made an unlisted stand-in, whose contact details go to the client that a manager picks.
+  if (isStray && job?.client.deleted && job.client[field.name] === value) return 'applied';
   const winner = editsIn(evidence).find((other) => isValueOf(other.work, standing));
   if (!winner || !mayBeat(evidence, winner, { ...entry, work })) return undefined;
   if (field.of !== 'notes') return 'overwritten';

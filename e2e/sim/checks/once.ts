@@ -28,7 +28,14 @@ function fateOfRow({ world }: Evidence, job: JobDetail, entry: Entry, row: Row):
     ...(row.kind === 'timeEntry' && entry.phone !== OFFICE && { userId: entry.userId }),
   };
   if (isDeepStrictEqual({ ...stored, ...expected }, stored)) return 'applied';
-  // After a restore, another phone may get in first with only what its signed summary said of this row.
+  // After a restore, a phone without this row's op may get in first with only what its signed summary said.
+  const rebuilt = arrivals.find(
+    ({ op }) => op.recovered && op.entityId === row.id && 'description' in op.payload,
+  );
+  const isBilledAlike = ['quantity', 'unitPriceCents'].every(
+    (name) => stored[name] === (expected as typeof stored)[name],
+  );
+  if (rebuilt && sameAuthor(rebuilt, entry) && isBilledAlike) return 'applied';
   const wasRebuilt = arrivals.some(
     (sent) => sent.op.recovered && sent.op.entityId === row.id && !sameAuthor(sent, entry),
   );
