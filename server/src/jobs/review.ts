@@ -1,6 +1,7 @@
 import { isFinished, removalOf, type JobCard, type ReviewInput } from '@jobcard/domain';
 import type { CompanyWrite } from '../db/write';
 import { errors } from '../http/errors';
+import { pacedMap } from '../reports/pace';
 import { applyToJob } from './applyToJob';
 import { changeClient, chosenClient, hasUnlistedClient } from './clientChanges';
 import { checkFieldWork } from './consequences';
@@ -25,7 +26,7 @@ interface Review {
  * goes to history with the reason, and holds none of the others back.
  */
 export async function acceptHeld(unit: UnitOfWork, job: JobDraft): Promise<StoredEvent[]> {
-  const described = job.held.splice(0).map((sent) => {
+  const described = await pacedMap(job.held.splice(0), (sent) => {
     const { userId } = sent;
     const event = describeOp(sent.op, job.card, unit.references);
     const position = job.events.push({ kind: 'accepted', userId, ...event }) - 1;
