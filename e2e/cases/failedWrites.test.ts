@@ -37,6 +37,16 @@ describe('a write that fails', () => {
     },
   );
 
+  test('leaves no trace on iOS even when the value cannot be read back', async () => {
+    const { handset, device, second } = await withConfirmedWork();
+    device.storage.platform = 'ios';
+    device.storage.failsWrite = device.storage.failsRead = (name) => name?.includes(second);
+    await expect(handset.addTime(second)).rejects.toThrow('Not saved.');
+    device.storage.failsWrite = device.storage.failsRead = () => false;
+    await handset.launch();
+    expect(handset.card(second).timeEntries).toEqual([]);
+  });
+
   test("does not lose a manager's decision, though the cache could be stored", async () => {
     const { handset, jobId, api, drains } = await setScene();
     await handset.capture.startJob(jobId);

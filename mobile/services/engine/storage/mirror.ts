@@ -145,7 +145,8 @@ export class Mirror {
 
   /** iOS keeps a value that it failed to write, and stores it along with the next one. */
   private async undo(key: string, refused: string): Promise<void> {
-    if ((await this.storage.getItem(key)) !== refused) return;
+    // If it cannot be read either, it may be there.
+    if ((await this.storage.getItem(key).catch(() => refused)) !== refused) return;
     const before = this.texts.get(key);
     await (before === undefined ? this.storage.removeItem(key) : this.storage.setItem(key, before));
   }
