@@ -10,8 +10,10 @@ export const foldForSearch = (...texts: (string | null)[]): string =>
 
 /** True where a folded column holds every word of the query, taken literally. */
 export function hasWords(column: string, query: string): RawBuilder<SqlBool> {
-  const tests = searchWords(withoutNul(query)).map(
+  const tests = [...new Set(searchWords(withoutNul(query)))].map(
     (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
   );
-  return tests.length === 0 ? sql`1 = 1` : sql`(${sql.join(tests, sql` and `)})`;
+  if (tests.length === 0) return sql`1 = 1`;
+  // Given many tests in plain sight, PostgreSQL expects one match and plans a join that is quadratic for more.
+  return sql`coalesce(${sql.join(tests, sql` and `)}, false)`;
 }

@@ -32,6 +32,8 @@ const indexedTests = (query: string): RawBuilder<SqlBool>[] =>
   searchWords(query)
     .flatMap((word) => word.split(/[%_\\]/))
     .filter((part) => [...part].length >= 3)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, 3)
     .map((part) => sql`words like ${`%${part}%`}`);
 
 async function hasFewJobs(db: Database, filter: JobFilter): Promise<boolean> {
