@@ -56,6 +56,8 @@ function fateOnServer(evidence: Evidence, entry: Entry): string | undefined {
       // A second Start changes nothing, and neither does one that reaches a finished card.
       return applied(job.startedAt !== null || job.completedAt !== null);
     case 'callOut':
+      if (job.history.some(({ kind, detail }) => kind === 'lost' && detail === work.description))
+        return 'in history';
       return applied(job.description === work.description);
     case 'price':
       return applied(

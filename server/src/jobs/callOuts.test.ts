@@ -290,6 +290,15 @@ describe('after a restore', () => {
     expect((await field.detail(job)).client).toMatchObject({ id: field.clientId, contactName: 'Sam' });
   });
 
+  test("a second phone's description of a recovered job is kept in its history", async () => {
+    await restore();
+    const recovered = { number: 'JC-00007', products: [], stores: [], templates: [] };
+    const first = callOut({}, { recovered, description: 'Unknown' });
+    await field.send(first.open);
+    await field.send(callOut(first.client, { id: first.id, recovered }).open);
+    expect((await field.detail(first)).history.at(-1)).toMatchObject({ kind: 'lost', detail: 'Burst pipe' });
+  });
+
   test('work on a job that its sender was given after the backup is held', async () => {
     const second = await field.server.addUser(field.admin);
     await restore(field.job);

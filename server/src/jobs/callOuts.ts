@@ -179,8 +179,17 @@ export async function openCallOuts(
       if (job && added.get(one.card.id) === one) {
         job.events.push({ kind: 'created', userId: user.id, summary: 'Job opened on the phone', op: one.op });
         raiseFlags(job, [callOutFlag(one, user), ...(isRecovered(one) ? [RECOVERED] : [])]);
-      } else if (job?.card.assigneeId === user.id && one.recovered && lackedRecords(one.recovered)) {
-        raiseFlags(job, [RECOVERED], user.id);
+      } else if (job?.card.assigneeId === user.id && one.recovered) {
+        if (lackedRecords(one.recovered)) raiseFlags(job, [RECOVERED], user.id);
+        // Another phone, which knew less of the job, may have brought it back first.
+        const { description: detail } = one.card;
+        if (job.row.restoredAt && detail !== job.card.description)
+          job.events.push({
+            kind: 'lost',
+            userId: user.id,
+            summary: 'Description on this phone, not kept',
+            detail,
+          });
       }
     }
   };
