@@ -10,7 +10,7 @@ const LONG_MILLISECONDS = 20;
 export class ActiveCompanies {
   readonly #running = new Set<{ companyId: string }>();
 
-  /** Ends after the request has, once other companies' requests have too or as long again has passed. */
+  /** Ends after the request has, once other companies' requests have too or three times as long has passed. */
   async runThenGiveWay(companyId: string, finished: Promise<void>): Promise<void> {
     const [request, started] = [{ companyId }, performance.now()];
     this.#running.add(request);
@@ -18,7 +18,7 @@ export class ActiveCompanies {
     this.#running.delete(request);
     const took = performance.now() - started;
     if (took < LONG_MILLISECONDS) return;
-    while (this.#hasOthers(companyId) && performance.now() < started + 2 * took) await sleep(2);
+    while (this.#hasOthers(companyId) && performance.now() < started + 4 * took) await sleep(2);
   }
 
   #hasOthers(companyId: string): boolean {
