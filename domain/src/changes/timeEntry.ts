@@ -1,11 +1,19 @@
 import { boolean, object } from 'yup';
-import { describeTime, spanProblem } from '../card/hours';
+import { describeTime, spanProblem, type Span } from '../card/hours';
 import type { TimeEntry } from '../card/types';
+import { MINUTE } from '../dates';
+import { LIMITS } from '../limits';
 import { checkedNumber, timestampText } from '../schemaParts';
 import { id, isUpsertOf, moment, nothing } from './fields';
 import type { ChangeKind, UpsertOf } from './kind';
 import { edited } from './lastWrite';
 import { isVoided, noteOverruled, replacing } from './rows';
+
+/** A timer that arrives before its own start shows that the clock had jumped, whichever phone stops it. */
+function clockAhead({ start, end }: Span, arrivedAt = start): Pick<TimeEntry, 'clockJumpMinutes'> {
+  const minutes = Math.floor((Date.parse(start) - Date.parse(arrivedAt)) / MINUTE);
+  return end === null && minutes > LIMITS.clockToleranceMinutes ? { clockJumpMinutes: minutes } : {};
+}
 
 export const timeEntry: ChangeKind<UpsertOf<'timeEntry', Omit<TimeEntry, 'id' | 'userId'>>> = {
   matches: isUpsertOf('timeEntry'),
@@ -30,11 +38,16 @@ export const timeEntry: ChangeKind<UpsertOf<'timeEntry', Omit<TimeEntry, 'id' | 
     return running && spanProblem({ start: running.start, end });
   },
   // The first values stand, except that a timer gets its end once.
-  merge({ card }, { entityId, payload }, { userId }, log) {
+  merge({ card }, { entityId, payload }, { userId, arrivedAt }, log) {
     if (isVoided(card, entityId, log)) return {};
     const entry = card.timeEntries.find((candidate) => candidate.id === entityId);
     if (!entry)
-      return edited(card, log, { timeEntries: [...card.timeEntries, { id: entityId, ...payload, userId }] });
+      return edited(card, log, {
+        timeEntries: [
+          ...card.timeEntries,
+          { id: entityId, ...clockAhead(payload, arrivedAt), ...payload, userId },
+        ],
+      });
     const stops = entry.end === null && payload.end !== null && payload.end > entry.start;
     const standing = stops ? { ...payload, ...entry, end: payload.end } : entry;
     noteOverruled(standing, payload, log);

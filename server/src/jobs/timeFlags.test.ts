@@ -1,3 +1,4 @@
+import { HOUR } from '@jobcard/domain';
 import { beforeEach, expect, test } from 'vitest';
 import { ok } from '../testing/caller';
 import { hour, startField, type Field } from '../testing/field';
@@ -23,6 +24,14 @@ test.each([
 ])('an entry %s is kept, and flagged only past the limit', async (_what, entry, flags) => {
   expect(await field.send(entry())).toEqual(['applied']);
   expect(await kinds()).toEqual(flags);
+});
+
+test('a timer that arrived an hour before its start is flagged once it is stopped', async () => {
+  const timer = field.job.time(1, null);
+  await field.send(timer);
+  await field.server.advance(2 * HOUR);
+  await field.send(field.job.time(1, 2, timer.entityId));
+  expect(await kinds()).toEqual(['clock_jump']);
 });
 
 test('a flag goes when the technician puts the entry right', async () => {
