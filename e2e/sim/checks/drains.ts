@@ -31,8 +31,11 @@ export function checkStalls({ journal, record }: World, { signedIn, app, line, n
 }
 
 /** Failing everything would also empty an outbox, so each failure must have a cause. */
-function hadCauseToFail({ world: { record } }: Evidence, item: OutboxItem): boolean {
-  if (item.kind === 'file') return record.lostFiles.has(item.id);
+function hadCauseToFail({ world }: Evidence, item: OutboxItem): boolean {
+  const { record } = world;
+  const wasEvicted = (entry: Entry): boolean =>
+    entry.work.kind === 'file' && entry.work.id === item.id && wasEvictedThenUndone({ world }, entry);
+  if (item.kind === 'file') return record.lostFiles.has(item.id) || record.entries.some(wasEvicted);
   return record.arrivals.some(({ op, status }) => op.id === item.id && status === 'rejected');
 }
 
