@@ -1,4 +1,4 @@
-import { MINUTE, toTimestamp, type Timestamp } from '@jobcard/domain';
+import { LIMITS, MINUTE, toTimestamp, type Timestamp } from '@jobcard/domain';
 import type { Clock } from './ports';
 import type { Entry } from './storage/entries';
 
@@ -21,6 +21,9 @@ export class EditClock {
   private latest = { time: 0, elapsed: 0 };
   /** When the time last ran ahead of `elapsed`, unless the server's has been read since. */
   private lastGapAt = -Infinity;
+
+  /** The time and offset just before the last large correction. */
+  private corrected = { time: -Infinity, offset: 0 };
 
   constructor(private readonly clock: Clock) {}
 
@@ -61,10 +64,18 @@ export class EditClock {
     return this.lastGapAt > Date.parse(at);
   }
 
+  /** The offset under which a recent time was read, since a sync can correct the clock while a client signs. */
+  offsetAt(time: number): number {
+    const isOlder = Math.abs(time - this.corrected.time) < Math.abs(time - this.now());
+    return isOlder ? this.corrected.offset : this.offset;
+  }
+
   /** Forgets whatever the phone's clock has said, however wild. `askedAt` is `now()` before the request. */
   setBy(serverTime: Timestamp, seq: number, askedAt = this.now()): ClockMark {
     if (this.now() - askedAt <= SLOWEST_REPLY) {
       const time = Date.parse(serverTime);
+      const before = { time: this.now(), offset: this.offset };
+      if (Math.abs(time - before.time) > LIMITS.clockToleranceMinutes * MINUTE) this.corrected = before;
       this.offset = time - this.clock.now();
       this.latest = { time, elapsed: this.clock.elapsed() };
       this.lastGapAt = -Infinity;

@@ -7,7 +7,7 @@ import type { Workspace } from '../workspace';
 // server's time is next read. So a timer notes the offset at its start, to compare with later ones.
 
 /** How far the clock has jumped since it had this offset, if that is far enough to tell the office. */
-export function jumpSince(offset: number, clock: EditClock): number | undefined {
+export function jumpSince(offset: number, clock: Pick<EditClock, 'offset'>): number | undefined {
   const minutes = Math.round((offset - clock.offset) / MINUTE);
   return Math.abs(minutes) > LIMITS.clockToleranceMinutes ? minutes : undefined;
 }

@@ -103,16 +103,18 @@ export function timerStart(workspace: Workspace, job: JobView, billable: boolean
   return { changes: [{ ...started, timer: clockAtStart(workspace.clock) }] };
 }
 
-function stopOf(workspace: Workspace, stopped: TimeEntry): PlannedChange {
+function stopOf(workspace: Workspace, stopped: TimeEntry, offset = workspace.clock.offset): PlannedChange {
   const timer = clockDuring(workspace, stopped.jobId, stopped.id);
-  return { ...upsert(stopped, jumpSince(timer.offset, workspace.clock) ?? stopped.clockJumpMinutes), timer };
+  return { ...upsert(stopped, jumpSince(timer.offset, { offset }) ?? stopped.clockJumpMinutes), timer };
 }
 
 /** Ends the user's timers on a job as the screens show them at `now`. */
 export function timerStops(workspace: Workspace, job: JobView, now: number): PlannedChange[] {
   if (runningTimers(job, workspace.userId).some((timer) => needsStopTime(timer, now)))
     throw new Refusal('The timer has been running for a long time. When did you stop?', 'end');
-  return stoppedTimers(timesheetOf(workspace), job, now).map((stopped) => stopOf(workspace, stopped));
+  return stoppedTimers(timesheetOf(workspace), job, now).map((stopped) =>
+    stopOf(workspace, stopped, workspace.clock.offsetAt(now)),
+  );
 }
 
 /** With `typedEnd`, it ends the user's oldest timer on the job at that time. */
