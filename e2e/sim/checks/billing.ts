@@ -49,7 +49,12 @@ function ranTrue({ record, handsets }: World, entry: TimeEntry): boolean {
   const about = record.entries.filter(({ work }) => 'id' in work && work.id === entry.id);
   const clockError = handsets
     .filter(({ name }) => about.some(({ phone }) => phone === name))
-    .flatMap(({ line, clockJumps }) => [line.slowestReply, ...clockJumps.map(({ by }) => Math.abs(by))])
+    // A phone that loses its cache forgets how wrong its clock is, until it next hears the server's.
+    .flatMap(({ name, device, line, clockJumps }) => [
+      line.slowestReply,
+      record.lostCaches.has(name) ? Math.abs(device.skew) : 0,
+      ...clockJumps.map(({ by }) => Math.abs(by)),
+    ])
     .reduce((sum, error) => sum + error, 0);
   const slack = TIMER_PRECISION + Math.min(clockError, CLOCK_TOLERANCE);
   const length = lengthOf(entry);

@@ -46,6 +46,18 @@ function hadCauseToBeRejected(evidence: Evidence, arrival: Arrival): boolean {
   const jobId = jobIdOf(arrival.op);
   // Work that follows a refused or discarded call-out has no job to go to.
   if (lostItsOpening(record, { ...arrival, jobId })) return true;
+  // Work that is saved during a push can go just ahead of its job's recovery, and is then sent again.
+  const isLater = (other: Arrival): boolean => other.order > arrival.order && other.status !== 'rejected';
+  const recovery = record.arrivals.find(
+    (other) => isLater(other) && other.op.entityId === jobId && 'recovered' in other.op.payload,
+  );
+  if (
+    recovery &&
+    record.arrivals.some(
+      (other) => other.op.id === arrival.op.id && isLater(other) && other.at === recovery.at,
+    )
+  )
+    return true;
   const namesForm = arrival.op.entity === 'formResponse' || 'templateVersions' in arrival.op.payload;
   // Nobody can supply a form version that the backup and the phone's cache have both lost.
   if (namesForm)
