@@ -11,6 +11,7 @@ export interface ReviewFlag {
   kind:
     | 'unsigned_lines'
     | 'signed_difference'
+    | 'other_signature'
     | 'overlap'
     | 'long_time'
     | 'future_time'
@@ -48,6 +49,13 @@ export const openTimerFlag = ({ id, start }: TimeEntry): ReviewFlag => ({
   rowId: id,
   message: `A timer started on ${formatMoment(start)} was never stopped, and is not billed.`,
 });
+
+/** A phone dates a signature and its completion alike, so one with another date was given for another summary. */
+export function signatureFlags({ signature }: JobCard, completedAt: Timestamp): ReviewFlag[] {
+  if (!signature || signature.signedAt === completedAt) return [];
+  const message = `The card was signed off more than once. ${signature.signerName}'s signature may be for another summary than the one shown.`;
+  return [{ kind: 'other_signature', message }];
+}
 
 export function unpricedFlags({ jobProducts }: JobCard): ReviewFlag[] {
   return jobProducts

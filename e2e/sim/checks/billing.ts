@@ -105,9 +105,9 @@ function departures(world: World, job: JobDetail): string[] {
   if (!summary) return followUp ? differences(followUp.bill, job) : ['was signed by nobody'];
   const isCallOut = record.entries.some(({ jobId, work }) => jobId === job.id && work.kind === 'callOut');
   const wasUndone = (ledger.undoneAt.get(job.id) ?? 0) > (ledger.reviewedAt.get(job.id) ?? 0);
+  const isOwnSignature = !ledger.seenAt(job.id, flagSeen('other_signature'));
   return [
-    ...differencesFrom(summary, job),
-    ...renamed(summary, job),
+    ...(isOwnSignature ? [...differencesFrom(summary, job), ...renamed(summary, job)] : []),
     ...job.timeEntries.flatMap((entry) => timeProblem(world, entry) ?? []),
     ...(isCallOut && !ledger.seenAt(job.id, flagSeen('call_out')) ? ['is a call-out'] : []),
     ...(wasUndone ? ["has lost a manager's decision to a restore"] : []),

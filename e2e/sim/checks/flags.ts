@@ -71,6 +71,8 @@ const CAUSES: Record<ReviewFlag['kind'], Cause> = {
   clock_jump: (world, _job, entry) => entry && clockWasInDoubt(world, entry),
   open_timer: (_world, _job, entry) => entry?.end === null,
   unpriced: (_world, job) => job.jobProducts.some(({ unitPriceCents }) => unitPriceCents === null),
+  other_signature: ({ record }, job) =>
+    record.entries.filter(({ jobId, work }) => jobId === job.id && work.kind === 'signature').length > 1,
   call_out: isCallOut,
   recovered: (world, job) =>
     world.record.restores.some(

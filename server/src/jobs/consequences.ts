@@ -3,6 +3,7 @@ import {
   differencesBetween,
   isFinished,
   openTimerFlag,
+  signatureFlags,
   signedSummary,
   signOffIn,
   timeFlags,
@@ -43,11 +44,13 @@ async function checkCompletions(unit: UnitOfWork): Promise<void> {
   const unsummarised = completed.filter(({ op }) => !signOffIn(op)?.summary).map(({ card }) => card.id);
   const rowEvents = await loadRowEvents(unit.scope, unsummarised);
 
-  for (const { job, userId, ...state } of completed) {
+  for (const { job, userId, op, ...state } of completed) {
     const summary = await summaryOfCompletion(unit, job, rowEvents.get(job.row.id));
     if (!summary) continue;
     job.signed = { summary, card: withKeptRecords(state, unit.rates, unit.references) };
     raiseFlags(job, flagsAgainst(summary, stateOf(unit, job), unit), userId);
+    const signOff = signOffIn(op);
+    if (signOff?.summary) raiseFlags(job, signatureFlags(state.card, signOff.completedAt), userId);
   }
 }
 

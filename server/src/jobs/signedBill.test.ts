@@ -263,6 +263,14 @@ test('a bare Accept leaves under review a line that was held behind the completi
   expect((await ok(review('accept'))).flags).toMatchObject([{ kind: 'unsigned_lines' }]);
 });
 
+test("a card needs review when another sign-off's signature got in ahead of its completion", async () => {
+  const ops = withSummary();
+  const other = field.job.signature('Other Signer');
+  Object.assign(other.payload, { signedAt: hour(-0.5) });
+  await field.send(...ops.slice(0, -1), other, ops.at(-1));
+  expect((await field.detail()).flags).toMatchObject([{ kind: 'other_signature' }]);
+});
+
 test('notes saved from a stale page do not replace what it never showed', async () => {
   await field.send(field.job.notes('From the site', -1));
   expect((await field.admin.patch(path(), { notes: 'From the office', seenNotes: '' })).status).toBe(409);
