@@ -95,16 +95,18 @@ export const completion: ChangeKind<JobChange<CompletionPart>> = {
     const signed = signedRowIds(payload);
     return held.some(({ op }) => signed.has(op.entityId));
   },
-  lacks({ card }, { payload }, { actor, findTemplate }) {
+  lacks({ card }, { payload }, { actor, findTemplate, recovered }) {
     if (isFinished(card.status)) return undefined;
-    if (card.status === 'scheduled' && actor !== 'accept')
+    if (card.status === 'scheduled' && actor !== 'accept' && !recovered)
       return 'The job has not been started. Start it, then sign off again.';
     const absent = signedRowIds(payload);
     for (const rows of [card.timeEntries, card.jobProducts]) rows.forEach(({ id }) => absent.delete(id));
     card.voidedIds.forEach((id) => absent.delete(id));
     if (absent.size > 0)
       return `${countOf(absent.size, 'line')} on the signed summary did not reach the office. Sign off again.`;
-    const gaps = completionGaps(card, findTemplate).map((gap) => gap.message);
+    const gaps = completionGaps(card, findTemplate)
+      .filter(({ kind }) => !(recovered && kind === 'field'))
+      .map((gap) => gap.message);
     return gaps.length > 0 ? `The card is not complete. ${gaps.slice(0, 5).join(' ')}` : undefined;
   },
   replaces: field.nothing,

@@ -45,6 +45,8 @@ export type Actor = 'capture' | 'push' | 'accept' | 'office';
 
 export interface ApplyContext extends MergeContext {
   actor: Actor;
+  /** A restore may have lost what the change rests on, and a manager will review the job. */
+  recovered?: boolean;
   /** The job's ops that wait for a manager. */
   held?: readonly { userId: string; op: Envelope }[];
 }

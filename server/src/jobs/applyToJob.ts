@@ -51,7 +51,8 @@ export function applyToJob(
   const clientId = named && clientMeant(unit, job.card, named);
   const before = stateOf(unit, job, clientId);
   const change = clientId ? { ...op, entityId: clientId } : op;
-  const context = { actor, userId: workerId, arrivedAt: at, held: job.held };
+  const recovered = job.flags.some(({ kind }) => kind === 'recovered');
+  const context = { actor, userId: workerId, arrivedAt: at, held: job.held, recovered };
   const verdict = applyChange(before, change, { ...context, findTemplate: references.findTemplate });
   if (verdict.status === 'rejected') return verdict;
 

@@ -219,6 +219,17 @@ describe('after a restore', () => {
       expect((await review(one, 'accept', { reviewVersion: 1 })).status).toBe(409);
   });
 
+  test('a signed card reaches a manager though its Start was lost', async () => {
+    await restore(field.job);
+    await field.send(
+      ...field.job
+        .wholeCard()
+        .slice(1)
+        .map((op) => ({ ...op, recovered: true })),
+    );
+    expect(await field.detail()).toMatchObject({ status: 'completed', flags: [{ kind: 'recovered' }] });
+  });
+
   test('that one flag is lifted from many jobs at once', async () => {
     const other = await field.addJob();
     await field.send(...field.job.wholeCard(), other.line(1), ...other.wholeCard(-8));
