@@ -85,6 +85,10 @@ describe.each(readdirSync(FIXTURES).filter((name) => /^\d/.test(name)))(
       });
       const checked = structuredClone(replies);
       for (const { id } of replies['/jobs'].items) checked[`/jobs/${id}`].reviewVersion = expect.any(Number);
+      for (const job of Object.values(checked).filter(
+        ({ id, heldOps }) => heldOps?.length && !jobIds.includes(id),
+      ))
+        [job.flags, job.review?.flags].forEach((flags) => flags?.push({ kind: 'recovered' }));
       for (const id of jobIds)
         checked[`/jobs/${id}`].history.push({ summary: 'Checked after the restore: not yet invoiced' });
       await expectRecordedReplies(url, checked);

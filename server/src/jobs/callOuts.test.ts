@@ -230,6 +230,14 @@ describe('after a restore', () => {
     expect(await field.detail()).toMatchObject({ status: 'completed', flags: [{ kind: 'recovered' }] });
   });
 
+  test('late work that the backup holds is flagged, since it may have been billed as a follow-up', async () => {
+    await field.send(...field.job.wholeCard());
+    await inWrite((write) => markInvoiced(write, field.admin.user.id, [field.job.id], 'Invoiced'));
+    await field.send(field.job.line(1));
+    await restore(field.job);
+    expect(await kinds(field.job)).toEqual(['recovered']);
+  });
+
   test('that one flag is lifted from many jobs at once', async () => {
     const other = await field.addJob();
     await field.send(...field.job.wholeCard(), other.line(1), ...other.wholeCard(-8));

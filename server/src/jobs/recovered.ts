@@ -59,19 +59,20 @@ export function keepStrayEdit(unit: UnitOfWork, job: JobDraft, op: OutboxOp, use
   return true;
 }
 
-/** For a restore: flags those of these jobs that are Completed now, and the others when old work reaches them. */
+/** For a restore: flags those of these jobs that are Completed or have held work, and the others when old work reaches them. */
 export async function markRecovered(
   write: CompanyWrite,
   jobIds: string[],
   restoredAt: Timestamp | null = write.at,
 ): Promise<void> {
   const { db, companyId, changedAt } = write;
+  const withHeldWork = db.selectFrom('heldOps').select('jobId').where('companyId', '=', companyId);
   const flagged = await inChunks(jobIds, async (ids) => {
     const jobs = db.updateTable('jobs').where('companyId', '=', companyId).where('id', 'in', ids);
     await jobs.set({ restoredAt }).execute();
     return jobs
       .set((job) => ({ needsReview: 1, reviewVersion: job('reviewVersion', '+', 1) }))
-      .where('status', '=', 'completed')
+      .where((job) => job.or([job('status', '=', 'completed'), job('id', 'in', withHeldWork)]))
       .where('id', 'not in', flaggedIds(write).where('jobId', 'in', ids))
       .returning('id')
       .execute();
