@@ -31,10 +31,12 @@ export function checkStalls({ journal, record }: World, { signedIn, app, line, n
 }
 
 /** Failing everything would also empty an outbox, so each failure must have a cause. */
-function hadCauseToFail({ world }: Evidence, item: OutboxItem): boolean {
+function hadCauseToFail({ world, jobs }: Evidence, item: OutboxItem): boolean {
   const { record } = world;
-  const wasEvicted = (entry: Entry): boolean =>
-    entry.work.kind === 'file' && entry.work.id === item.id && wasEvictedThenUndone({ world }, entry);
+  // The file itself, or all that could have brought its job back.
+  const isNeeded = ({ jobId, work }: Entry): boolean =>
+    work.kind === 'file' ? work.id === item.id : jobId === item.jobId && !jobs.has(jobId);
+  const wasEvicted = (entry: Entry): boolean => isNeeded(entry) && wasEvictedThenUndone({ world }, entry);
   if (item.kind === 'file') return record.lostFiles.has(item.id) || record.entries.some(wasEvicted);
   return record.arrivals.some(({ op, status }) => op.id === item.id && status === 'rejected');
 }
